@@ -1,0 +1,20 @@
+import type { ServerContext } from '../../src/context.js';
+import { runInTransaction } from '../../src/db/transaction.js';
+import { seedChat } from './chat.js';
+import { seedOrgs } from './orgs.js';
+
+const SEEDERS = [seedOrgs, seedChat];
+
+/** Fills a database that has no users. Records are made through the services, dated from today. */
+export async function seedDemoData(serverContext: ServerContext): Promise<void> {
+  await runInTransaction(serverContext, async (context) => {
+    const existingUser = await context.db
+      .selectFrom('users')
+      .select('id')
+      .limit(1)
+      .executeTakeFirst();
+    if (existingUser) return;
+
+    for (const seedFeature of SEEDERS) await seedFeature(context);
+  });
+}

@@ -1,0 +1,14 @@
+export interface Clock {
+  now(): Date;
+}
+
+export const systemClock: Clock = { now: () => new Date() };
+
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+/** Returns an ISO 8601 string, the type of a timestamp column in queries. */
+export function addMilliseconds(date: Date, offsetMs: number): string {
+  return new Date(date.getTime() + offsetMs).toISOString();
+}

@@ -1,0 +1,28 @@
+import { sql } from 'kysely';
+import { addMilliseconds, DAY_MS } from '../../clock.js';
+import type { ScheduledJob } from '../../jobs/job.js';
+import { deleteMediaFiles } from './storage.js';
+
+const RETENTION_MS = 30 * DAY_MS;
+const IS_UNREFERENCED = sql<boolean>`not exists (select from media_references where media_id = media.id)`;
+
+export const deleteUnreferencedMediaJob: ScheduledJob = {
+  name: 'delete_unreferenced_media',
+  schedule: '30 3 * * *',
+  async handler({ db, clock, config }) {
+    await db
+      .updateTable('media')
+      .set({ unreferencedSince: clock.now() })
+      .where('unreferencedSince', 'is', null)
+      .where(IS_UNREFERENCED)
+      .execute();
+
+    const deletedRows = await db
+      .deleteFrom('media')
+      .where('unreferencedSince', '<=', addMilliseconds(clock.now(), -RETENTION_MS))
+      .where(IS_UNREFERENCED)
+      .returning('storageKey')
+      .execute();
+    for (const { storageKey } of deletedRows) await deleteMediaFiles(config, storageKey);
+  },
+};

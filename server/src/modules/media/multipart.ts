@@ -1,0 +1,42 @@
+import { promisify } from 'node:util';
+import type { Request, Response } from 'express';
+import multer from 'multer';
+import type { Config } from '../../config.js';
+import { BadRequestError, HttpError, InvalidFieldError } from '../../http/errors.js';
+import { MAX_UPLOAD_BYTES } from './schemas.js';
+
+function convertMultipartError(error: NodeJS.ErrnoException): Error {
+  if (error.code === 'LIMIT_FILE_SIZE') {
+    const detail = `file exceeds ${MAX_UPLOAD_BYTES} bytes`;
+    return new HttpError({ status: 413, code: 'file_too_large', detail });
+  }
+  if (error.code === 'ENOSPC') {
+    const detail = 'MEDIA_DIRECTORY has no free space';
+    return new HttpError({ status: 507, code: 'storage_full', detail });
+  }
+  return error.syscall ? error : new BadRequestError('invalid_request', error.message);
+}
+
+/** Streams the request's `file` part to the media directory and fills `request.body`. */
+export async function receiveFile(
+  config: Config,
+  storageKey: string,
+  request: Request,
+  response: Response,
+): Promise<Express.Multer.File> {
+  const middleware = multer({
+    storage: multer.diskStorage({
+      destination: config.MEDIA_DIRECTORY,
+      filename: (_request, _file, callback) => callback(null, storageKey),
+    }),
+    defParamCharset: 'utf8',
+    limits: { fileSize: MAX_UPLOAD_BYTES, files: 1, fields: 10, fieldSize: 4096 },
+  }).single('file');
+
+  await promisify(middleware)(request, response).catch((error: NodeJS.ErrnoException) => {
+    throw convertMultipartError(error);
+  });
+  if (!request.file)
+    throw new InvalidFieldError('file', 'validation_failed', 'Expected a file part');
+  return request.file;
+}

@@ -1,0 +1,37 @@
+import { z } from 'zod';
+import { createTextSchema, idSchema, timestampSchema } from '../../http/schemas.js';
+import { localizedTextSchema } from '../../language.js';
+import { devicePlatformSchema } from '../auth/schemas.js';
+
+export const notificationCategorySchema = z
+  .enum([
+    'messages',
+    'tasks',
+    'approvals',
+    'news',
+    'circles',
+    'attendance',
+    'wallet',
+    'schedule',
+    'organization',
+  ])
+  .meta({ id: 'NotificationCategory' });
+
+export const notificationContentSchema = z.object({
+  orgId: idSchema,
+  category: notificationCategorySchema,
+  title: localizedTextSchema,
+  body: localizedTextSchema,
+  link: z.string().meta({ description: 'The app path of the record, under `/orgs/{orgId}/`.' }),
+});
+
+export const notificationSchema = notificationContentSchema
+  .extend({ id: idSchema, orgName: z.string(), isRead: z.boolean(), createdAt: timestampSchema })
+  .meta({ id: 'Notification' });
+export type Notification = z.infer<typeof notificationSchema>;
+
+export const pushRegistrationSchema = z.object({
+  pushToken: createTextSchema(1024).min(1),
+  platform: devicePlatformSchema,
+});
+export type PushRegistration = z.output<typeof pushRegistrationSchema>;

@@ -1,0 +1,28 @@
+import type { MemberContext, ServerContext, UserContext } from '../context.js';
+import type { Route } from '../http/route.js';
+import type { QueuedJob, ScheduledJob } from '../jobs/job.js';
+import type { SocketEvent } from '../realtime/socketEvent.js';
+
+/** Decides whether the caller can read at least one of the records that reference an upload. */
+export type MediaAccessRule = { resource: string } & (
+  | { scope: 'org'; canReadAny(context: MemberContext, recordIds: string[]): Promise<boolean> }
+  | { scope: 'user'; canReadAny(context: UserContext, recordIds: string[]): Promise<boolean> }
+);
+
+/** An event that another server process sent with `Publisher.emitToOtherProcesses`. */
+export interface ProcessEvent {
+  name: string;
+  handler(context: ServerContext, ids: string[]): Promise<void>;
+}
+
+/** Everything that a module adds to the server. */
+export interface ServerModule {
+  routes: Route[];
+  queuedJobs?: QueuedJob[];
+  scheduledJobs?: ScheduledJob[];
+  mediaAccessRules?: MediaAccessRule[];
+  processEvents?: ProcessEvent[];
+  createSocketEvents?: (context: ServerContext) => SocketEvent[];
+  /** Runs in the transaction that creates an org, as its creator. */
+  onOrgCreated?: (context: MemberContext) => Promise<void>;
+}
