@@ -47,7 +47,7 @@ export async function runDevServer(databaseUrl: string, mediaDirectory: string):
   await seedDemoData(server.context);
   await server.startJobRunner();
   const port = await server.listen();
-  const controlServer = startControlServer(clock, port + 1);
+  const controlServer = startControlServer(server.context, clock, port + 1);
   console.log(`Server: ${config.PUBLIC_URL}`);
   console.log(`Test logins, with the code ${TEST_LOGIN_CODE}:`);
   console.log('  maya@example.com (admin), sofia@example.com (editor), leo@example.com (member)');

@@ -11,6 +11,7 @@ import { createExpressApp } from './http/expressApp.js';
 import { createRateLimiter } from './http/rateLimiter.js';
 import { startJobRunner } from './jobs/jobRunner.js';
 import { serverModules } from './modules/index.js';
+import { watchListenConnection } from './realtime/listenConnection.js';
 import { createPublisher } from './realtime/publisher.js';
 import { acceptSocketConnections, createSocketServer } from './realtime/socketServer.js';
 
@@ -32,7 +33,13 @@ export function createServer(options: ServerDependencies & { db: Kysely<DB> }): 
   // Rate limits are counted while a request's transaction holds a connection. Sharing one pool
   // would deadlock once every connection is held by such a request.
   const auxiliaryPool = createPool(config.DATABASE_URL, logger, AUXILIARY_POOL_SIZE);
+  const listenConnection = watchListenConnection(auxiliaryPool);
+  const adapterReadiness = once(listenConnection, 'listening');
   const io = createSocketServer(auxiliaryPool, logger);
+  // Events of other processes are lost while LISTEN is down. Clients catch up on reconnecting.
+  listenConnection.on('listening', () =>
+    io.sockets.sockets.forEach((socket) => socket.conn.close()),
+  );
   const context: ServerContext = {
     ...options,
     modules: serverModules,
@@ -49,6 +56,7 @@ export function createServer(options: ServerDependencies & { db: Kysely<DB> }): 
     httpServer,
     async listen() {
       await mkdir(config.MEDIA_DIRECTORY, { recursive: true });
+      await adapterReadiness;
       await once(httpServer.listen(config.PORT, config.HOST), 'listening');
       return (httpServer.address() as AddressInfo).port;
     },

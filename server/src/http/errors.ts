@@ -38,8 +38,8 @@ export class InvalidFieldError extends HttpError {
 }
 
 export class UnauthorizedError extends HttpError {
-  constructor() {
-    super({ status: 401, code: 'unauthorized', detail: 'Expected a valid bearer token' });
+  constructor(code: 'unauthorized' | 'token_expired' = 'unauthorized') {
+    super({ status: 401, code, detail: 'Expected a valid bearer token' });
   }
 }
 

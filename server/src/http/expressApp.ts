@@ -1,4 +1,4 @@
-import express, { type Express, type Request, type Response } from 'express';
+import express, { Router, type Express, type Request, type Response } from 'express';
 import helmet from 'helmet';
 import { pinoHttp } from 'pino-http';
 import type { ServerContext } from '../context.js';
@@ -33,10 +33,10 @@ async function runRoute(
   return runIdempotentWrite(context, request, runHandler);
 }
 
-function registerRoute(app: Express, context: ServerContext, route: Route): void {
+function registerRoute(router: Router, context: ServerContext, route: Route): void {
   const expressPath = route.path.replace(/\{(\w+)\}/g, ':$1');
 
-  app[route.method](expressPath, async (request, response) => {
+  router[route.method](expressPath, async (request, response) => {
     const result = await runRoute(context, route, request, response);
     if ('contentType' in route.response) return;
 
@@ -69,9 +69,11 @@ export function createExpressApp(context: ServerContext): Express {
   });
   app.use(express.json({ limit: MAX_JSON_BYTES }));
 
+  const router = Router();
   for (const route of context.modules.flatMap((module) => module.routes)) {
-    registerRoute(app, context, route);
+    registerRoute(router, context, route);
   }
+  app.use(router);
   app.use((request) => {
     throw new NotFoundError('Route', `${request.method} ${request.path}`);
   });

@@ -46,7 +46,7 @@ function describeOperation(route: Route): ZodOpenApiOperationObject {
   };
 }
 
-function describeSocketPayloads(
+function describeServerPayloads(
   schemas: Record<string, z.ZodType>,
 ): Record<string, { description: string; content: ZodOpenApiContentObject }> {
   return Object.fromEntries(
@@ -75,10 +75,10 @@ export function createOpenApiDocument(modules: ServerModule[]): object {
     },
     paths,
     components: {
-      requestBodies: describeSocketPayloads(clientPayloadSchemas),
+      schemas: clientPayloadSchemas,
       securitySchemes: { bearerToken: { type: 'http', scheme: 'bearer' } },
       responses: {
-        ...describeSocketPayloads(serverPayloadSchemas),
+        ...describeServerPayloads(serverPayloadSchemas),
         ProblemResponse: {
           description: 'Failure',
           content: { 'application/problem+json': { schema: problemSchema } },

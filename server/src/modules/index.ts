@@ -9,12 +9,12 @@ import { systemModule } from './system/index.js';
 import { usersModule } from './users/index.js';
 
 export const serverModules: ServerModule[] = [
-  systemModule,
   authModule,
-  usersModule,
-  orgsModule,
-  membersModule,
-  mediaModule,
-  notificationsModule,
   chatModule,
+  mediaModule,
+  membersModule,
+  notificationsModule,
+  orgsModule,
+  systemModule,
+  usersModule,
 ];

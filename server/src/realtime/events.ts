@@ -29,7 +29,7 @@ export interface ServerEventPayloads {
 }
 
 export const clientPayloadSchemas = {
-  SendMessageRequest: sendMessageRequestSchema,
+  SendMessageRequest: sendMessageRequestSchema.meta({ unusedIO: 'input' }),
   ReadMarkRequest: readMarkRequestSchema,
   TypingRequest: typingRequestSchema,
 };

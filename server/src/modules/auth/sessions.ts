@@ -35,11 +35,12 @@ export async function authenticateToken(
     .selectFrom('devices')
     .select(['id', 'userId', 'lastSeenAt'])
     .where('tokenHash', '=', hashSecret(token))
-    .where('lastSeenAt', '>', addMilliseconds(now, -IDLE_TIMEOUT_MS))
     .executeTakeFirst();
   if (!device) throw new UnauthorizedError();
 
-  if (now.getTime() - Date.parse(device.lastSeenAt) > LAST_SEEN_RESOLUTION_MS) {
+  const idleMs = now.getTime() - Date.parse(device.lastSeenAt);
+  if (idleMs >= IDLE_TIMEOUT_MS) throw new UnauthorizedError('token_expired');
+  if (idleMs > LAST_SEEN_RESOLUTION_MS) {
     await db.updateTable('devices').set({ lastSeenAt: now }).where('id', '=', device.id).execute();
   }
   return { ...context, userId: device.userId, deviceId: device.id };
@@ -50,9 +51,12 @@ export async function deleteCurrentSession(context: UserContext): Promise<void> 
   context.runAfterCommit(() => context.publisher.disconnectDevice(context.deviceId));
 }
 
-export async function deleteExpiredSessions({ db, clock }: ServerContext): Promise<void> {
+/** The rows stay: the app keeps unsent edits after `token_expired`, but not after a revocation. */
+export async function clearExpiredPushTokens({ db, clock }: ServerContext): Promise<void> {
   await db
-    .deleteFrom('devices')
+    .updateTable('devices')
+    .set({ pushToken: null })
+    .where('pushToken', 'is not', null)
     .where('lastSeenAt', '<=', addMilliseconds(clock.now(), -IDLE_TIMEOUT_MS))
     .execute();
 }

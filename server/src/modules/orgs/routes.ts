@@ -12,7 +12,7 @@ export const orgRoutes = [
     path: '/orgs',
     operationId: 'listOrgs',
     access: 'user',
-    tags: ['orgs'],
+    tags: ['orgs', 'own-orgs'],
     query: pageQuerySchema,
     response: { status: 200, schema: createPageSchema(orgSchema) },
     handler: (context, { query }) => listOrgs(context, query),

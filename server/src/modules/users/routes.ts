@@ -17,7 +17,7 @@ export const userRoutes = [
     path: '/me',
     operationId: 'updateProfile',
     access: 'user',
-    tags: ['me', 'members'],
+    tags: ['me'],
     body: profileChangesSchema,
     response: { status: 200, schema: userSchema },
     handler: (context, { body }) => updateProfile(context, body),

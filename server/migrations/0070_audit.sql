@@ -1,0 +1,15 @@
+create table audit_entries (
+  id uuid primary key default gen_random_uuid(),
+  org_id uuid not null,
+  actor_id uuid not null,
+  category text not null check (
+    category in ('organization', 'membership', 'approvals', 'attendance', 'payroll', 'website', 'export')
+  ),
+  action text not null,
+  record_id uuid,
+  -- Maps each language to one sentence about the change.
+  summary jsonb not null,
+  created_at timestamptz(3) not null,
+  foreign key (org_id, actor_id) references memberships on delete cascade
+);
+create index on audit_entries (org_id, created_at, id);
