@@ -1,0 +1,18 @@
+import type { AppFeature } from './appFeature';
+import { accountFeature } from './screens/account';
+import { chatFeature } from './screens/chat';
+import { mediaFeature } from './screens/media';
+import { membersFeature } from './screens/members';
+import { notificationsFeature } from './screens/notifications';
+import { orgsFeature } from './screens/orgs';
+import { outboxFeature } from './screens/outbox';
+
+export const APP_FEATURES: AppFeature[] = [
+  accountFeature,
+  chatFeature,
+  mediaFeature,
+  membersFeature,
+  notificationsFeature,
+  orgsFeature,
+  outboxFeature,
+];

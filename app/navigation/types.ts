@@ -1,0 +1,49 @@
+import type {
+  NativeStackNavigationOptions,
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+import type { ComponentType } from 'react';
+import type { AccountParamList } from '../screens/account';
+import type { ChatParamList } from '../screens/chat';
+import type { MediaParamList } from '../screens/media';
+import type { MembersParamList } from '../screens/members';
+import type { NotificationsParamList } from '../screens/notifications';
+import type { OrgsParamList } from '../screens/orgs';
+import type { OutboxParamList } from '../screens/outbox';
+import type { TabName } from './PillTabBar';
+
+type ShellParamList = {
+  SignIn: undefined;
+  SignInCode: { identifier: string };
+  ServerAddress: undefined;
+  AccountLoading: undefined;
+  DisplayName: undefined;
+  Welcome: undefined;
+  Tabs: { screen: TabName } | undefined;
+};
+
+export type RootStackParamList = ShellParamList &
+  AccountParamList &
+  ChatParamList &
+  MediaParamList &
+  MembersParamList &
+  NotificationsParamList &
+  OrgsParamList &
+  OutboxParamList;
+
+export type ScreenName = keyof RootStackParamList;
+export type RootStackScreenProps<Name extends ScreenName> = NativeStackScreenProps<
+  RootStackParamList,
+  Name
+>;
+export type RootNavigation = NativeStackNavigationProp<RootStackParamList>;
+
+export type ScreenDefinitions = {
+  [Name in ScreenName]?: {
+    component: ComponentType<RootStackScreenProps<Name>>;
+    /** Opens the screen for the link `/orgs/{orgId}/<path>`. Link parameters arrive as strings. */
+    path?: string;
+    options?: NativeStackNavigationOptions;
+  };
+};

@@ -1,0 +1,37 @@
+import { getCountries, getCountryCallingCode, isSupportedCountry } from 'libphonenumber-js';
+import type { ReactElement } from 'react';
+import { SelectField } from '@/src/components/form/SelectField';
+import { TextField } from '@/src/components/form/TextField';
+import { useTranslation } from '@/src/i18n';
+import { useGetLocaleOptionsQuery } from '@/src/services/api/generated';
+
+const UNNAMED_REGIONS = getCountries().map((code) => ({ code, name: code }));
+
+/** Edits the form values `regionCode` and `identifier`. */
+export function PhoneFields(): ReactElement {
+  const { t, language } = useTranslation();
+  const regions = useGetLocaleOptionsQuery({ language }).data?.regions ?? UNNAMED_REGIONS;
+  const options = regions.flatMap(({ code, name }) =>
+    isSupportedCountry(code)
+      ? [{ value: code, label: `${name} (+${getCountryCallingCode(code)})` }]
+      : [],
+  );
+
+  return (
+    <>
+      <SelectField
+        name="regionCode"
+        label={t('common.region')}
+        icon="globe-outline"
+        options={options}
+      />
+      <TextField
+        name="identifier"
+        label={t('auth.phoneNumber')}
+        icon="call-outline"
+        inputMode="tel"
+        autoComplete="tel"
+      />
+    </>
+  );
+}

@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { shallowEqual } from 'react-redux';
+import { QuickActionButton } from '@/app/components/QuickActionButton';
+import { useRootNavigation } from '@/app/navigation/useRootNavigation';
+import { EmptyState } from '@/src/components/states/EmptyState';
+import { QueryList } from '@/src/components/states/QueryList';
+import { useConversationList } from '@/src/features/chat/useConversations';
+import { useTranslation } from '@/src/i18n';
+import { useAppSelector } from '@/src/store/hooks';
+import { ConversationRow } from './components/ConversationRow';
+
+export function MessagesSection(): ReactElement {
+  const navigation = useRootNavigation();
+  const { t } = useTranslation();
+  const query = useConversationList();
+  const draftIds = useAppSelector(
+    (state) => Object.keys(state.drafts.byConversationId),
+    shallowEqual,
+  );
+  // Opening a direct chat creates it for both people. It is listed once something has been written.
+  const data = query.data?.filter(
+    ({ id, kind, lastMessage }) => kind === 'group' || lastMessage || draftIds.includes(id),
+  );
+
+  return (
+    <>
+      <QueryList
+        query={{ ...query, data }}
+        renderItem={({ item }) => <ConversationRow conversation={item} />}
+        emptyState={
+          <EmptyState
+            icon="chatbubbles"
+            title={t('chat.empty.title')}
+            hint={t('chat.empty.hint')}
+            action={{ label: t('chat.newChat'), onPress: () => navigation.navigate('NewChat') }}
+          />
+        }
+      />
+      <QuickActionButton />
+    </>
+  );
+}

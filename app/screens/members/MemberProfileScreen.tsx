@@ -1,0 +1,75 @@
+import type { ReactElement } from 'react';
+import { ContactButtons } from '@/app/components/ContactButtons';
+import { useOpenDirectChat } from '@/app/hooks/useOpenDirectChat';
+import type { RootStackScreenProps } from '@/app/navigation/types';
+import { Button } from '@/src/components/Button';
+import { Card } from '@/src/components/Card';
+import { DetailRow } from '@/src/components/DetailRow';
+import { OverlappingAvatar, ProfileHeading } from '@/src/components/screen/ProfileHeading';
+import { Screen } from '@/src/components/screen/Screen';
+import { ScrollContent } from '@/src/components/screen/ScrollContent';
+import { QueryView } from '@/src/components/states/QueryView';
+import { Tag } from '@/src/components/Tag';
+import { describeJob } from '@/src/features/members/memberText';
+import { useCurrentOrg } from '@/src/features/orgs/currentOrg';
+import { useCurrentUser } from '@/src/features/profile/profile';
+import { useTranslation } from '@/src/i18n';
+import { useGetMemberQuery } from '@/src/services/api/generated';
+import { formatPhoneNumber } from '@/src/utils/phoneNumbers';
+
+export function MemberProfileScreen({
+  route,
+}: RootStackScreenProps<'MemberProfile'>): ReactElement {
+  const { t, formatDate } = useTranslation();
+  const org = useCurrentOrg();
+  const user = useCurrentUser();
+  const openDirectChat = useOpenDirectChat();
+  const query = useGetMemberQuery({ orgId: org.id, userId: route.params.userId });
+  const peer =
+    query.data?.status === 'active' && query.data.id !== user.id ? query.data : undefined;
+
+  return (
+    <Screen
+      title={t('members.profile')}
+      headerContent={query.data && <OverlappingAvatar person={query.data} />}
+      footer={
+        peer && (
+          <Button
+            icon="chatbubble"
+            label={t('members.message')}
+            onPress={() => openDirectChat(peer)}
+          />
+        )
+      }
+    >
+      <QueryView query={query}>
+        {(member) => (
+          <ScrollContent onRefresh={query.refetch}>
+            <ProfileHeading
+              name={member.displayName}
+              subtitle={describeJob(member)}
+              tags={
+                member.status === 'left' ? (
+                  <Tag label={t('members.hasLeft')} />
+                ) : (
+                  <Tag
+                    tone="info"
+                    label={t(`members.roles.${member.id === org.ownerId ? 'owner' : member.role}`)}
+                  />
+                )
+              }
+            />
+            <ContactButtons phone={member.phone} email={member.email} />
+            <Card>
+              {member.phone ? (
+                <DetailRow label={t('common.phone')} value={formatPhoneNumber(member.phone)} />
+              ) : null}
+              {member.email ? <DetailRow label={t('common.email')} value={member.email} /> : null}
+              <DetailRow label={t('members.joined')} value={formatDate(member.joinedAt)} />
+            </Card>
+          </ScrollContent>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,81 @@
+import type { ReactElement } from 'react';
+import { Share, StyleSheet, View } from 'react-native';
+import QRCode from 'react-native-qrcode-svg';
+import { AccessDenied } from '@/app/components/AccessDenied';
+import { useCopyText } from '@/app/hooks/useCopyText';
+import { Button } from '@/src/components/Button';
+import { Card } from '@/src/components/Card';
+import { DetailRow } from '@/src/components/DetailRow';
+import { Screen } from '@/src/components/screen/Screen';
+import { ScrollContent } from '@/src/components/screen/ScrollContent';
+import { Typography } from '@/src/components/Typography';
+import { RADII, SPACING } from '@/src/constants/theme';
+import { buildInviteLink } from '@/src/features/links/links';
+import { useCurrentOrg } from '@/src/features/orgs/currentOrg';
+import { formatServerAddress } from '@/src/features/session/serverAddress';
+import { useServices } from '@/src/hooks/useServices';
+import { useTranslation } from '@/src/i18n';
+
+export function InviteScreen(): ReactElement {
+  const { t } = useTranslation();
+  const copyText = useCopyText();
+  const { name, inviteCode } = useCurrentOrg();
+  const { serverUrl } = useServices().session;
+
+  if (!inviteCode) {
+    return (
+      <Screen title={t('orgs.invite.title')}>
+        <AccessDenied />
+      </Screen>
+    );
+  }
+
+  const link = buildInviteLink(serverUrl, inviteCode);
+  const server = formatServerAddress(serverUrl);
+  const message = t('orgs.invite.message', { org: name, server, code: inviteCode, link });
+  return (
+    <Screen
+      title={t('orgs.invite.title')}
+      footer={
+        <Button
+          icon="share-outline"
+          label={t('orgs.invite.share')}
+          onPress={() => Share.share({ message })}
+        />
+      }
+    >
+      <ScrollContent>
+        <Card style={styles.card}>
+          <Typography variant="title" isCentered>
+            {name}
+          </Typography>
+          <View accessible role="img" aria-label={t('orgs.invite.qrCode')} style={styles.qrCode}>
+            <QRCode value={link} size={212} quietZone={SPACING.md} />
+          </View>
+          <Typography variant="secondary" color="secondaryText" isCentered>
+            {t('orgs.invite.hint')}
+          </Typography>
+          <Typography selectable variant="display" isCentered style={styles.code}>
+            {inviteCode.slice(0, 4)} {inviteCode.slice(4)}
+          </Typography>
+          <Button
+            isCompact
+            variant="tinted"
+            icon="copy-outline"
+            label={t('orgs.invite.copy')}
+            onPress={() => copyText(inviteCode)}
+          />
+        </Card>
+        <Card>
+          <DetailRow label={t('auth.server.address')} value={server} />
+        </Card>
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { alignItems: 'center', paddingVertical: SPACING.xl },
+  qrCode: { borderRadius: RADII.control, overflow: 'hidden' },
+  code: { letterSpacing: 2 },
+});

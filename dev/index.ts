@@ -1,0 +1,33 @@
+import './preview.css';
+import { create as createAxiosInstance } from 'axios';
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+import { App } from '@/app/App';
+import type { DeviceServices } from '@/src/services/device/types';
+import { createSocketIoClient } from '@/src/services/realtime/socketIoClient';
+import { browserCredentialStore } from './preview/credentialStore';
+import { BrowserDatePicker } from './preview/DatePicker';
+import { browserFileStore } from './preview/fileStore';
+import { browserMediaPicker } from './preview/mediaPicker';
+import { browserNetworkMonitor } from './preview/networkMonitor';
+import { PhoneFrame } from './preview/PhoneFrame';
+import { browserPushTokenProvider } from './preview/pushTokenProvider';
+import { getPreviewSetting } from './preview/settings';
+
+const device: DeviceServices = {
+  deviceName: 'Browser preview',
+  platform: 'other',
+  credentialStore: browserCredentialStore,
+  crashReporter: { reportError: console.error },
+  networkMonitor: browserNetworkMonitor,
+  mediaPicker: browserMediaPicker,
+  fileStore: browserFileStore,
+  pushTokenProvider: browserPushTokenProvider,
+  createHttpClient: createAxiosInstance,
+  createRealtimeClient: createSocketIoClient,
+  DatePicker: BrowserDatePicker,
+  SafeAreaProvider: PhoneFrame,
+};
+const defaultServerUrl = getPreviewSetting('server') ?? 'http://localhost:4000';
+
+registerRootComponent(() => createElement(App, { device, defaultServerUrl }));

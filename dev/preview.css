@@ -1,0 +1,27 @@
+/* A phone's text input has no focus ring, grows with its text, and its scrollbars take no space. */
+input,
+textarea {
+  outline: none;
+}
+
+textarea {
+  field-sizing: content;
+}
+
+* {
+  scrollbar-width: none;
+}
+
+div:has(+ input[role='switch']) {
+  background-color: white !important;
+}
+
+body {
+  background: #d8dde6;
+}
+
+#root {
+  max-width: 430px;
+  margin: 0 auto;
+  overflow: hidden;
+}

@@ -1,0 +1,62 @@
+import { View } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+const PHONE_METRICS = {
+  frame: { x: 0, y: 0, width: 390, height: 844 },
+  insets: { top: 47, bottom: 34, left: 0, right: 0 },
+};
+
+export function createFakeFileStore() {
+  const files = new Map();
+  function listPaths(directoryPath) {
+    return [...files.keys()].filter((path) => path.startsWith(`${directoryPath}/`));
+  }
+
+  return {
+    files,
+    async importFile(sourceUri, path) {
+      files.set(path, sourceUri);
+      return `file:///${path}`;
+    },
+    listFiles: async (directoryPath) =>
+      listPaths(directoryPath).map((path) => ({
+        name: path.split('/').at(-1),
+        uri: `file:///${path}`,
+      })),
+    readText: async (path) => files.get(path) ?? null,
+    writeText: async (path, text) => files.set(path, text),
+    deleteFile: async (path) => files.delete(path),
+    deleteDirectory: async (directoryPath) =>
+      listPaths(directoryPath).forEach((path) => files.delete(path)),
+    appendFilePart: async (form, { uri }) => form.append('file', uri),
+    shareRemoteFile: jest.fn(async () => {}),
+    clearCaches: jest.fn(async () => {}),
+  };
+}
+
+/** The device services other than the network ones. */
+export function createFakeDevice() {
+  const credentials = new Map();
+  return {
+    deviceName: 'Test phone',
+    platform: 'ios',
+    credentialStore: {
+      getItem: async (key) => credentials.get(key) ?? null,
+      setItem: async (key, value) => credentials.set(key, value),
+      removeItem: async (key) => credentials.delete(key),
+    },
+    crashReporter: { reportError: jest.fn(console.error) },
+    mediaPicker: { takePhoto: jest.fn(), pickPhotos: jest.fn(), pickDocuments: jest.fn() },
+    fileStore: createFakeFileStore(),
+    pushTokenProvider: {
+      getPermission: jest.fn(async () => 'granted'),
+      requestToken: jest.fn(async () => null),
+      subscribeToTaps: jest.fn(() => () => {}),
+      setBadgeCount: jest.fn(async () => {}),
+      dismissAll: jest.fn(async () => {}),
+    },
+    // Pick a date with `fireEvent(screen.getByTestId('date-picker'), 'confirm', date)`.
+    DatePicker: (props) => props.isVisible && <View testID="date-picker" {...props} />,
+    SafeAreaProvider: (props) => <SafeAreaProvider initialMetrics={PHONE_METRICS} {...props} />,
+  };
+}

@@ -1,0 +1,50 @@
+import 'react-native-gesture-handler/jestSetup';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { configure } from '@testing-library/react-native';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+jest.mock('react-native-reanimated', () => jest.requireActual('react-native-reanimated/mock'));
+jest.mock('expo-crypto', () => ({
+  ...jest.requireActual('expo-crypto'),
+  randomUUID: jest.requireActual('node:crypto').randomUUID,
+}));
+jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
+jest.mock('expo-localization', () => {
+  const locales = [
+    {
+      languageCode: 'en',
+      languageTag: 'en-US',
+      regionCode: 'US',
+      currencyCode: 'USD',
+      decimalSeparator: '.',
+    },
+  ];
+  const calendars = [{ timeZone: 'UTC', uses24hourClock: true }];
+  return {
+    getLocales: () => locales,
+    useLocales: () => locales,
+    getCalendars: () => calendars,
+    useCalendars: () => calendars,
+  };
+});
+// FlashList's own jestSetup.js mocks these measurements too, but also replaces FlashList by undefined.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 700 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 700 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 50 }),
+}));
+
+// Time is simulated: `findBy…` and `waitFor` advance it by up to this much.
+configure({ asyncUtilTimeout: 15_000 });
+
+beforeEach(async () => {
+  jest.useFakeTimers({ now: new Date('2027-01-08T09:41:00Z') });
+  await AsyncStorage.clear();
+});

@@ -1,0 +1,21 @@
+import account from './account.json';
+import auth from './auth.json';
+import chat from './chat.json';
+import common from './common.json';
+import media from './media.json';
+import members from './members.json';
+import notifications from './notifications.json';
+import orgs from './orgs.json';
+import outbox from './outbox.json';
+
+export const en = {
+  account,
+  auth,
+  chat,
+  common,
+  media,
+  members,
+  notifications,
+  orgs,
+  outbox,
+};

@@ -1,0 +1,59 @@
+import { useContext, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SPACING } from '@/src/constants/theme';
+import { createThemedStyles } from '@/src/hooks/useTheme';
+import { Column } from '../Layout';
+import { HeaderPanel } from './HeaderPanel';
+import { ScreenSlotsContext } from './ScreenSlots';
+import { TitleBar, type TitleBarProps } from './TitleBar';
+
+export interface ScreenProps extends TitleBarProps {
+  /** Shown in the header panel, under the title. */
+  headerContent?: ReactNode;
+  /** A fixed bar of buttons, which stays above the keyboard. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** A screen that is pushed over the tabs. Its child is a `ScrollContent`, `QueryView` or `QueryList`. */
+export function Screen({
+  headerContent,
+  footer,
+  children,
+  ...titleBarProps
+}: ScreenProps): ReactElement {
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  const { banner } = useContext(ScreenSlotsContext);
+
+  return (
+    <Column isFlexible>
+      <HeaderPanel>
+        <TitleBar {...titleBarProps} />
+        {headerContent}
+      </HeaderPanel>
+      {banner}
+      <Column isFlexible>{children}</Column>
+      {footer && (
+        <KeyboardStickyView offset={{ opened: Math.max(bottom - SPACING.md, 0) }}>
+          <View style={[styles.footer, { paddingBottom: Math.max(bottom, SPACING.md) }]}>
+            {footer}
+          </View>
+        </KeyboardStickyView>
+      )}
+    </Column>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  footer: {
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.fill,
+    backgroundColor: colors.surface,
+  },
+}));

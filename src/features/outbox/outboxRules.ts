@@ -1,0 +1,65 @@
+import { isRefusal, type ApiError } from '@/src/services/api/apiError';
+import type { OutboxEntry } from './types';
+
+const MAX_ATTEMPT_COUNT = 3;
+const BASE_RETRY_DELAY_MS = 1000;
+
+/** The first unsent entry of each ordering key, unless it has failed. Failed messages are skipped. */
+export function findSendableEntries(entries: OutboxEntry[]): OutboxEntry[] {
+  const firstEntries = new Map<string, OutboxEntry>();
+  for (const entry of entries) {
+    const isFailedMessage = entry.status === 'failed' && entry.operation.type === 'message';
+    if (entry.status === 'sent' || isFailedMessage || firstEntries.has(entry.orderingKey)) continue;
+    firstEntries.set(entry.orderingKey, entry);
+  }
+  return [...firstEntries.values()].filter((entry) => entry.status === 'pending');
+}
+
+export function recordFailure(entry: OutboxEntry, error: ApiError, isOnline: boolean): OutboxEntry {
+  if (isRefusal(error)) return { ...entry, status: 'failed', mayBeApplied: false, error };
+  // Neither time offline nor a refused token uses up an attempt.
+  if (!isOnline || error.code === 'network' || error.status === 401) return { ...entry, error };
+
+  const attemptCount = entry.attemptCount + 1;
+  const status = attemptCount < MAX_ATTEMPT_COUNT ? 'pending' : 'failed';
+  return { ...entry, attemptCount, status, error };
+}
+
+export function getRetryDelayMs({ attemptCount, error }: OutboxEntry): number {
+  if (error?.retryAfterSeconds) return error.retryAfterSeconds * 1000;
+  return BASE_RETRY_DELAY_MS * 2 ** Math.max(attemptCount, 1);
+}
+
+/** A file that is too large stays too large. */
+export function canRetryEntry({ status, error }: OutboxEntry): boolean {
+  return status === 'failed' && error?.status !== 413;
+}
+
+/**
+ * Combines two saves of one record, or returns null when both must be sent. An edit also merges
+ * into a refused create, which is how the user corrects it.
+ */
+export function mergeEntries(previous: OutboxEntry, next: OutboxEntry): OutboxEntry | null {
+  if (previous.operation.type !== 'http' || next.operation.type !== 'http') return null;
+  if (previous.mayBeApplied || previous.change.recordId !== next.change.recordId) return null;
+
+  const { request } = previous.operation;
+  const { method = '', url, body } = next.operation.request;
+  const isRepeatedSave = request.method === method && request.url === url;
+  const correctsCreate =
+    previous.status === 'failed' &&
+    previous.change.type === 'create' &&
+    url === `${request.url}/${next.change.recordId}`;
+  if (!['PATCH', 'PUT'].includes(method) || !(isRepeatedSave || correctsCreate)) return null;
+
+  return {
+    ...next,
+    id: previous.id,
+    position: previous.position,
+    operation: {
+      ...previous.operation,
+      request: { ...request, body: { ...request.body, ...body } },
+    },
+    change: { ...previous.change, fields: { ...previous.change.fields, ...next.change.fields } },
+  };
+}

@@ -1,0 +1,853 @@
+import { baseApi as api } from "./baseApi";
+export const addTagTypes = [
+  "conversations",
+  "members",
+  "messages",
+  "read-marks",
+  "notifications",
+  "orgs",
+  "own-orgs",
+  "me",
+] as const;
+const injectedRtkApi = api
+  .enhanceEndpoints({
+    addTagTypes,
+  })
+  .injectEndpoints({
+    endpoints: (build) => ({
+      getSignInMethods: build.query<
+        GetSignInMethodsApiResponse,
+        GetSignInMethodsApiArg
+      >({
+        query: () => ({ url: `/auth/methods` }),
+        providesTags: [],
+      }),
+      sendSignInCode: build.mutation<
+        SendSignInCodeApiResponse,
+        SendSignInCodeApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/auth/code`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: [],
+      }),
+      verifySignInCode: build.mutation<
+        VerifySignInCodeApiResponse,
+        VerifySignInCodeApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/auth/verify`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: [],
+      }),
+      deleteSession: build.mutation<
+        DeleteSessionApiResponse,
+        DeleteSessionApiArg
+      >({
+        query: () => ({ url: `/auth/session`, method: "DELETE" }),
+        invalidatesTags: [],
+      }),
+      listConversations: build.query<
+        ListConversationsApiResponse,
+        ListConversationsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/conversations`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["conversations"],
+      }),
+      createConversation: build.mutation<
+        CreateConversationApiResponse,
+        CreateConversationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/conversations`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["conversations"],
+      }),
+      getConversation: build.query<
+        GetConversationApiResponse,
+        GetConversationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/conversations/${queryArg.conversationId}`,
+        }),
+        providesTags: ["conversations"],
+      }),
+      updateConversation: build.mutation<
+        UpdateConversationApiResponse,
+        UpdateConversationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/conversations/${queryArg.conversationId}`,
+          method: "PATCH",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["conversations"],
+      }),
+      listParticipants: build.query<
+        ListParticipantsApiResponse,
+        ListParticipantsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/conversations/${queryArg.conversationId}/members`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            searchText: queryArg.searchText,
+          },
+        }),
+        providesTags: ["conversations", "members"],
+      }),
+      addGroupMembers: build.mutation<
+        AddGroupMembersApiResponse,
+        AddGroupMembersApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/conversations/${queryArg.conversationId}/members`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["conversations"],
+      }),
+      removeGroupMember: build.mutation<
+        RemoveGroupMemberApiResponse,
+        RemoveGroupMemberApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/conversations/${queryArg.conversationId}/members/${queryArg.userId}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["conversations"],
+      }),
+      listMessages: build.query<ListMessagesApiResponse, ListMessagesApiArg>({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/conversations/${queryArg.conversationId}/messages`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            beforeSequenceNumber: queryArg.beforeSequenceNumber,
+            afterSequenceNumber: queryArg.afterSequenceNumber,
+            afterRevision: queryArg.afterRevision,
+          },
+        }),
+        providesTags: ["messages"],
+      }),
+      listSharedMedia: build.query<
+        ListSharedMediaApiResponse,
+        ListSharedMediaApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/conversations/${queryArg.conversationId}/shared-media`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            kind: queryArg.kind,
+          },
+        }),
+        providesTags: ["messages"],
+      }),
+      editMessage: build.mutation<EditMessageApiResponse, EditMessageApiArg>({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/conversations/${queryArg.conversationId}/messages/${queryArg.messageId}`,
+          method: "PATCH",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["messages"],
+      }),
+      recallMessage: build.mutation<
+        RecallMessageApiResponse,
+        RecallMessageApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/conversations/${queryArg.conversationId}/messages/${queryArg.messageId}/recall`,
+          method: "POST",
+        }),
+        invalidatesTags: ["messages"],
+      }),
+      setReaction: build.mutation<SetReactionApiResponse, SetReactionApiArg>({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/conversations/${queryArg.conversationId}/messages/${queryArg.messageId}/reactions/${queryArg["type"]}`,
+          method: "PUT",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["messages"],
+      }),
+      listMessageReaders: build.query<
+        ListMessageReadersApiResponse,
+        ListMessageReadersApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/conversations/${queryArg.conversationId}/messages/${queryArg.messageId}/readers`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            searchText: queryArg.searchText,
+          },
+        }),
+        providesTags: ["read-marks"],
+      }),
+      uploadFile: build.mutation<UploadFileApiResponse, UploadFileApiArg>({
+        query: (queryArg) => ({
+          url: `/files`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: [],
+      }),
+      downloadFile: build.query<DownloadFileApiResponse, DownloadFileApiArg>({
+        query: (queryArg) => ({ url: `/files/${queryArg.mediaId}` }),
+        providesTags: [],
+      }),
+      downloadThumbnail: build.query<
+        DownloadThumbnailApiResponse,
+        DownloadThumbnailApiArg
+      >({
+        query: (queryArg) => ({ url: `/files/${queryArg.mediaId}/thumbnail` }),
+        providesTags: [],
+      }),
+      listMembers: build.query<ListMembersApiResponse, ListMembersApiArg>({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/members`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            searchText: queryArg.searchText,
+            role: queryArg.role,
+          },
+        }),
+        providesTags: ["members"],
+      }),
+      getMember: build.query<GetMemberApiResponse, GetMemberApiArg>({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/members/${queryArg.userId}`,
+        }),
+        providesTags: ["members"],
+      }),
+      listNotifications: build.query<
+        ListNotificationsApiResponse,
+        ListNotificationsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/notifications`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["notifications"],
+      }),
+      updateNotification: build.mutation<
+        UpdateNotificationApiResponse,
+        UpdateNotificationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/notifications/${queryArg.notificationId}`,
+          method: "PATCH",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["notifications"],
+      }),
+      getInbox: build.query<GetInboxApiResponse, GetInboxApiArg>({
+        query: () => ({ url: `/me/inbox` }),
+        providesTags: ["notifications"],
+      }),
+      markInboxRead: build.mutation<
+        MarkInboxReadApiResponse,
+        MarkInboxReadApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/inbox`,
+          method: "PATCH",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["notifications"],
+      }),
+      setPushToken: build.mutation<SetPushTokenApiResponse, SetPushTokenApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/me/push-token`,
+            method: "PUT",
+            body: queryArg.body,
+          }),
+          invalidatesTags: [],
+        },
+      ),
+      listOrgs: build.query<ListOrgsApiResponse, ListOrgsApiArg>({
+        query: (queryArg) => ({
+          url: `/orgs`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["orgs", "own-orgs"],
+      }),
+      createOrg: build.mutation<CreateOrgApiResponse, CreateOrgApiArg>({
+        query: (queryArg) => ({
+          url: `/orgs`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["orgs"],
+      }),
+      joinOrg: build.mutation<JoinOrgApiResponse, JoinOrgApiArg>({
+        query: (queryArg) => ({
+          url: `/orgs/join`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["orgs"],
+      }),
+      getOrg: build.query<GetOrgApiResponse, GetOrgApiArg>({
+        query: (queryArg) => ({ url: `/orgs/${queryArg.orgId}` }),
+        providesTags: ["orgs"],
+      }),
+      getLocaleOptions: build.query<
+        GetLocaleOptionsApiResponse,
+        GetLocaleOptionsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/locale-options`,
+          params: {
+            language: queryArg.language,
+          },
+        }),
+        providesTags: [],
+      }),
+      getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
+        query: () => ({ url: `/health` }),
+        providesTags: [],
+      }),
+      getProfile: build.query<GetProfileApiResponse, GetProfileApiArg>({
+        query: () => ({ url: `/me` }),
+        providesTags: ["me"],
+      }),
+      updateProfile: build.mutation<
+        UpdateProfileApiResponse,
+        UpdateProfileApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me`,
+          method: "PATCH",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["me"],
+      }),
+    }),
+    overrideExisting: false,
+  });
+export { injectedRtkApi as api };
+export type GetSignInMethodsApiResponse =
+  /** status 200 Success */ SignInMethods;
+export type GetSignInMethodsApiArg = void;
+export type SendSignInCodeApiResponse = unknown;
+export type SendSignInCodeApiArg = {
+  body: {
+    identifier: string;
+    language?: Language;
+  };
+};
+export type VerifySignInCodeApiResponse = /** status 200 Success */ Session;
+export type VerifySignInCodeApiArg = {
+  body: {
+    identifier: string;
+    language?: Language;
+    code: string;
+    deviceName?: string;
+    platform?: DevicePlatform;
+  };
+};
+export type DeleteSessionApiResponse = unknown;
+export type DeleteSessionApiArg = void;
+export type ListConversationsApiResponse = /** status 200 Success */ {
+  items: Conversation[];
+  nextCursor: string | null;
+};
+export type ListConversationsApiArg = {
+  orgId: string;
+  cursor?: string;
+  limit?: number;
+};
+export type CreateConversationApiResponse =
+  /** status 201 Success */ Conversation;
+export type CreateConversationApiArg = {
+  orgId: string;
+  body: {
+    /** Ignored for a direct conversation. */
+    id?: string;
+    kind: "direct" | "group";
+    memberIds: string[];
+    title?: string;
+  };
+};
+export type GetConversationApiResponse = /** status 200 Success */ Conversation;
+export type GetConversationApiArg = {
+  orgId: string;
+  conversationId: string;
+};
+export type UpdateConversationApiResponse =
+  /** status 200 Success */ Conversation;
+export type UpdateConversationApiArg = {
+  orgId: string;
+  conversationId: string;
+  body: {
+    title?: string;
+    isPinned?: boolean;
+    isMuted?: boolean;
+  };
+};
+export type ListParticipantsApiResponse = /** status 200 Success */ {
+  items: UserSummary[];
+  nextCursor: string | null;
+  totalCount: number;
+};
+export type ListParticipantsApiArg = {
+  orgId: string;
+  conversationId: string;
+  cursor?: string;
+  limit?: number;
+  searchText?: string;
+};
+export type AddGroupMembersApiResponse = unknown;
+export type AddGroupMembersApiArg = {
+  orgId: string;
+  conversationId: string;
+  body: {
+    memberIds: string[];
+  };
+};
+export type RemoveGroupMemberApiResponse = unknown;
+export type RemoveGroupMemberApiArg = {
+  orgId: string;
+  conversationId: string;
+  userId: string;
+};
+export type ListMessagesApiResponse = /** status 200 Success */ MessagePage;
+export type ListMessagesApiArg = {
+  orgId: string;
+  conversationId: string;
+  cursor?: string;
+  limit?: number;
+  beforeSequenceNumber?: number;
+  /** Lists oldest first. */
+  afterSequenceNumber?: number;
+  /** Lists in revision order. */
+  afterRevision?: number;
+};
+export type ListSharedMediaApiResponse = /** status 200 Success */ {
+  items: Message[];
+  nextCursor: string | null;
+};
+export type ListSharedMediaApiArg = {
+  orgId: string;
+  conversationId: string;
+  cursor?: string;
+  limit?: number;
+  kind?: "image" | "file";
+};
+export type EditMessageApiResponse = /** status 200 Success */ Message;
+export type EditMessageApiArg = {
+  orgId: string;
+  conversationId: string;
+  messageId: string;
+  body: {
+    text: string;
+  };
+};
+export type RecallMessageApiResponse = /** status 200 Success */ Message;
+export type RecallMessageApiArg = {
+  orgId: string;
+  conversationId: string;
+  messageId: string;
+};
+export type SetReactionApiResponse = /** status 200 Success */ Message;
+export type SetReactionApiArg = {
+  orgId: string;
+  conversationId: string;
+  messageId: string;
+  type: ReactionType;
+  body: {
+    isSelected?: boolean;
+  };
+};
+export type ListMessageReadersApiResponse = /** status 200 Success */ {
+  items: UserSummary[];
+  nextCursor: string | null;
+  totalCount: number;
+};
+export type ListMessageReadersApiArg = {
+  orgId: string;
+  conversationId: string;
+  messageId: string;
+  cursor?: string;
+  limit?: number;
+  searchText?: string;
+};
+export type UploadFileApiResponse = /** status 201 Success */ Attachment;
+export type UploadFileApiArg = {
+  body: {
+    id?: string;
+    /** Absent for an avatar. */
+    orgId?: string;
+    fileName: string;
+    /** Stores an image byte for byte, with its metadata. */
+    keepOriginal?: string;
+    file: Blob;
+  };
+};
+export type DownloadFileApiResponse = /** status 200 Success */ Blob;
+export type DownloadFileApiArg = {
+  mediaId: string;
+};
+export type DownloadThumbnailApiResponse = /** status 200 Success */ Blob;
+export type DownloadThumbnailApiArg = {
+  mediaId: string;
+};
+export type ListMembersApiResponse = /** status 200 Success */ {
+  items: Member[];
+  nextCursor: string | null;
+  totalCount: number;
+};
+export type ListMembersApiArg = {
+  orgId: string;
+  cursor?: string;
+  limit?: number;
+  searchText?: string;
+  role?: Role;
+};
+export type GetMemberApiResponse = /** status 200 Success */ Member;
+export type GetMemberApiArg = {
+  orgId: string;
+  userId: string;
+};
+export type ListNotificationsApiResponse = /** status 200 Success */ {
+  items: Notification[];
+  nextCursor: string | null;
+};
+export type ListNotificationsApiArg = {
+  cursor?: string;
+  limit?: number;
+};
+export type UpdateNotificationApiResponse = unknown;
+export type UpdateNotificationApiArg = {
+  notificationId: string;
+  body: {
+    isRead: boolean;
+  };
+};
+export type GetInboxApiResponse = /** status 200 Success */ {
+  unreadCount: number;
+};
+export type GetInboxApiArg = void;
+export type MarkInboxReadApiResponse = unknown;
+export type MarkInboxReadApiArg = {
+  body: {
+    readUntil: string;
+  };
+};
+export type SetPushTokenApiResponse = unknown;
+export type SetPushTokenApiArg = {
+  body: {
+    pushToken: string;
+    platform: DevicePlatform;
+  };
+};
+export type ListOrgsApiResponse = /** status 200 Success */ {
+  items: Org[];
+  nextCursor: string | null;
+};
+export type ListOrgsApiArg = {
+  cursor?: string;
+  limit?: number;
+};
+export type CreateOrgApiResponse = /** status 201 Success */ Org;
+export type CreateOrgApiArg = {
+  body: {
+    id?: string;
+    name: string;
+    type: OrgType;
+    timeZone?: string;
+    currencyCode?: string;
+    regionCode?: string;
+  };
+};
+export type JoinOrgApiResponse = /** status 200 Success */ Org;
+export type JoinOrgApiArg = {
+  body: {
+    inviteCode: string;
+  };
+};
+export type GetOrgApiResponse = /** status 200 Success */ Org;
+export type GetOrgApiArg = {
+  orgId: string;
+};
+export type GetLocaleOptionsApiResponse =
+  /** status 200 Success */ LocaleOptions;
+export type GetLocaleOptionsApiArg = {
+  language?: Language;
+};
+export type GetHealthApiResponse = /** status 200 Success */ {
+  status: string;
+};
+export type GetHealthApiArg = void;
+export type GetProfileApiResponse = /** status 200 Success */ User;
+export type GetProfileApiArg = void;
+export type UpdateProfileApiResponse = /** status 200 Success */ User;
+export type UpdateProfileApiArg = {
+  body: {
+    displayName?: string;
+    avatarUrl?: string | null;
+    language?: Language;
+  };
+};
+export type SignInMethods = {
+  email: boolean;
+  phone: boolean;
+};
+export type FieldError = {
+  field: string;
+  code: string;
+  detail: string;
+};
+export type Problem = {
+  status: number;
+  code: string;
+  detail: string;
+  errors?: FieldError[];
+  retryAfterSeconds?: number;
+  /** Values for the message that a client shows for `code`. */
+  params?: {
+    [key: string]: string | number;
+  };
+};
+export type Language = "en" | "zh";
+export type User = {
+  id: string;
+  displayName: string;
+  avatarUrl: string | null;
+  email: string | null;
+  phone: string | null;
+  language: Language;
+  createdAt: string;
+};
+export type Session = {
+  token: string;
+  user: User;
+};
+export type DevicePlatform = "ios" | "android" | "other";
+export type UserSummary = {
+  id: string;
+  displayName: string;
+  avatarUrl: string | null;
+};
+export type MessageKind =
+  "text" | "image" | "file" | "notice" | "note" | "red_packet";
+export type Attachment = {
+  id: string;
+  url: string;
+  name: string;
+  mime: string;
+  size: number;
+  /** Set for an image with `{url}/thumbnail`. */
+  width: number | null;
+  height: number | null;
+  /** An image whose metadata has been removed. */
+  isPhoto: boolean;
+};
+export type NoticeCard = {
+  kind: "notice";
+  action: "created" | "renamed" | "added" | "removed" | "left";
+  /** Members affected. `mentions` has the first few. */
+  memberCount: number;
+};
+export type MessageCard =
+  | NoticeCard
+  | {
+      kind: "note";
+      title: string;
+    }
+  | {
+      kind: "red_packet";
+      redPacketId: string;
+    };
+export type Quote = {
+  sequenceNumber: number;
+  sender: UserSummary;
+  kind: MessageKind;
+  text: string;
+  attachment: Attachment | null;
+  isRecalled: boolean;
+};
+export type ReactionType =
+  "like" | "love" | "smile" | "sad" | "done" | "question";
+export type Reaction = {
+  type: ReactionType;
+  userIds: string[];
+};
+export type Message = {
+  id: string;
+  orgId: string;
+  conversationId: string;
+  senderId: string;
+  sender: UserSummary;
+  clientId: string;
+  sequenceNumber: number;
+  revision: number;
+  kind: MessageKind;
+  text: string;
+  attachment: Attachment | null;
+  card: MessageCard | null;
+  quoteId: string | null;
+  quote: Quote | null;
+  mentions: UserSummary[];
+  reactions: Reaction[];
+  sentAt: string;
+  editedAt: string | null;
+  isRecalled: boolean;
+  /** The server sets `sent`. */
+  status: "pending" | "sent" | "failed";
+};
+export type Conversation = {
+  id: string;
+  orgId: string;
+  kind: "direct" | "group";
+  title: string | null;
+  memberIds: string[];
+  /** Up to 3 other participants. */
+  peers: UserSummary[];
+  managerId: string | null;
+  lastMessage: Message | null;
+  lastMessageAt: string;
+  lastText: string;
+  /** The first message the caller may read. */
+  firstSequenceNumber: number;
+  lastSequenceNumber: number;
+  lastReadSequenceNumber: number;
+  revision: number;
+  unreadCount: number;
+  unreadMentionCount: number;
+  isPinned: boolean;
+  isMuted: boolean;
+  canManage: boolean;
+  canSend: boolean;
+};
+export type MessagePage = {
+  items: Message[];
+  nextCursor: string | null;
+  revision: number;
+  lastSequenceNumber: number;
+};
+export type Role = "admin" | "editor" | "member";
+export type Member = {
+  id: string;
+  displayName: string;
+  avatarUrl: string | null;
+  orgId: string;
+  /** Equal to `id`. */
+  userId: string;
+  email: string | null;
+  phone: string | null;
+  role: Role;
+  position: string | null;
+  status: "active" | "left";
+  joinedAt: string;
+};
+export type NotificationCategory =
+  | "messages"
+  | "tasks"
+  | "approvals"
+  | "news"
+  | "circles"
+  | "attendance"
+  | "wallet"
+  | "schedule"
+  | "organization";
+export type LocalizedText = {
+  en: string;
+  zh: string;
+};
+export type Notification = {
+  orgId: string;
+  category: NotificationCategory;
+  title: LocalizedText;
+  body: LocalizedText;
+  /** The app path of the record, under `/orgs/{orgId}/`. */
+  link: string;
+  id: string;
+  orgName: string;
+  isRead: boolean;
+  createdAt: string;
+};
+export type OrgType = "company" | "association" | "school" | "family";
+export type Org = {
+  id: string;
+  name: string;
+  type: OrgType;
+  /** Null unless the caller is an admin. */
+  inviteCode: string | null;
+  ownerId: string;
+  timeZone: string;
+  currencyCode: string;
+  regionCode: string;
+  createdAt: string;
+  role: Role;
+  /** In a muted conversation only mentions count. */
+  unreadCount: number;
+};
+export type NamedCode = {
+  code: string;
+  name: string;
+};
+export type LocaleOptions = {
+  timeZones: string[];
+  currencies: NamedCode[];
+  regions: NamedCode[];
+};
+export const {
+  useGetSignInMethodsQuery,
+  useSendSignInCodeMutation,
+  useVerifySignInCodeMutation,
+  useDeleteSessionMutation,
+  useListConversationsQuery,
+  useCreateConversationMutation,
+  useGetConversationQuery,
+  useUpdateConversationMutation,
+  useListParticipantsQuery,
+  useAddGroupMembersMutation,
+  useRemoveGroupMemberMutation,
+  useListMessagesQuery,
+  useListSharedMediaQuery,
+  useEditMessageMutation,
+  useRecallMessageMutation,
+  useSetReactionMutation,
+  useListMessageReadersQuery,
+  useUploadFileMutation,
+  useDownloadFileQuery,
+  useDownloadThumbnailQuery,
+  useListMembersQuery,
+  useGetMemberQuery,
+  useListNotificationsQuery,
+  useUpdateNotificationMutation,
+  useGetInboxQuery,
+  useMarkInboxReadMutation,
+  useSetPushTokenMutation,
+  useListOrgsQuery,
+  useCreateOrgMutation,
+  useJoinOrgMutation,
+  useGetOrgQuery,
+  useGetLocaleOptionsQuery,
+  useGetHealthQuery,
+  useGetProfileQuery,
+  useUpdateProfileMutation,
+} = injectedRtkApi;

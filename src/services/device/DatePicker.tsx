@@ -1,0 +1,22 @@
+import { useContext, type ReactElement } from 'react';
+import DateTimePickerModal from 'react-native-modal-datetime-picker';
+import { ColorSchemeContext } from '@/src/hooks/useTheme';
+import { useTranslation } from '@/src/i18n';
+import type { DatePickerProps } from './types';
+
+export function NativeDatePicker({ value, ...props }: DatePickerProps): ReactElement {
+  const { t, language } = useTranslation();
+  const colorScheme = useContext(ColorSchemeContext);
+
+  return (
+    <DateTimePickerModal
+      {...props}
+      date={value}
+      locale={language}
+      isDarkModeEnabled={colorScheme === 'dark'}
+      themeVariant={colorScheme}
+      confirmTextIOS={t('common.done')}
+      cancelTextIOS={t('common.cancel')}
+    />
+  );
+}

@@ -1,0 +1,80 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
+import { shareAsync } from 'expo-sharing';
+import { generateId } from '@/src/utils/ids';
+import type { FileStore } from './types';
+
+declare global {
+  interface FormData {
+    /** React Native streams a part of this shape from disk. */
+    append(name: string, value: { uri: string; name: string; type: string }): void;
+  }
+}
+
+const SHARED_DIRECTORY_NAME = 'SharedFiles';
+const CACHE_DIRECTORY_NAMES = [
+  SHARED_DIRECTORY_NAME,
+  'DocumentPicker',
+  'ImagePicker',
+  'ImageManipulator',
+];
+
+function createParentDirectory(file: File): File {
+  file.parentDirectory.create({ intermediates: true, idempotent: true });
+  return file;
+}
+
+function deleteIfPresent(entry: File | Directory): void {
+  if (entry.exists) entry.delete();
+}
+
+/** Another user chose the name, so it must not be able to name a directory. */
+function sanitizeFileName(name: string): string {
+  return name.replace(/[/\\:%#?]|^\.+/g, '_');
+}
+
+export const nativeFileStore: FileStore = {
+  async importFile(sourceUri, path) {
+    const destination = createParentDirectory(new File(Paths.document, path));
+    await new File(sourceUri).copy(destination);
+    return destination.uri;
+  },
+
+  async listFiles(directoryPath) {
+    const directory = new Directory(Paths.document, directoryPath);
+    return directory.exists ? directory.list().map(({ name, uri }) => ({ name, uri })) : [];
+  },
+
+  async readText(path) {
+    const file = new File(Paths.document, path);
+    return file.exists ? file.text() : null;
+  },
+
+  async writeText(path, text) {
+    createParentDirectory(new File(Paths.document, path)).write(text);
+  },
+
+  async deleteFile(path) {
+    deleteIfPresent(new File(Paths.document, path));
+  },
+
+  async deleteDirectory(directoryPath) {
+    deleteIfPresent(new Directory(Paths.document, directoryPath));
+  },
+
+  async appendFilePart(form, { uri, mime }) {
+    // The part's name would be percent-encoded, so the real one goes in the `fileName` field.
+    form.append('file', { uri, name: 'upload', type: mime });
+  },
+
+  async shareRemoteFile(url, headers, { name, mime }) {
+    const file = new File(Paths.cache, SHARED_DIRECTORY_NAME, generateId(), sanitizeFileName(name));
+    await File.downloadFileAsync(url, createParentDirectory(file), { headers });
+    await shareAsync(file.uri, { mimeType: mime, dialogTitle: name });
+  },
+
+  async clearCaches() {
+    for (const name of CACHE_DIRECTORY_NAMES) deleteIfPresent(new Directory(Paths.cache, name));
+    await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
+  },
+};

@@ -1,0 +1,30 @@
+import { create as createAxiosInstance } from 'axios';
+import { modelName } from 'expo-device';
+import { Platform } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { createSocketIoClient } from '../realtime/socketIoClient';
+import { createSentryCrashReporter } from './crashReporter';
+import { secureCredentialStore } from './credentialStore';
+import { NativeDatePicker } from './DatePicker';
+import { nativeFileStore } from './fileStore';
+import { nativeMediaPicker } from './mediaPicker';
+import { createNetworkMonitor } from './networkMonitor';
+import { nativePushTokenProvider } from './pushTokenProvider';
+import type { DeviceServices } from './types';
+
+export function createNativeServices(): DeviceServices {
+  return {
+    deviceName: modelName ?? '',
+    platform: Platform.OS === 'ios' ? 'ios' : 'android',
+    credentialStore: secureCredentialStore,
+    crashReporter: createSentryCrashReporter(process.env.EXPO_PUBLIC_SENTRY_DSN),
+    networkMonitor: createNetworkMonitor(),
+    mediaPicker: nativeMediaPicker,
+    fileStore: nativeFileStore,
+    pushTokenProvider: nativePushTokenProvider,
+    createHttpClient: createAxiosInstance,
+    createRealtimeClient: createSocketIoClient,
+    DatePicker: NativeDatePicker,
+    SafeAreaProvider,
+  };
+}

@@ -1,0 +1,54 @@
+import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+import type { PushTokenProvider } from './types';
+
+function findLink({ notification }: Notifications.NotificationResponse): unknown {
+  const { content, trigger } = notification.request;
+  // On iOS the custom keys of a plain APNs push appear only in the trigger's payload.
+  return (
+    content.data?.link ?? (trigger && 'payload' in trigger ? trigger.payload?.link : undefined)
+  );
+}
+
+export const nativePushTokenProvider: PushTokenProvider = {
+  async getPermission() {
+    const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+    if (granted) return 'granted';
+    return canAskAgain ? 'undetermined' : 'denied';
+  },
+
+  async requestToken(channelName) {
+    // Android shows the permission prompt only once the app has a channel.
+    if (Platform.OS === 'android') {
+      const importance = Notifications.AndroidImportance.HIGH;
+      await Notifications.setNotificationChannelAsync('default', { name: channelName, importance });
+    }
+    const permission = await Notifications.requestPermissionsAsync();
+    if (!permission.granted) return null;
+
+    // The call rejects in a build without push credentials, where the app works without pushes.
+    return Notifications.getDevicePushTokenAsync().then(
+      (token) => String(token.data),
+      () => null,
+    );
+  },
+
+  subscribeToTaps(listener) {
+    function handleResponse(response: Notifications.NotificationResponse | null): void {
+      const link = response && findLink(response);
+      if (typeof link !== 'string') return;
+      Notifications.clearLastNotificationResponse();
+      listener(link);
+    }
+
+    handleResponse(Notifications.getLastNotificationResponse());
+    const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
+    return () => subscription.remove();
+  },
+
+  async setBadgeCount(count) {
+    await Notifications.setBadgeCountAsync(count);
+  },
+
+  dismissAll: () => Notifications.dismissAllNotificationsAsync(),
+};

@@ -1,0 +1,100 @@
+import type { AxiosInstance, CreateAxiosDefaults } from 'axios';
+import type { ComponentType, ReactNode } from 'react';
+import type { RealtimeClient } from '../realtime/realtimeClient';
+
+export type Unsubscribe = () => void;
+
+/** Small secrets, kept in the system keychain. */
+export interface CredentialStore {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
+
+export interface CrashReporter {
+  reportError(error: unknown): void;
+}
+
+export interface NetworkMonitor {
+  /** Calls `listener` with the current state, then on every change. */
+  subscribe(listener: (isConnected: boolean) => void): Unsubscribe;
+}
+
+export interface PickedFile {
+  uri: string;
+  name: string;
+  mime: string;
+  size: number;
+  /** Set for a photo. */
+  dimensions?: { width: number; height: number };
+}
+
+/** An empty list means that the user cancelled. */
+export type PickResult = PickedFile[] | 'denied';
+
+export interface MediaPicker {
+  takePhoto(): Promise<PickResult>;
+  pickPhotos(maxCount: number): Promise<PickResult>;
+  pickDocuments(maxCount: number): Promise<PickResult>;
+}
+
+export interface FileDescriptor {
+  name: string;
+  mime: string;
+}
+
+/** Paths are relative to the app's document directory. */
+export interface FileStore {
+  /** Copies a picked file and returns the URI of the copy. */
+  importFile(sourceUri: string, path: string): Promise<string>;
+  listFiles(directoryPath: string): Promise<{ name: string; uri: string }[]>;
+  readText(path: string): Promise<string | null>;
+  writeText(path: string, text: string): Promise<void>;
+  deleteFile(path: string): Promise<void>;
+  deleteDirectory(directoryPath: string): Promise<void>;
+  appendFilePart(form: FormData, file: { uri: string; mime: string }): Promise<void>;
+  /** Downloads a file and opens the system share sheet for it. */
+  shareRemoteFile(
+    url: string,
+    headers: Record<string, string>,
+    file: FileDescriptor,
+  ): Promise<void>;
+  /** Deletes cached images, picked files and the copies made for sharing. */
+  clearCaches(): Promise<void>;
+}
+
+export type PermissionState = 'granted' | 'denied' | 'undetermined';
+
+export interface PushTokenProvider {
+  getPermission(): Promise<PermissionState>;
+  /** Asks for permission once. Null when it is denied or the build has no push credentials. */
+  requestToken(channelName: string): Promise<string | null>;
+  /** Reports the link of each tapped push, including the one that started the app. */
+  subscribeToTaps(listener: (link: string) => void): Unsubscribe;
+  setBadgeCount(count: number): Promise<void>;
+  dismissAll(): Promise<void>;
+}
+
+export interface DatePickerProps {
+  isVisible: boolean;
+  mode: 'date' | 'time' | 'datetime';
+  value: Date;
+  onConfirm: (value: Date) => void;
+  onCancel: () => void;
+}
+
+/** Everything that differs between a phone and the development preview. An entry point passes it. */
+export interface DeviceServices {
+  deviceName: string;
+  platform: 'ios' | 'android' | 'other';
+  credentialStore: CredentialStore;
+  crashReporter: CrashReporter;
+  networkMonitor: NetworkMonitor;
+  mediaPicker: MediaPicker;
+  fileStore: FileStore;
+  pushTokenProvider: PushTokenProvider;
+  createHttpClient(defaults: CreateAxiosDefaults): AxiosInstance;
+  createRealtimeClient(serverUrl: string, token: string): RealtimeClient;
+  DatePicker: ComponentType<DatePickerProps>;
+  SafeAreaProvider: ComponentType<{ children: ReactNode }>;
+}

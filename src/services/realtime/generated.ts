@@ -1,0 +1,299 @@
+export type paths = Record<string, never>;
+export type webhooks = Record<string, never>;
+export interface components {
+    schemas: {
+        /** @enum {string} */
+        Language: "en" | "zh";
+        /** @enum {string} */
+        DevicePlatform: "ios" | "android" | "other";
+        /** @enum {string} */
+        ReactionType: "like" | "love" | "smile" | "sad" | "done" | "question";
+        /** @enum {string} */
+        Role: "admin" | "editor" | "member";
+        /** @enum {string} */
+        OrgType: "company" | "association" | "school" | "family";
+        MessageAcknowledgement: {
+            /** Format: uuid */
+            id: string;
+            /** @constant */
+            status: "sent";
+            message: components["schemas"]["Message"];
+        };
+        Message: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            orgId: string;
+            /** Format: uuid */
+            conversationId: string;
+            /** Format: uuid */
+            senderId: string;
+            sender: components["schemas"]["UserSummary"];
+            clientId: string;
+            sequenceNumber: number;
+            revision: number;
+            kind: components["schemas"]["MessageKind"];
+            text: string;
+            attachment: components["schemas"]["Attachment"] | null;
+            card: components["schemas"]["MessageCard"] | null;
+            quoteId: string | null;
+            quote: components["schemas"]["Quote"] | null;
+            mentions: components["schemas"]["UserSummary"][];
+            reactions: components["schemas"]["Reaction"][];
+            /** Format: date-time */
+            sentAt: string;
+            editedAt: string | null;
+            isRecalled: boolean;
+            /**
+             * @description The server sets `sent`.
+             * @enum {string}
+             */
+            status: "pending" | "sent" | "failed";
+        };
+        UserSummary: {
+            /** Format: uuid */
+            id: string;
+            displayName: string;
+            avatarUrl: string | null;
+        };
+        /** @enum {string} */
+        MessageKind: "text" | "image" | "file" | "notice" | "note" | "red_packet";
+        Attachment: {
+            /** Format: uuid */
+            id: string;
+            url: string;
+            name: string;
+            mime: string;
+            size: number;
+            /** @description Set for an image with `{url}/thumbnail`. */
+            width: number | null;
+            height: number | null;
+            /** @description An image whose metadata has been removed. */
+            isPhoto: boolean;
+        };
+        MessageCard: components["schemas"]["NoticeCard"] | {
+            /** @constant */
+            kind: "note";
+            title: string;
+        } | {
+            /** @constant */
+            kind: "red_packet";
+            /** Format: uuid */
+            redPacketId: string;
+        };
+        NoticeCard: {
+            /** @constant */
+            kind: "notice";
+            /** @enum {string} */
+            action: "created" | "renamed" | "added" | "removed" | "left";
+            /** @description Members affected. `mentions` has the first few. */
+            memberCount: number;
+        };
+        Quote: {
+            sequenceNumber: number;
+            sender: components["schemas"]["UserSummary"];
+            kind: components["schemas"]["MessageKind"];
+            text: string;
+            attachment: components["schemas"]["Attachment"] | null;
+            isRecalled: boolean;
+        };
+        Reaction: {
+            type: components["schemas"]["ReactionType"];
+            userIds: string[];
+        };
+        SocketFailure: {
+            /** @constant */
+            status: "failed";
+            error: components["schemas"]["Problem"];
+        };
+        Problem: {
+            status: number;
+            code: string;
+            detail: string;
+            errors?: components["schemas"]["FieldError"][];
+            retryAfterSeconds?: number;
+            /** @description Values for the message that a client shows for `code`. */
+            params?: {
+                [key: string]: string | number;
+            };
+        };
+        FieldError: {
+            field: string;
+            code: string;
+            detail: string;
+        };
+        ReadMark: {
+            /** Format: uuid */
+            conversationId: string;
+            sequenceNumber: number;
+            /** Format: uuid */
+            orgId: string;
+            /** Format: uuid */
+            userId: string;
+        };
+        TypingEvent: {
+            /** Format: uuid */
+            conversationId: string;
+            user: components["schemas"]["UserSummary"];
+        };
+        ResourceChange: {
+            /** @description Null for a record that belongs to no org. */
+            orgId: string | null;
+            /** @description One of the tags of this document. */
+            resource: string;
+            /** Format: uuid */
+            id: string;
+        };
+        SignInMethods: {
+            email: boolean;
+            phone: boolean;
+        };
+        Session: {
+            token: string;
+            user: components["schemas"]["User"];
+        };
+        User: {
+            /** Format: uuid */
+            id: string;
+            displayName: string;
+            avatarUrl: string | null;
+            email: string | null;
+            phone: string | null;
+            language: components["schemas"]["Language"];
+            /** Format: date-time */
+            createdAt: string;
+        };
+        Conversation: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            orgId: string;
+            /** @enum {string} */
+            kind: "direct" | "group";
+            title: string | null;
+            memberIds: string[];
+            /** @description Up to 3 other participants. */
+            peers: components["schemas"]["UserSummary"][];
+            managerId: string | null;
+            lastMessage: components["schemas"]["Message"] | null;
+            /** Format: date-time */
+            lastMessageAt: string;
+            lastText: string;
+            /** @description The first message the caller may read. */
+            firstSequenceNumber: number;
+            lastSequenceNumber: number;
+            lastReadSequenceNumber: number;
+            revision: number;
+            unreadCount: number;
+            unreadMentionCount: number;
+            isPinned: boolean;
+            isMuted: boolean;
+            canManage: boolean;
+            canSend: boolean;
+        };
+        /** @description The two counters are read before the items. */
+        MessagePage: {
+            items: components["schemas"]["Message"][];
+            nextCursor: string | null;
+            revision: number;
+            lastSequenceNumber: number;
+        };
+        Member: {
+            /** Format: uuid */
+            id: string;
+            displayName: string;
+            avatarUrl: string | null;
+            /** Format: uuid */
+            orgId: string;
+            /**
+             * Format: uuid
+             * @description Equal to `id`.
+             */
+            userId: string;
+            email: string | null;
+            phone: string | null;
+            role: components["schemas"]["Role"];
+            position: string | null;
+            /** @enum {string} */
+            status: "active" | "left";
+            /** Format: date-time */
+            joinedAt: string;
+        };
+        Notification: {
+            /** Format: uuid */
+            orgId: string;
+            category: components["schemas"]["NotificationCategory"];
+            title: components["schemas"]["LocalizedText"];
+            body: components["schemas"]["LocalizedText"];
+            /** @description The app path of the record, under `/orgs/{orgId}/`. */
+            link: string;
+            /** Format: uuid */
+            id: string;
+            orgName: string;
+            isRead: boolean;
+            /** Format: date-time */
+            createdAt: string;
+        };
+        /** @enum {string} */
+        NotificationCategory: "messages" | "tasks" | "approvals" | "news" | "circles" | "attendance" | "wallet" | "schedule" | "organization";
+        LocalizedText: {
+            en: string;
+            zh: string;
+        };
+        Org: {
+            /** Format: uuid */
+            id: string;
+            name: string;
+            type: components["schemas"]["OrgType"];
+            /** @description Null unless the caller is an admin. */
+            inviteCode: string | null;
+            /** Format: uuid */
+            ownerId: string;
+            timeZone: string;
+            currencyCode: string;
+            regionCode: string;
+            /** Format: date-time */
+            createdAt: string;
+            role: components["schemas"]["Role"];
+            /** @description In a muted conversation only mentions count. */
+            unreadCount: number;
+        };
+        LocaleOptions: {
+            timeZones: string[];
+            currencies: components["schemas"]["NamedCode"][];
+            regions: components["schemas"]["NamedCode"][];
+        };
+        NamedCode: {
+            code: string;
+            name: string;
+        };
+        SendMessageRequest: {
+            clientId: string;
+            /** Format: uuid */
+            conversationId: string;
+            /** @default  */
+            text?: string;
+            attachment?: {
+                url: string;
+            } | null;
+            quoteId?: string | null;
+            mentionIds?: string[];
+        };
+        ReadMarkRequest: {
+            /** Format: uuid */
+            conversationId: string;
+            sequenceNumber: number;
+        };
+        TypingRequest: {
+            /** Format: uuid */
+            conversationId: string;
+        };
+    };
+    responses: never;
+    parameters: never;
+    requestBodies: never;
+    headers: never;
+    pathItems: never;
+}
+export type $defs = Record<string, never>;
+export type operations = Record<string, never>;

@@ -1,0 +1,25 @@
+export interface CoalescedCall {
+  schedule(): void;
+  cancel(): void;
+}
+
+/** Runs `callback` once, `delayMs` after the first of any number of `schedule` calls. */
+export function createCoalescedCall(callback: () => void, delayMs: number): CoalescedCall {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  return {
+    schedule() {
+      timer ??= setTimeout(() => {
+        timer = undefined;
+        callback();
+      }, delayMs);
+    },
+    cancel() {
+      clearTimeout(timer);
+      timer = undefined;
+    },
+  };
+}
+
+export function waitForTimeout(delayMs: number): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, delayMs));
+}
