@@ -1,0 +1,13 @@
+import { pressRow, selectTab } from '../support/app';
+import { getDemoUser, test } from '../support/screenshots';
+
+test('members', async ({ launchApp, saveScreenshot, t }) => {
+  const page = await launchApp(await getDemoUser('maya'));
+  await selectTab(page, t('members.title'));
+  await saveScreenshot(page, 'members-list');
+  await page.getByRole('searchbox').fill('zzz');
+  await saveScreenshot(page, 'members-no-results');
+  await page.getByRole('searchbox').fill('leo');
+  await pressRow(page, 'Leo Martin');
+  await saveScreenshot(page, 'members-profile');
+});

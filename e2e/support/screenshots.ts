@@ -1,0 +1,33 @@
+import { expect } from '@playwright/test';
+import { createTranslator } from '../../src/i18n/translator';
+import { CONTROL_URL } from './addresses';
+import { test as appTest } from './app';
+
+const TRANSITION_MS = 500;
+
+/** Adds `t`, in the variant's language, and `saveScreenshot(page, name)`. */
+export const test = appTest.extend({
+  async t({ locale }, provideFixture) {
+    await provideFixture(createTranslator(locale.startsWith('zh') ? 'zh' : 'en').t);
+  },
+
+  async saveScreenshot({ t }, provideFixture, testInfo) {
+    const variant = testInfo.project.name.replace('screenshots-', '');
+    await provideFixture(async (page, name, { isLoading = false } = {}) => {
+      const skeletons = page.getByRole('progressbar', { name: t('common.loading') });
+      await (isLoading
+        ? expect(skeletons.first()).toBeVisible()
+        : expect(skeletons).toHaveCount(0));
+      await page.waitForTimeout(TRANSITION_MS);
+      await page.screenshot({ path: `screenshots/${variant}/${name}.png` });
+    });
+  },
+});
+
+/** A session of a demo account, such as `maya`, without using up its sign-in codes. */
+export async function getDemoUser(person) {
+  const response = await fetch(`${CONTROL_URL}/sessions?email=${person}@example.com`, {
+    method: 'POST',
+  });
+  return response.json();
+}
