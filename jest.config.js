@@ -23,4 +23,5 @@ module.exports = {
   setupFilesAfterEnv: ['<rootDir>/dev/testing/setup.ts'],
   // The first render is slow while Babel's cache is cold.
   testTimeout: 120_000,
+  clearMocks: true,
 };

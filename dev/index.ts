@@ -3,11 +3,13 @@ import { create as createAxiosInstance } from 'axios';
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import { App } from '@/app/App';
+import { SchematicMap } from '@/src/services/device/SchematicMap';
 import type { DeviceServices } from '@/src/services/device/types';
 import { createSocketIoClient } from '@/src/services/realtime/socketIoClient';
 import { browserCredentialStore } from './preview/credentialStore';
 import { BrowserDatePicker } from './preview/DatePicker';
 import { browserFileStore } from './preview/fileStore';
+import { browserLocationProvider } from './preview/locationProvider';
 import { browserMediaPicker } from './preview/mediaPicker';
 import { browserNetworkMonitor } from './preview/networkMonitor';
 import { PhoneFrame } from './preview/PhoneFrame';
@@ -23,9 +25,16 @@ const device: DeviceServices = {
   mediaPicker: browserMediaPicker,
   fileStore: browserFileStore,
   pushTokenProvider: browserPushTokenProvider,
+  locationProvider: browserLocationProvider,
+  biometricAuthenticator: {
+    isAvailable: async () => true,
+    authenticateUser: async ({ promptMessage }) => window.confirm(promptMessage),
+  },
+  setSnapshotHidden: async () => undefined,
   createHttpClient: createAxiosInstance,
   createRealtimeClient: createSocketIoClient,
   DatePicker: BrowserDatePicker,
+  RadiusMap: SchematicMap,
   SafeAreaProvider: PhoneFrame,
 };
 const defaultServerUrl = getPreviewSetting('server') ?? 'http://localhost:4000';

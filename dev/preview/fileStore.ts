@@ -54,5 +54,6 @@ export const browserFileStore: FileStore = {
     const href = URL.createObjectURL(await fetchBlob(url, headers));
     Object.assign(document.createElement('a'), { href, download: name }).click();
   },
+  getCacheBytes: async () => 0,
   clearCaches: async () => undefined,
 };

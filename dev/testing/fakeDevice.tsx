@@ -30,6 +30,7 @@ export function createFakeFileStore() {
       listPaths(directoryPath).forEach((path) => files.delete(path)),
     appendFilePart: async (form, { uri }) => form.append('file', uri),
     shareRemoteFile: jest.fn(async () => {}),
+    getCacheBytes: async () => 0,
     clearCaches: jest.fn(async () => {}),
   };
 }
@@ -55,6 +56,17 @@ export function createFakeDevice() {
       setBadgeCount: jest.fn(async () => {}),
       dismissAll: jest.fn(async () => {}),
     },
+    locationProvider: {
+      getAccess: jest.fn(async () => 'granted'),
+      requestAccess: jest.fn(async () => 'granted'),
+      watchPosition: jest.fn(async () => () => {}),
+    },
+    biometricAuthenticator: {
+      isAvailable: async () => true,
+      authenticateUser: jest.fn(async () => true),
+    },
+    setSnapshotHidden: jest.fn(async () => {}),
+    RadiusMap: View,
     // Pick a date with `fireEvent(screen.getByTestId('date-picker'), 'confirm', date)`.
     DatePicker: (props) => props.isVisible && <View testID="date-picker" {...props} />,
     SafeAreaProvider: (props) => <SafeAreaProvider initialMetrics={PHONE_METRICS} {...props} />,

@@ -1,4 +1,5 @@
 import { createSessionManager } from '@/src/features/session/sessionManager';
+import { api } from '@/src/services/api/generated';
 import { SERVER_URL } from './testApp';
 
 /** Starts a test app's store and background processes without rendering it. */
@@ -12,5 +13,7 @@ export async function startTestSession(app, featureProcesses = []) {
     onRuntimeChange: (nextRuntime) => (runtime = nextRuntime),
   });
   await sessionManager.start();
+  await runtime.store.dispatch(api.endpoints.getProfile.initiate());
+  await runtime.store.dispatch(api.endpoints.listOrgs.initiate({}));
   return { ...runtime, sessionManager };
 }

@@ -31,6 +31,9 @@ const STATUS_KEYS: Record<number, TranslationKey> = {
 export function createTranslator(language: Language): Translator {
   const i18n = new I18n({ en, zh }, { locale: language });
   i18n.pluralization.register('zh', () => ['other']);
+  // The default makes one pass per value, which would expand placeholders inside users' text.
+  i18n.interpolate = (_i18n, message, values) =>
+    message.replace(/%\{(\w+)\}/g, (_match, name: string) => String(values[name] ?? ''));
 
   function describeError(error: unknown): string {
     const { code, status, params, retryAfterSeconds = 60 } = toApiError(error);

@@ -73,6 +73,8 @@ export const nativeFileStore: FileStore = {
     await shareAsync(file.uri, { mimeType: mime, dialogTitle: name });
   },
 
+  getCacheBytes: async () => Paths.cache.size ?? 0,
+
   async clearCaches() {
     for (const name of CACHE_DIRECTORY_NAMES) deleteIfPresent(new Directory(Paths.cache, name));
     await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);

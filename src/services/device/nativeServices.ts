@@ -3,13 +3,17 @@ import { modelName } from 'expo-device';
 import { Platform } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { createSocketIoClient } from '../realtime/socketIoClient';
+import { nativeBiometricAuthenticator } from './biometricAuthenticator';
 import { createSentryCrashReporter } from './crashReporter';
 import { secureCredentialStore } from './credentialStore';
 import { NativeDatePicker } from './DatePicker';
 import { nativeFileStore } from './fileStore';
+import { nativeLocationProvider } from './locationProvider';
 import { nativeMediaPicker } from './mediaPicker';
 import { createNetworkMonitor } from './networkMonitor';
 import { nativePushTokenProvider } from './pushTokenProvider';
+import { selectRadiusMap } from './RadiusMap';
+import { setSnapshotHidden } from './snapshotPrivacy';
 import type { DeviceServices } from './types';
 
 export function createNativeServices(): DeviceServices {
@@ -22,9 +26,13 @@ export function createNativeServices(): DeviceServices {
     mediaPicker: nativeMediaPicker,
     fileStore: nativeFileStore,
     pushTokenProvider: nativePushTokenProvider,
+    locationProvider: nativeLocationProvider,
+    biometricAuthenticator: nativeBiometricAuthenticator,
+    setSnapshotHidden,
     createHttpClient: createAxiosInstance,
     createRealtimeClient: createSocketIoClient,
     DatePicker: NativeDatePicker,
+    RadiusMap: selectRadiusMap(),
     SafeAreaProvider,
   };
 }

@@ -1,6 +1,6 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
-import type { PushTokenProvider } from './types';
+import type { PermissionState, PushTokenProvider } from './types';
 
 function findLink({ notification }: Notifications.NotificationResponse): unknown {
   const { content, trigger } = notification.request;
@@ -10,12 +10,12 @@ function findLink({ notification }: Notifications.NotificationResponse): unknown
   );
 }
 
+async function getPermission(): Promise<PermissionState> {
+  return (await Notifications.getPermissionsAsync()).status;
+}
+
 export const nativePushTokenProvider: PushTokenProvider = {
-  async getPermission() {
-    const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
-    if (granted) return 'granted';
-    return canAskAgain ? 'undetermined' : 'denied';
-  },
+  getPermission,
 
   async requestToken(channelName) {
     // Android shows the permission prompt only once the app has a channel.
@@ -23,8 +23,8 @@ export const nativePushTokenProvider: PushTokenProvider = {
       const importance = Notifications.AndroidImportance.HIGH;
       await Notifications.setNotificationChannelAsync('default', { name: channelName, importance });
     }
-    const permission = await Notifications.requestPermissionsAsync();
-    if (!permission.granted) return null;
+    if ((await getPermission()) === 'undetermined') await Notifications.requestPermissionsAsync();
+    if ((await getPermission()) !== 'granted') return null;
 
     // The call rejects in a build without push credentials, where the app works without pushes.
     return Notifications.getDevicePushTokenAsync().then(

@@ -61,6 +61,7 @@ export interface FileStore {
   ): Promise<void>;
   /** Deletes cached images, picked files and the copies made for sharing. */
   clearCaches(): Promise<void>;
+  getCacheBytes(): Promise<number>;
 }
 
 export type PermissionState = 'granted' | 'denied' | 'undetermined';
@@ -73,6 +74,42 @@ export interface PushTokenProvider {
   subscribeToTaps(listener: (link: string) => void): Unsubscribe;
   setBadgeCount(count: number): Promise<void>;
   dismissAll(): Promise<void>;
+}
+
+export interface BiometricAuthenticator {
+  isAvailable(): Promise<boolean>;
+  /** Resolves to false when the user cancels or is not recognized. */
+  authenticateUser(labels: { promptMessage: string; cancelLabel: string }): Promise<boolean>;
+}
+
+export interface Coordinates {
+  lat: number;
+  lng: number;
+}
+
+export interface Position extends Coordinates {
+  accuracyM: number | null;
+  /** Only Android reports a mocked position. */
+  isMocked: boolean;
+  timestampMs: number;
+}
+
+/** `disabled` means that the phone's location service is off. */
+export type LocationAccess = PermissionState | 'approximate' | 'disabled';
+
+export interface LocationProvider {
+  getAccess(): Promise<LocationAccess>;
+  /** Shows the system prompt, where the system still offers it. */
+  requestAccess(): Promise<LocationAccess>;
+  /** Reports high-accuracy positions. It may report none, so the caller needs its own timeout. */
+  watchPosition(listener: (position: Position) => void): Promise<Unsubscribe>;
+}
+
+/** The map fills its parent and takes no touches. */
+export interface RadiusMapProps {
+  center: Coordinates;
+  radiusM: number;
+  position: Coordinates | null;
 }
 
 export interface DatePickerProps {
@@ -93,8 +130,13 @@ export interface DeviceServices {
   mediaPicker: MediaPicker;
   fileStore: FileStore;
   pushTokenProvider: PushTokenProvider;
+  locationProvider: LocationProvider;
+  biometricAuthenticator: BiometricAuthenticator;
+  /** Hides the app's content from the app switcher's snapshot. */
+  setSnapshotHidden(isHidden: boolean): Promise<void>;
   createHttpClient(defaults: CreateAxiosDefaults): AxiosInstance;
   createRealtimeClient(serverUrl: string, token: string): RealtimeClient;
   DatePicker: ComponentType<DatePickerProps>;
+  RadiusMap: ComponentType<RadiusMapProps>;
   SafeAreaProvider: ComponentType<{ children: ReactNode }>;
 }

@@ -1,0 +1,16 @@
+import * as ScreenCapture from 'expo-screen-capture';
+import { Platform } from 'react-native';
+
+const FULL_BLUR = 1;
+
+/** Android hides the snapshot only through the flag that also blocks screenshots. */
+export function setSnapshotHidden(isHidden: boolean): Promise<void> {
+  if (Platform.OS === 'ios') {
+    return isHidden
+      ? ScreenCapture.enableAppSwitcherProtectionAsync(FULL_BLUR)
+      : ScreenCapture.disableAppSwitcherProtectionAsync();
+  }
+  return isHidden
+    ? ScreenCapture.preventScreenCaptureAsync()
+    : ScreenCapture.allowScreenCaptureAsync();
+}
