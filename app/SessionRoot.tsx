@@ -12,6 +12,7 @@ import { ColorSchemeContext, useThemeColors } from '@/src/hooks/useTheme';
 import { LocalizationProvider } from '@/src/i18n';
 import { useAppSelector } from '@/src/store/hooks';
 import { RootNavigator } from './navigation/RootNavigator';
+import { LockGate } from './screens/appLock/LockGate';
 
 function StateProviders({ children }: { children: ReactNode }): ReactElement {
   const { language, appearance } = useAppSelector((state) => state.preferences);
@@ -51,7 +52,9 @@ export function SessionRoot({ runtime }: { runtime: SessionRuntime }): ReactElem
     <StoreProvider store={runtime.store}>
       <ServicesContext value={runtime.services}>
         <StateProviders>
-          <ThemedNavigation />
+          <LockGate>
+            <ThemedNavigation />
+          </LockGate>
         </StateProviders>
       </ServicesContext>
     </StoreProvider>

@@ -1,18 +1,22 @@
 import type { AppFeature } from './appFeature';
 import { accountFeature } from './screens/account';
+import { appLockFeature } from './screens/appLock';
 import { chatFeature } from './screens/chat';
 import { mediaFeature } from './screens/media';
 import { membersFeature } from './screens/members';
 import { notificationsFeature } from './screens/notifications';
 import { orgsFeature } from './screens/orgs';
 import { outboxFeature } from './screens/outbox';
+import { settingsFeature } from './screens/settings';
 
 export const APP_FEATURES: AppFeature[] = [
   accountFeature,
+  appLockFeature,
   chatFeature,
   mediaFeature,
   membersFeature,
   notificationsFeature,
   orgsFeature,
   outboxFeature,
+  settingsFeature,
 ];

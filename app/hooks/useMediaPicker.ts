@@ -2,9 +2,11 @@ import { openSettings } from 'expo-linking';
 import type { SheetAction } from '@/src/components/overlays/ActionSheet';
 import { useFeedback } from '@/src/components/overlays/FeedbackProvider';
 import { MAX_UPLOAD_BYTES } from '@/src/constants/limits';
+import { runSystemActivity } from '@/src/features/appLock/appLockSlice';
 import { useServices } from '@/src/hooks/useServices';
 import { useTranslation } from '@/src/i18n';
 import type { Attachment } from '@/src/services/api/generated';
+import { useAppDispatch } from '@/src/store/hooks';
 
 const SOURCES = [
   { name: 'camera', icon: 'camera', color: 'blue', method: 'takePhoto' },
@@ -23,6 +25,7 @@ export interface MediaPickerOptions {
 /** Returns a function that offers the camera, the photo library and the document picker. */
 export function useMediaPicker(): (options: MediaPickerOptions) => void {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
   const { device, stagedFiles } = useServices();
   const { showActions, showToast, requestConfirmation } = useFeedback();
 
@@ -30,7 +33,9 @@ export function useMediaPicker(): (options: MediaPickerOptions) => void {
     source: (typeof SOURCES)[number],
     { maxCount, onPick }: MediaPickerOptions,
   ): Promise<void> {
-    const files = await device.mediaPicker[source.method](maxCount);
+    const files = await dispatch(
+      runSystemActivity(() => device.mediaPicker[source.method](maxCount)),
+    );
     if (files === 'denied') {
       const shouldOpenSettings = await requestConfirmation({
         icon: source.icon,

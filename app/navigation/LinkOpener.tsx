@@ -30,6 +30,7 @@ export function LinkOpener({ screens }: { screens: ScreenDefinitions }): null {
   const { serverUrl } = useServices().session;
   const { pendingLink, clearPendingLink } = usePendingLink();
   const orgs = useAppSelector((state) => state.orgs.orgs);
+  const isLocked = useAppSelector((state) => state.appLock.isLocked);
   const currentOrgId = useAppSelector(selectCurrentOrg)?.id;
 
   const handleLink = useEffectEvent((link: AppLink) => {
@@ -54,11 +55,11 @@ export function LinkOpener({ screens }: { screens: ScreenDefinitions }): null {
   });
 
   useEffect(() => {
-    if (!pendingLink) return;
+    if (!pendingLink || isLocked) return;
     // The navigator applies a change of org or screens in its own effects, which must run first.
     const timer = setTimeout(() => handleLink(pendingLink));
     return () => clearTimeout(timer);
-  }, [pendingLink, currentOrgId]);
+  }, [pendingLink, currentOrgId, isLocked]);
 
   return null;
 }

@@ -5,12 +5,14 @@ import type {
 } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 import type { AccountParamList } from '../screens/account';
+import type { AppLockParamList } from '../screens/appLock';
 import type { ChatParamList } from '../screens/chat';
 import type { MediaParamList } from '../screens/media';
 import type { MembersParamList } from '../screens/members';
 import type { NotificationsParamList } from '../screens/notifications';
 import type { OrgsParamList } from '../screens/orgs';
 import type { OutboxParamList } from '../screens/outbox';
+import type { SettingsParamList } from '../screens/settings';
 import type { TabName } from './PillTabBar';
 
 type ShellParamList = {
@@ -25,12 +27,14 @@ type ShellParamList = {
 
 export type RootStackParamList = ShellParamList &
   AccountParamList &
+  AppLockParamList &
   ChatParamList &
   MediaParamList &
   MembersParamList &
   NotificationsParamList &
   OrgsParamList &
-  OutboxParamList;
+  OutboxParamList &
+  SettingsParamList;
 
 export type ScreenName = keyof RootStackParamList;
 export type RootStackScreenProps<Name extends ScreenName> = NativeStackScreenProps<

@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 import { App } from '@/app/App';
 import { saveSession } from '@/src/features/session/sessionStorage';
 import { InMemoryRealtimeServer } from '../inMemoryRealtime';
@@ -20,6 +21,17 @@ export async function pressButton(name, role = 'button') {
 export async function fillField(label, text) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
   await advanceTime(0);
+}
+
+export async function setSwitch(name, value) {
+  fireEvent(await screen.findByRole('switch', { name }), 'valueChange', value);
+  await advanceTime(0);
+}
+
+export function setAppState(appState) {
+  return act(async () =>
+    AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(appState)),
+  );
 }
 
 /** The whole app on fakes. Set responses on `api`, then call `launch`. */

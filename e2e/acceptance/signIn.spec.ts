@@ -71,6 +71,7 @@ test('signing out returns to sign-in and leaves no org data', async ({ launchApp
   const { admin } = await createOrgWithMembers([]);
   const page = await launchApp(admin);
   await selectTab(page, 'Me');
+  await pressButton(page, 'Settings');
 
   await pressButton(page, 'Sign out');
   await pressButton(page.getByRole('dialog'), 'Sign out');

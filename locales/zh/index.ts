@@ -1,4 +1,5 @@
 import account from './account.json';
+import appLock from './appLock.json';
 import auth from './auth.json';
 import chat from './chat.json';
 import common from './common.json';
@@ -7,9 +8,11 @@ import members from './members.json';
 import notifications from './notifications.json';
 import orgs from './orgs.json';
 import outbox from './outbox.json';
+import settings from './settings.json';
 
 export const zh = {
   account,
+  appLock,
   auth,
   chat,
   common,
@@ -18,4 +21,5 @@ export const zh = {
   notifications,
   orgs,
   outbox,
+  settings,
 };

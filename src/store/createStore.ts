@@ -6,6 +6,7 @@ import {
   type Store,
 } from '@reduxjs/toolkit';
 import { persistReducer, persistStore, type Storage } from 'redux-persist';
+import { appLockReducer } from '@/src/features/appLock/appLockSlice';
 import { chatReducer } from '@/src/features/chat/chatSlice';
 import { draftsReducer } from '@/src/features/chat/draftsSlice';
 import { connectionReducer } from '@/src/features/connection/connectionSlice';
@@ -40,6 +41,7 @@ export async function createStore(
     profile: persistSlice('profile', storage, profileReducer),
     orgs: persistSlice('orgs', storage, orgsReducer),
     drafts: persistSlice('drafts', storage, draftsReducer),
+    appLock: appLockReducer,
     connection: connectionReducer,
     outbox: outboxReducer,
     chat: chatReducer,

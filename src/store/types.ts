@@ -4,6 +4,7 @@ import type {
   TypedStartListening,
   UnknownAction,
 } from '@reduxjs/toolkit';
+import type { AppLockState } from '@/src/features/appLock/appLockSlice';
 import type { ChatState } from '@/src/features/chat/chatSlice';
 import type { DraftsState } from '@/src/features/chat/draftsSlice';
 import type { ConnectionState } from '@/src/features/connection/connectionSlice';
@@ -16,6 +17,7 @@ import type { SessionServices } from '@/src/services/sessionServices';
 
 export type RootState = {
   api: ReturnType<typeof api.reducer>;
+  appLock: AppLockState;
   preferences: PreferencesState;
   profile: ProfileState;
   orgs: OrgsState;

@@ -23,3 +23,7 @@ export function createCoalescedCall(callback: () => void, delayMs: number): Coal
 export function waitForTimeout(delayMs: number): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, delayMs));
 }
+
+export function formatCountdown(seconds: number): string {
+  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+}

@@ -1,10 +1,18 @@
 import type { AppFeature } from '@/app/appFeature';
-import { SignOutRow } from './components/SignOutRow';
+import { AccountScreen } from './AccountScreen';
+import { ChangeIdentifierScreen } from './ChangeIdentifierScreen';
 import { EditProfileScreen } from './EditProfileScreen';
 
-export type AccountParamList = { EditProfile: undefined };
+export type AccountParamList = {
+  Account: undefined;
+  EditProfile: undefined;
+  ChangeIdentifier: { method: 'email' | 'phone' };
+};
 
 export const accountFeature: AppFeature = {
-  screens: { EditProfile: { component: EditProfileScreen } },
-  meRows: [{ order: 100, Component: SignOutRow }],
+  screens: {
+    Account: { component: AccountScreen },
+    EditProfile: { component: EditProfileScreen },
+    ChangeIdentifier: { component: ChangeIdentifierScreen },
+  },
 };

@@ -11,7 +11,9 @@ export function useReadTracking(
 ): (info: { viewableItems: ViewToken<Message>[] }) => void {
   const dispatch = useAppDispatch();
   const isFocused = useIsFocused();
-  const isAppActive = useAppSelector((state) => state.connection.isAppActive);
+  const isAppActive = useAppSelector(
+    (state) => state.connection.isAppActive && !state.appLock.isLocked,
+  );
   const [visibleSequenceNumber, setVisibleSequenceNumber] = useState(0);
 
   useEffect(() => {

@@ -1,3 +1,4 @@
+import { IANAZone } from 'luxon';
 import { z } from 'zod';
 
 export const MAX_NAME_LENGTH = 200;
@@ -16,6 +17,10 @@ export function createTextSchema(maxLength: number): z.ZodString {
 export const nameSchema = createTextSchema(MAX_NAME_LENGTH).trim().normalize('NFC').min(1);
 export const idSchema = z.uuid().toLowerCase();
 export const timestampSchema = z.iso.datetime({ offset: true });
+export const timeOfDaySchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Expected HH:mm');
+export const timeZoneSchema = z
+  .string()
+  .refine((zone) => IANAZone.isValidZone(zone), 'Expected an IANA time zone');
 export const orgParamsSchema = z.object({ orgId: idSchema });
 
 export const pageQuerySchema = z.object({

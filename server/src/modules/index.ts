@@ -1,5 +1,7 @@
+import { accountModule } from './account/index.js';
 import { authModule } from './auth/index.js';
 import { chatModule } from './chat/index.js';
+import { devicesModule } from './devices/index.js';
 import { mediaModule } from './media/index.js';
 import { membersModule } from './members/index.js';
 import { notificationsModule } from './notifications/index.js';
@@ -9,8 +11,10 @@ import { systemModule } from './system/index.js';
 import { usersModule } from './users/index.js';
 
 export const serverModules: ServerModule[] = [
+  accountModule,
   authModule,
   chatModule,
+  devicesModule,
   mediaModule,
   membersModule,
   notificationsModule,

@@ -9,11 +9,11 @@ import { useFormField } from './useFormField';
 
 type Mode = DatePickerProps['mode'];
 
-function parseValue(value: string, mode: Mode): Date {
+export function parsePickerValue(value: string, mode: Mode): Date {
   return dayjs(mode === 'time' ? `${dayjs().format('YYYY-MM-DD')}T${value}` : value).toDate();
 }
 
-function serializeValue(date: Date, mode: Mode): string {
+export function serializePickerValue(date: Date, mode: Mode): string {
   if (mode === 'datetime') return dayjs(date).startOf('minute').toISOString();
   return dayjs(date).format(mode === 'date' ? 'YYYY-MM-DD' : 'HH:mm');
 }
@@ -30,7 +30,7 @@ export function DateField({ name, mode, isOptional, ...boxProps }: DateFieldProp
   const { formatTime, formatDate, formatDateTime } = useTranslation();
   const { value, error, setValue } = useFormField<string | null>(name);
   const [isOpen, setIsOpen] = useState(false);
-  const date = value ? parseValue(value, mode) : undefined;
+  const date = value ? parsePickerValue(value, mode) : undefined;
   const formatValue = { date: formatDate, time: formatTime, datetime: formatDateTime }[mode];
 
   return (
@@ -50,7 +50,7 @@ export function DateField({ name, mode, isOptional, ...boxProps }: DateFieldProp
         onCancel={() => setIsOpen(false)}
         onConfirm={(pickedDate) => {
           setIsOpen(false);
-          setValue(serializeValue(pickedDate, mode));
+          setValue(serializePickerValue(pickedDate, mode));
         }}
       />
     </>

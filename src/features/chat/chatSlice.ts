@@ -65,6 +65,9 @@ const chatSlice = createSlice({
     ) {
       state.timelines[payload.conversationId] = createTimeline(payload.page, payload.hasNewer);
     },
+    timelinesCleared(state) {
+      state.timelines = {};
+    },
     timelineExtended(state, { payload }: ConversationAction<{ page: MessagePage }>) {
       const timeline = getTimeline(state, payload.conversationId);
       if (timeline)
@@ -128,6 +131,7 @@ export const {
   listFetchEnded,
   conversationRemoved,
   timelineReplaced,
+  timelinesCleared,
   timelineExtended,
   messagesReceived,
   readMarkMoved,

@@ -1,3 +1,4 @@
+import { useCalendars } from 'expo-localization';
 import { useEffect } from 'react';
 import { useServices } from '@/src/hooks/useServices';
 import { useTranslation } from '@/src/i18n';
@@ -6,15 +7,18 @@ import { useAppSelector } from '@/src/store/hooks';
 import type { RootState } from '@/src/store/types';
 import { selectUnreadCounts } from '../chat/useConversations';
 import { selectIsOnline } from '../connection/connectionSlice';
+import { useIsPushDenied } from './useIsPushDenied';
 
 function selectTotalUnreadCount(state: RootState): number {
   return Object.values(selectUnreadCounts(state)).reduce((total, count) => total + count, 0);
 }
 
-/** Keeps the push token and language on the server, and the badge on the app icon, current. */
+/** Keeps the server's push token, language and time zone, and the app icon's badge, current. */
 export function PushSetup(): null {
   const { pushTokenProvider, platform, crashReporter } = useServices().device;
   const { t, language } = useTranslation();
+  const [{ timeZone }] = useCalendars();
+  const isPushDenied = useIsPushDenied();
   const isOnline = useAppSelector(selectIsOnline);
   const unreadCount = useAppSelector(selectTotalUnreadCount);
   const [setPushToken] = useSetPushTokenMutation();
@@ -23,23 +27,18 @@ export function PushSetup(): null {
   // Repeated on every connect, which also retries a failure and picks up a rotated token.
   useEffect(() => {
     if (!isOnline) return;
-    void updateProfile({ body: { language } });
+    void updateProfile({ body: { language, timeZone: timeZone ?? undefined } });
+  }, [isOnline, language, timeZone, updateProfile]);
+
+  useEffect(() => {
+    if (!isOnline || isPushDenied) return;
     pushTokenProvider
       .requestToken(t('notifications.title'))
       .then((pushToken) =>
         pushToken ? setPushToken({ body: { pushToken, platform } }) : undefined,
       )
       .catch(crashReporter.reportError);
-  }, [
-    isOnline,
-    language,
-    t,
-    platform,
-    pushTokenProvider,
-    crashReporter,
-    setPushToken,
-    updateProfile,
-  ]);
+  }, [isOnline, isPushDenied, t, platform, pushTokenProvider, crashReporter, setPushToken]);
 
   useEffect(() => {
     pushTokenProvider.setBadgeCount(unreadCount).catch(crashReporter.reportError);

@@ -1,13 +1,15 @@
 import { baseApi as api } from "./baseApi";
 export const addTagTypes = [
+  "me",
   "conversations",
   "members",
   "messages",
   "read-marks",
+  "devices",
   "notifications",
+  "notification-settings",
   "orgs",
   "own-orgs",
-  "me",
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -15,6 +17,17 @@ const injectedRtkApi = api
   })
   .injectEndpoints({
     endpoints: (build) => ({
+      setIdentifier: build.mutation<
+        SetIdentifierApiResponse,
+        SetIdentifierApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/identifier`,
+          method: "PUT",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["me"],
+      }),
       getSignInMethods: build.query<
         GetSignInMethodsApiResponse,
         GetSignInMethodsApiArg
@@ -42,13 +55,6 @@ const injectedRtkApi = api
           method: "POST",
           body: queryArg.body,
         }),
-        invalidatesTags: [],
-      }),
-      deleteSession: build.mutation<
-        DeleteSessionApiResponse,
-        DeleteSessionApiArg
-      >({
-        query: () => ({ url: `/auth/session`, method: "DELETE" }),
         invalidatesTags: [],
       }),
       listConversations: build.query<
@@ -197,6 +203,40 @@ const injectedRtkApi = api
         }),
         providesTags: ["read-marks"],
       }),
+      listDevices: build.query<ListDevicesApiResponse, ListDevicesApiArg>({
+        query: (queryArg) => ({
+          url: `/me/devices`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["devices"],
+      }),
+      signOutOtherDevices: build.mutation<
+        SignOutOtherDevicesApiResponse,
+        SignOutOtherDevicesApiArg
+      >({
+        query: () => ({ url: `/me/devices`, method: "DELETE" }),
+        invalidatesTags: ["devices"],
+      }),
+      signOutDevice: build.mutation<
+        SignOutDeviceApiResponse,
+        SignOutDeviceApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/devices/${queryArg.deviceId}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["devices"],
+      }),
+      deleteSession: build.mutation<
+        DeleteSessionApiResponse,
+        DeleteSessionApiArg
+      >({
+        query: () => ({ url: `/auth/session`, method: "DELETE" }),
+        invalidatesTags: [],
+      }),
       uploadFile: build.mutation<UploadFileApiResponse, UploadFileApiArg>({
         query: (queryArg) => ({
           url: `/files`,
@@ -273,6 +313,24 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["notifications"],
       }),
+      getNotificationSettings: build.query<
+        GetNotificationSettingsApiResponse,
+        GetNotificationSettingsApiArg
+      >({
+        query: () => ({ url: `/me/notification-settings` }),
+        providesTags: ["notification-settings"],
+      }),
+      updateNotificationSettings: build.mutation<
+        UpdateNotificationSettingsApiResponse,
+        UpdateNotificationSettingsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/notification-settings`,
+          method: "PATCH",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["notification-settings"],
+      }),
       setPushToken: build.mutation<SetPushTokenApiResponse, SetPushTokenApiArg>(
         {
           query: (queryArg) => ({
@@ -348,6 +406,13 @@ const injectedRtkApi = api
     overrideExisting: false,
   });
 export { injectedRtkApi as api };
+export type SetIdentifierApiResponse = /** status 200 Success */ User;
+export type SetIdentifierApiArg = {
+  body: {
+    identifier: string;
+    code: string;
+  };
+};
 export type GetSignInMethodsApiResponse =
   /** status 200 Success */ SignInMethods;
 export type GetSignInMethodsApiArg = void;
@@ -368,8 +433,6 @@ export type VerifySignInCodeApiArg = {
     platform?: DevicePlatform;
   };
 };
-export type DeleteSessionApiResponse = unknown;
-export type DeleteSessionApiArg = void;
 export type ListConversationsApiResponse = /** status 200 Success */ {
   items: Conversation[];
   nextCursor: string | null;
@@ -494,6 +557,22 @@ export type ListMessageReadersApiArg = {
   limit?: number;
   searchText?: string;
 };
+export type ListDevicesApiResponse = /** status 200 Success */ {
+  items: Device[];
+  nextCursor: string | null;
+};
+export type ListDevicesApiArg = {
+  cursor?: string;
+  limit?: number;
+};
+export type SignOutOtherDevicesApiResponse = unknown;
+export type SignOutOtherDevicesApiArg = void;
+export type SignOutDeviceApiResponse = unknown;
+export type SignOutDeviceApiArg = {
+  deviceId: string;
+};
+export type DeleteSessionApiResponse = unknown;
+export type DeleteSessionApiArg = void;
 export type UploadFileApiResponse = /** status 201 Success */ Attachment;
 export type UploadFileApiArg = {
   body: {
@@ -556,6 +635,20 @@ export type MarkInboxReadApiArg = {
     readUntil: string;
   };
 };
+export type GetNotificationSettingsApiResponse =
+  /** status 200 Success */ NotificationSettings;
+export type GetNotificationSettingsApiArg = void;
+export type UpdateNotificationSettingsApiResponse =
+  /** status 200 Success */ NotificationSettings;
+export type UpdateNotificationSettingsApiArg = {
+  body: {
+    mutedCategories?: NotificationCategory[];
+    hasQuietHours?: boolean;
+    quietStartTime?: string;
+    quietEndTime?: string;
+    showsMessageText?: boolean;
+  };
+};
 export type SetPushTokenApiResponse = unknown;
 export type SetPushTokenApiArg = {
   body: {
@@ -609,11 +702,18 @@ export type UpdateProfileApiArg = {
     displayName?: string;
     avatarUrl?: string | null;
     language?: Language;
+    timeZone?: string;
   };
 };
-export type SignInMethods = {
-  email: boolean;
-  phone: boolean;
+export type Language = "en" | "zh";
+export type User = {
+  id: string;
+  displayName: string;
+  avatarUrl: string | null;
+  email: string | null;
+  phone: string | null;
+  language: Language;
+  createdAt: string;
 };
 export type FieldError = {
   field: string;
@@ -631,15 +731,9 @@ export type Problem = {
     [key: string]: string | number;
   };
 };
-export type Language = "en" | "zh";
-export type User = {
-  id: string;
-  displayName: string;
-  avatarUrl: string | null;
-  email: string | null;
-  phone: string | null;
-  language: Language;
-  createdAt: string;
+export type SignInMethods = {
+  email: boolean;
+  phone: boolean;
 };
 export type Session = {
   token: string;
@@ -748,6 +842,14 @@ export type MessagePage = {
   revision: number;
   lastSequenceNumber: number;
 };
+export type Device = {
+  id: string;
+  userId: string;
+  name: string;
+  platform: DevicePlatform;
+  lastSeenAt: string;
+  isCurrent: boolean;
+};
 export type Role = "admin" | "editor" | "member";
 export type Member = {
   id: string;
@@ -789,6 +891,13 @@ export type Notification = {
   isRead: boolean;
   createdAt: string;
 };
+export type NotificationSettings = {
+  mutedCategories: NotificationCategory[];
+  hasQuietHours: boolean;
+  quietStartTime: string;
+  quietEndTime: string;
+  showsMessageText: boolean;
+};
 export type OrgType = "company" | "association" | "school" | "family";
 export type Org = {
   id: string;
@@ -815,10 +924,10 @@ export type LocaleOptions = {
   regions: NamedCode[];
 };
 export const {
+  useSetIdentifierMutation,
   useGetSignInMethodsQuery,
   useSendSignInCodeMutation,
   useVerifySignInCodeMutation,
-  useDeleteSessionMutation,
   useListConversationsQuery,
   useCreateConversationMutation,
   useGetConversationQuery,
@@ -832,6 +941,10 @@ export const {
   useRecallMessageMutation,
   useSetReactionMutation,
   useListMessageReadersQuery,
+  useListDevicesQuery,
+  useSignOutOtherDevicesMutation,
+  useSignOutDeviceMutation,
+  useDeleteSessionMutation,
   useUploadFileMutation,
   useDownloadFileQuery,
   useDownloadThumbnailQuery,
@@ -841,6 +954,8 @@ export const {
   useUpdateNotificationMutation,
   useGetInboxQuery,
   useMarkInboxReadMutation,
+  useGetNotificationSettingsQuery,
+  useUpdateNotificationSettingsMutation,
   useSetPushTokenMutation,
   useListOrgsQuery,
   useCreateOrgMutation,

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Circle, Path, Rect, Svg } from 'react-native-svg';
+import { Circle, Path, Svg } from 'react-native-svg';
 import { useThemeColors } from '@/src/hooks/useTheme';
 import { measureMapView } from './mapGeometry';
 import type { RadiusMapProps } from './types';
@@ -18,7 +18,7 @@ export function SchematicMap(props: RadiusMapProps): ReactElement {
 
   return (
     <Svg width="100%" height="100%" viewBox="-100 -100 200 200">
-      <Rect x={-300} y={-300} width={600} height={600} fill={colors.fill} />
+      <Path d="M-300 -300H300V300H-300Z" fill={colors.fill} />
       <Path d={GRID_PATH} stroke={colors.surface} strokeWidth={2} />
       <Circle
         r={props.radiusM * scale}

@@ -11,6 +11,8 @@ export interface components {
         /** @enum {string} */
         Role: "admin" | "editor" | "member";
         /** @enum {string} */
+        NotificationCategory: "messages" | "tasks" | "approvals" | "news" | "circles" | "attendance" | "wallet" | "schedule" | "organization";
+        /** @enum {string} */
         OrgType: "company" | "association" | "school" | "family";
         MessageAcknowledgement: {
             /** Format: uuid */
@@ -144,14 +146,6 @@ export interface components {
             /** Format: uuid */
             id: string;
         };
-        SignInMethods: {
-            email: boolean;
-            phone: boolean;
-        };
-        Session: {
-            token: string;
-            user: components["schemas"]["User"];
-        };
         User: {
             /** Format: uuid */
             id: string;
@@ -162,6 +156,14 @@ export interface components {
             language: components["schemas"]["Language"];
             /** Format: date-time */
             createdAt: string;
+        };
+        SignInMethods: {
+            email: boolean;
+            phone: boolean;
+        };
+        Session: {
+            token: string;
+            user: components["schemas"]["User"];
         };
         Conversation: {
             /** Format: uuid */
@@ -197,6 +199,17 @@ export interface components {
             nextCursor: string | null;
             revision: number;
             lastSequenceNumber: number;
+        };
+        Device: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            userId: string;
+            name: string;
+            platform: components["schemas"]["DevicePlatform"];
+            /** Format: date-time */
+            lastSeenAt: string;
+            isCurrent: boolean;
         };
         Member: {
             /** Format: uuid */
@@ -234,11 +247,16 @@ export interface components {
             /** Format: date-time */
             createdAt: string;
         };
-        /** @enum {string} */
-        NotificationCategory: "messages" | "tasks" | "approvals" | "news" | "circles" | "attendance" | "wallet" | "schedule" | "organization";
         LocalizedText: {
             en: string;
             zh: string;
+        };
+        NotificationSettings: {
+            mutedCategories: components["schemas"]["NotificationCategory"][];
+            hasQuietHours: boolean;
+            quietStartTime: string;
+            quietEndTime: string;
+            showsMessageText: boolean;
         };
         Org: {
             /** Format: uuid */

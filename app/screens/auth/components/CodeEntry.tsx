@@ -2,11 +2,14 @@ import { useState, type ReactElement } from 'react';
 import { Button } from '@/src/components/Button';
 import { Introduction } from '@/src/components/Introduction';
 import { useFeedback } from '@/src/components/overlays/FeedbackProvider';
+import { ScrollContent } from '@/src/components/screen/ScrollContent';
 import { Notice } from '@/src/components/states/Notice';
 import { useCurrentTime } from '@/src/hooks/useCurrentTime';
 import { useTranslation } from '@/src/i18n';
 import { toApiError } from '@/src/services/api/apiError';
+import { useSendSignInCodeMutation } from '@/src/services/api/generated';
 import { formatPhoneNumber } from '@/src/utils/phoneNumbers';
+import { formatCountdown } from '@/src/utils/timers';
 import { CODE_LENGTH, CodeInput } from './CodeInput';
 
 const RESEND_DELAY_SECONDS = 30;
@@ -15,11 +18,6 @@ interface CodeEntryProps {
   /** The email address or phone number that a code has just been sent to. */
   identifier: string;
   onSubmit: (code: string) => Promise<unknown>;
-  onResend: () => Promise<unknown>;
-}
-
-function formatCountdown(seconds: number): string {
-  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
 }
 
 function getTimeAfter(seconds: number): number {
@@ -27,8 +25,9 @@ function getTimeAfter(seconds: number): number {
 }
 
 /** Takes a one-time code and submits it with the last digit. */
-export function CodeEntry({ identifier, onSubmit, onResend }: CodeEntryProps): ReactElement {
-  const { t, describeError } = useTranslation();
+export function CodeEntry({ identifier, onSubmit }: CodeEntryProps): ReactElement {
+  const { t, language, describeError } = useTranslation();
+  const [sendSignInCode] = useSendSignInCodeMutation();
   const { showToast } = useFeedback();
   const [code, setCode] = useState('');
   const [error, setError] = useState<unknown>();
@@ -56,13 +55,13 @@ export function CodeEntry({ identifier, onSubmit, onResend }: CodeEntryProps): R
   }
 
   async function resendCode(): Promise<void> {
-    await onResend();
+    await sendSignInCode({ body: { identifier, language } }).unwrap();
     setResendAtMs(getTimeAfter(RESEND_DELAY_SECONDS));
     showToast(t('auth.code.resent'));
   }
 
   return (
-    <>
+    <ScrollContent gap="lg">
       <Introduction
         icon={identifier.includes('@') ? 'mail-unread' : 'chatbox-ellipses'}
         title={t('auth.code.heading')}
@@ -86,6 +85,6 @@ export function CodeEntry({ identifier, onSubmit, onResend }: CodeEntryProps): R
         isDisabled={remainingSeconds > 0 || isBusy}
         onPress={() => runRequest(resendCode)}
       />
-    </>
+    </ScrollContent>
   );
 }

@@ -7,7 +7,6 @@ import {
   signInRequestSchema,
 } from './schemas.js';
 import { signIn } from './service.js';
-import { deleteCurrentSession } from './sessions.js';
 import { sendSignInCode } from './signInCodes.js';
 
 export const authRoutes = [
@@ -43,14 +42,5 @@ export const authRoutes = [
     body: signInRequestSchema,
     response: { status: 200, schema: sessionSchema },
     handler: (context, { body }) => signIn(context, body),
-  }),
-  defineRoute({
-    method: 'delete',
-    path: '/auth/session',
-    operationId: 'deleteSession',
-    access: 'user',
-    tags: [],
-    response: { status: 204 },
-    handler: (context) => deleteCurrentSession(context),
   }),
 ];

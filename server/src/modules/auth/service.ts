@@ -1,4 +1,5 @@
 import type { ServerContext } from '../../context.js';
+import { publishResourceChange } from '../../realtime/resourceChanges.js';
 import { findOrCreateUser } from '../users/service.js';
 import { parseIdentifier } from './identifiers.js';
 import type { Session, SignInRequest } from './schemas.js';
@@ -15,5 +16,6 @@ export async function signIn(context: ServerContext, request: SignInRequest): Pr
     name: request.deviceName,
     platform: request.platform,
   });
+  publishResourceChange(context, [user.id], { orgId: null, resource: 'devices', id: user.id });
   return { token, user };
 }

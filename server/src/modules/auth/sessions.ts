@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { addMilliseconds, DAY_MS, MINUTE_MS } from '../../clock.js';
+import { addMilliseconds, DAY_MS, MINUTE_MS, type Clock } from '../../clock.js';
 import type { ServerContext, UserContext } from '../../context.js';
 import type { DevicePlatform } from '../../db/generated.js';
 import { UnauthorizedError } from '../../http/errors.js';
@@ -46,9 +46,9 @@ export async function authenticateToken(
   return { ...context, userId: device.userId, deviceId: device.id };
 }
 
-export async function deleteCurrentSession(context: UserContext): Promise<void> {
-  await context.db.deleteFrom('devices').where('id', '=', context.deviceId).execute();
-  context.runAfterCommit(() => context.publisher.disconnectDevice(context.deviceId));
+/** A token last used at or before this time has expired. */
+export function getExpiryCutoff(clock: Clock): string {
+  return addMilliseconds(clock.now(), -IDLE_TIMEOUT_MS);
 }
 
 /** The rows stay: the app keeps unsent edits after `token_expired`, but not after a revocation. */
@@ -57,6 +57,6 @@ export async function clearExpiredPushTokens({ db, clock }: ServerContext): Prom
     .updateTable('devices')
     .set({ pushToken: null })
     .where('pushToken', 'is not', null)
-    .where('lastSeenAt', '<=', addMilliseconds(clock.now(), -IDLE_TIMEOUT_MS))
+    .where('lastSeenAt', '<=', getExpiryCutoff(clock))
     .execute();
 }

@@ -5,6 +5,9 @@ import { matchesAnyId } from '../../db/expressions.js';
 import { idSchema } from '../../http/schemas.js';
 import { defineQueuedJob, enqueueJobs } from '../../jobs/job.js';
 import { notificationContentSchema, type PushRegistration } from './schemas.js';
+import { getNotificationSettings, isWithinQuietHours } from './settings.js';
+
+const HIDDEN_MESSAGE_TEXT = { en: 'New message', zh: '你有一条新消息' };
 
 const pushSchema = notificationContentSchema.extend({ userId: idSchema });
 export type Push = z.infer<typeof pushSchema>;
@@ -18,19 +21,27 @@ export function selectHasPushToken(userIdColumn: string): RawBuilder<boolean> {
 export const sendPushJob = defineQueuedJob({
   name: 'send_push',
   payloadSchema: pushSchema,
-  async handler({ db, pushGateway }, { userId, orgId, title, body, link }) {
+  async handler(context, { userId, orgId, category, title, body, link }) {
+    const { db, clock, pushGateway } = context;
     // Checked on every attempt: the recipient may have left the org since the job was enqueued.
     const recipient = await db
       .selectFrom('users')
       .innerJoin('memberships', 'memberships.userId', 'users.id')
-      .select('language')
+      .select(['language', 'timeZone'])
       .where('users.id', '=', userId)
       .where('orgId', '=', orgId)
       .where('status', '=', 'active')
       .executeTakeFirst();
     if (!recipient) return;
 
-    await pushGateway?.send(userId, title[recipient.language], body[recipient.language], link);
+    const { language, timeZone } = recipient;
+    const settings = await getNotificationSettings(context, userId);
+    if (settings.mutedCategories.includes(category)) return;
+    if (isWithinQuietHours(settings, clock.now(), timeZone)) return;
+
+    const isTextHidden = category === 'messages' && !settings.showsMessageText;
+    const text = isTextHidden ? HIDDEN_MESSAGE_TEXT : body;
+    await pushGateway?.send(userId, title[language], text[language], link);
   },
 });
 

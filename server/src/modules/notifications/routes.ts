@@ -13,7 +13,13 @@ import {
   setNotificationRead,
 } from './inbox.js';
 import { setPushToken } from './push.js';
-import { notificationSchema, pushRegistrationSchema } from './schemas.js';
+import {
+  notificationSchema,
+  notificationSettingsSchema,
+  pushRegistrationSchema,
+  settingsChangesSchema,
+} from './schemas.js';
+import { getNotificationSettings, updateNotificationSettings } from './settings.js';
 
 export const notificationRoutes = [
   defineRoute({
@@ -56,6 +62,25 @@ export const notificationRoutes = [
     body: z.object({ readUntil: timestampSchema }),
     response: { status: 204 },
     handler: (context, { body }) => markInboxRead(context, body.readUntil),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/me/notification-settings',
+    operationId: 'getNotificationSettings',
+    access: 'user',
+    tags: ['notification-settings'],
+    response: { status: 200, schema: notificationSettingsSchema },
+    handler: (context) => getNotificationSettings(context, context.userId),
+  }),
+  defineRoute({
+    method: 'patch',
+    path: '/me/notification-settings',
+    operationId: 'updateNotificationSettings',
+    access: 'user',
+    tags: ['notification-settings'],
+    body: settingsChangesSchema,
+    response: { status: 200, schema: notificationSettingsSchema },
+    handler: (context, { body }) => updateNotificationSettings(context, body),
   }),
   defineRoute({
     method: 'put',

@@ -1,5 +1,10 @@
 import { z } from 'zod';
-import { createTextSchema, idSchema, timestampSchema } from '../../http/schemas.js';
+import {
+  createTextSchema,
+  idSchema,
+  timeOfDaySchema,
+  timestampSchema,
+} from '../../http/schemas.js';
 import { localizedTextSchema } from '../../language.js';
 import { devicePlatformSchema } from '../auth/schemas.js';
 
@@ -29,6 +34,21 @@ export const notificationSchema = notificationContentSchema
   .extend({ id: idSchema, orgName: z.string(), isRead: z.boolean(), createdAt: timestampSchema })
   .meta({ id: 'Notification' });
 export type Notification = z.infer<typeof notificationSchema>;
+
+const settingsShape = {
+  mutedCategories: z
+    .array(notificationCategorySchema)
+    .max(notificationCategorySchema.options.length),
+  hasQuietHours: z.boolean(),
+  quietStartTime: timeOfDaySchema,
+  quietEndTime: timeOfDaySchema,
+  showsMessageText: z.boolean(),
+};
+export const notificationSettingsSchema = z
+  .object(settingsShape)
+  .meta({ id: 'NotificationSettings' });
+export type NotificationSettings = z.infer<typeof notificationSettingsSchema>;
+export const settingsChangesSchema = z.object(settingsShape).partial();
 
 export const pushRegistrationSchema = z.object({
   pushToken: createTextSchema(1024).min(1),

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema, nameSchema, timestampSchema } from '../../http/schemas.js';
+import { idSchema, nameSchema, timestampSchema, timeZoneSchema } from '../../http/schemas.js';
 import { languageSchema } from '../../language.js';
 import { mediaUrlSchema } from '../media/schemas.js';
 
@@ -23,6 +23,7 @@ export const profileChangesSchema = z
     displayName: nameSchema,
     avatarUrl: mediaUrlSchema.nullable(),
     language: languageSchema,
+    timeZone: timeZoneSchema,
   })
   .partial();
 export type ProfileChanges = z.output<typeof profileChangesSchema>;

@@ -2,13 +2,14 @@ import { getCountries, getCountryCallingCode, isSupportedCountry } from 'libphon
 import type { ReactElement } from 'react';
 import { SelectField } from '@/src/components/form/SelectField';
 import { TextField } from '@/src/components/form/TextField';
+import type { Form } from '@/src/components/form/useForm';
 import { useTranslation } from '@/src/i18n';
 import { useGetLocaleOptionsQuery } from '@/src/services/api/generated';
+import type { IdentifierValues } from '../useIdentifierForm';
 
 const UNNAMED_REGIONS = getCountries().map((code) => ({ code, name: code }));
 
-/** Edits the form values `regionCode` and `identifier`. */
-export function PhoneFields(): ReactElement {
+function PhoneFields(): ReactElement {
   const { t, language } = useTranslation();
   const regions = useGetLocaleOptionsQuery({ language }).data?.regions ?? UNNAMED_REGIONS;
   const options = regions.flatMap(({ code, name }) =>
@@ -33,5 +34,25 @@ export function PhoneFields(): ReactElement {
         autoComplete="tel"
       />
     </>
+  );
+}
+
+export function IdentifierFields({ form }: { form: Form<IdentifierValues> }): ReactElement {
+  const { t } = useTranslation();
+  if (form.values.method === 'phone') return <PhoneFields />;
+
+  return (
+    <TextField
+      name="identifier"
+      label={t('auth.emailAddress')}
+      icon="mail-outline"
+      placeholder="name@example.com"
+      inputMode="email"
+      autoComplete="email"
+      autoCapitalize="none"
+      autoCorrect={false}
+      enterKeyHint="send"
+      onSubmitEditing={form.submitOnce}
+    />
   );
 }

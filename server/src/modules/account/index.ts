@@ -1,0 +1,4 @@
+import type { ServerModule } from '../serverModule.js';
+import { accountRoutes } from './routes.js';
+
+export const accountModule: ServerModule = { routes: accountRoutes };

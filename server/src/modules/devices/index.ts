@@ -1,0 +1,4 @@
+import type { ServerModule } from '../serverModule.js';
+import { deviceRoutes } from './routes.js';
+
+export const devicesModule: ServerModule = { routes: deviceRoutes };
