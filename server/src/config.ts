@@ -20,6 +20,7 @@ const environmentSchema = databaseEnvironmentSchema.extend({
   SMS_WEBHOOK_URL: httpUrlSchema.optional(),
   PUSH_WEBHOOK_URL: httpUrlSchema.optional(),
   WEBHOOK_TOKEN: z.string().min(1).optional(),
+  METRICS_PORT: z.coerce.number().int().min(1).max(65_535).optional(),
   TRUST_PROXY: z.coerce.number().int().min(0).default(0),
   MESSAGE_RATE_LIMIT_PER_MINUTE: z.coerce.number().int().positive().default(600),
 });

@@ -26,10 +26,14 @@ await runEntryPoint(async () => {
     pushGateway: pushUrl ? createWebhookPushGateway({ url: pushUrl, token }, db) : null,
     generateSignInCode: generateRandomSignInCode,
   });
+  const metricsServer = config.METRICS_PORT
+    ? startMetricsServer(server.httpServer, config.METRICS_PORT)
+    : null;
   await server.startJobRunner();
   logger.info({ host: config.HOST, port: await server.listen() }, 'Listening');
 
   logger.info({ signal: await waitForShutdownSignal() }, 'Shutting down');
+  metricsServer?.close();
   await server.close();
   await db.destroy();
 });
