@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useMediaPicker } from '@/app/hooks/useMediaPicker';
+import { Button } from '@/src/components/Button';
+import { FieldFrame, type FieldProps } from '@/src/components/form/FieldFrame';
+import { useFormField } from '@/src/components/form/useFormField';
+import { MediaImage } from '@/src/components/MediaImage';
+import { Touchable } from '@/src/components/Touchable';
+import { RADII } from '@/src/constants/theme';
+import { useTranslation } from '@/src/i18n';
+
+/** A form field whose value is the url of a photo, or null. */
+export function CoverField({ name, label }: FieldProps): ReactElement {
+  const { t } = useTranslation();
+  const showMediaPicker = useMediaPicker();
+  const { value: url, error, setValue } = useFormField<string | null>(name);
+
+  function pickCover(): void {
+    showMediaPicker({
+      maxCount: 1,
+      isPhotoOnly: true,
+      onPick: ([photo]) => setValue(photo?.url ?? url),
+      extraActions: [
+        url !== null && {
+          label: t('news.cover.remove'),
+          icon: 'trash',
+          color: 'red',
+          onPress: () => setValue(null),
+        },
+      ],
+    });
+  }
+
+  return (
+    <FieldFrame label={label} error={error}>
+      {url ? (
+        <Touchable aria-label={t('news.cover.change')} onPress={pickCover}>
+          <MediaImage url={url} style={styles.cover} />
+        </Touchable>
+      ) : (
+        <Button
+          variant="surface"
+          icon="image-outline"
+          label={t('news.cover.add')}
+          onPress={pickCover}
+        />
+      )}
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({ cover: { aspectRatio: 9 / 4, borderRadius: RADII.control } });

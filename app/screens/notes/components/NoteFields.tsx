@@ -1,0 +1,88 @@
+import { useRef, type ReactElement } from 'react';
+import { TextInput } from 'react-native';
+import { Card } from '@/src/components/Card';
+import { ScrollContent } from '@/src/components/screen/ScrollContent';
+import { Notice } from '@/src/components/states/Notice';
+import { MAX_NAME_LENGTH } from '@/src/constants/limits';
+import { SIZES, SPACING, TEXT_STYLES } from '@/src/constants/theme';
+import { isWithinLimits, MAX_NOTE_LENGTH } from '@/src/features/notes/noteRules';
+import type { NoteEditor } from '@/src/features/notes/useNoteEditor';
+import { createThemedStyles, useThemeColors } from '@/src/hooks/useTheme';
+import { useTranslation } from '@/src/i18n';
+import { TagEditor } from './TagEditor';
+
+interface NoteFieldsProps {
+  editor: NoteEditor;
+  isNew: boolean;
+  isConflictCopy: boolean;
+}
+
+export function NoteFields({ editor, isNew, isConflictCopy }: NoteFieldsProps): ReactElement {
+  const styles = useStyles();
+  const colors = useThemeColors();
+  const { t, describeError, formatNumber } = useTranslation();
+  const bodyRef = useRef<TextInput>(null);
+  const { content, changeContent, saveError } = editor;
+
+  return (
+    <ScrollContent>
+      {isConflictCopy && <Notice tone="warning" text={t('notes.conflict.notice')} />}
+      {!isWithinLimits(content) && (
+        <Notice
+          tone="danger"
+          text={t('notes.tooLong', {
+            maxTitle: MAX_NAME_LENGTH,
+            maxBody: formatNumber(MAX_NOTE_LENGTH),
+          })}
+        />
+      )}
+      {saveError !== undefined && (
+        <Notice
+          tone="danger"
+          text={describeError(saveError)}
+          action={{ label: t('common.retry'), onPress: () => changeContent({}) }}
+        />
+      )}
+      <Card style={styles.card}>
+        <TextInput
+          autoFocus={isNew}
+          aria-label={t('notes.titleField')}
+          placeholder={t('notes.titleField')}
+          placeholderTextColor={colors.secondaryText}
+          value={content.title}
+          onChangeText={(title) => changeContent({ title })}
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => bodyRef.current?.focus()}
+          style={styles.title}
+        />
+        <TextInput
+          ref={bodyRef}
+          multiline
+          scrollEnabled={false}
+          aria-label={t('notes.bodyField')}
+          placeholder={t('notes.bodyPlaceholder')}
+          placeholderTextColor={colors.secondaryText}
+          value={content.body}
+          onChangeText={(body) => changeContent({ body })}
+          style={styles.body}
+        />
+      </Card>
+      <TagEditor tags={content.tags} onChange={(tags) => changeContent({ tags })} />
+    </ScrollContent>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  card: { flexGrow: 1, gap: SPACING.xs, paddingTop: SPACING.sm },
+  title: { ...TEXT_STYLES.title, minHeight: SIZES.touchTarget, padding: 0, color: colors.text },
+  body: {
+    ...TEXT_STYLES.body,
+    lineHeight: 24,
+    flexGrow: 1,
+    minHeight: 200,
+    padding: 0,
+    textAlignVertical: 'top',
+    color: colors.text,
+  },
+}));

@@ -1,0 +1,112 @@
+import { defineRoute } from '../../http/route.js';
+import { createPageSchema, orgParamsSchema, pageQuerySchema } from '../../http/schemas.js';
+import { userSummarySchema } from '../users/schemas.js';
+import { listLikers, setLike } from './likes.js';
+import { createPost, deletePost, updatePost } from './posts.js';
+import { getPost, listPosts } from './queries.js';
+import { dismissReports, reportPost } from './reports.js';
+import {
+  likeStateSchema,
+  newPostSchema,
+  postChangesSchema,
+  postParamsSchema,
+  postSchema,
+} from './schemas.js';
+
+export const postRoutes = [
+  defineRoute({
+    method: 'get',
+    path: '/orgs/{orgId}/circle-posts',
+    operationId: 'listCirclePosts',
+    access: 'member',
+    tags: ['circle-posts'],
+    params: orgParamsSchema,
+    query: pageQuerySchema,
+    response: { status: 200, schema: createPageSchema(postSchema) },
+    handler: (context, { query }) => listPosts(context, query),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/orgs/{orgId}/circle-posts',
+    operationId: 'createCirclePost',
+    access: 'member',
+    tags: ['circle-posts'],
+    params: orgParamsSchema,
+    body: newPostSchema,
+    response: { status: 201, schema: postSchema },
+    handler: (context, { body }) => createPost(context, body),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/orgs/{orgId}/circle-posts/{postId}',
+    operationId: 'getCirclePost',
+    access: 'member',
+    tags: ['circle-posts'],
+    params: postParamsSchema,
+    response: { status: 200, schema: postSchema },
+    handler: (context, { params }) => getPost(context, params.postId),
+  }),
+  defineRoute({
+    method: 'patch',
+    path: '/orgs/{orgId}/circle-posts/{postId}',
+    operationId: 'updateCirclePost',
+    access: 'member',
+    tags: ['circle-posts'],
+    params: postParamsSchema,
+    body: postChangesSchema,
+    response: { status: 200, schema: postSchema },
+    handler: (context, { params, body }) => updatePost(context, params.postId, body),
+  }),
+  defineRoute({
+    method: 'delete',
+    path: '/orgs/{orgId}/circle-posts/{postId}',
+    operationId: 'deleteCirclePost',
+    access: 'member',
+    tags: ['circle-posts'],
+    params: postParamsSchema,
+    response: { status: 204 },
+    handler: (context, { params }) => deletePost(context, params.postId),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/orgs/{orgId}/circle-posts/{postId}/likes',
+    operationId: 'listCircleLikes',
+    access: 'member',
+    tags: ['circle-posts'],
+    params: postParamsSchema,
+    query: pageQuerySchema,
+    response: { status: 200, schema: createPageSchema(userSummarySchema) },
+    handler: (context, { params, query }) => listLikers(context, params.postId, query),
+  }),
+  defineRoute({
+    method: 'put',
+    path: '/orgs/{orgId}/circle-posts/{postId}/like',
+    operationId: 'setCircleLike',
+    access: 'member',
+    tags: ['circle-posts'],
+    params: postParamsSchema,
+    body: likeStateSchema,
+    response: { status: 204 },
+    handler: (context, { params, body }) => setLike(context, params.postId, body.isLiked),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/orgs/{orgId}/circle-posts/{postId}/reports',
+    operationId: 'reportCirclePost',
+    access: 'member',
+    tags: ['circle-posts'],
+    params: postParamsSchema,
+    response: { status: 204 },
+    handler: (context, { params }) => reportPost(context, params.postId),
+  }),
+  defineRoute({
+    method: 'delete',
+    path: '/orgs/{orgId}/circle-posts/{postId}/reports',
+    operationId: 'dismissCircleReports',
+    access: 'admin',
+    tags: ['circle-posts'],
+    params: postParamsSchema,
+    response: { status: 204 },
+    handler: (context, { params }) => dismissReports(context, params.postId),
+  }),
+];
