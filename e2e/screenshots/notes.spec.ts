@@ -4,7 +4,7 @@ import { getDemoUser, test } from '../support/screenshots';
 async function sendOpenNote(page, t) {
   await pressButton(page, t('common.share'));
   await pressButton(page, t('notes.share.chat'));
-  await pressRow(page.getByRole('dialog'), 'Leo Martin');
+  await pressRow(page.getByRole('dialog'), 'Daniel Kim');
 }
 
 test('notes', async ({ launchApp, saveScreenshot, t }) => {

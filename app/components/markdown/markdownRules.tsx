@@ -7,7 +7,8 @@ import { Typography } from '@/src/components/Typography';
 import { SPACING } from '@/src/constants/theme';
 import { MarkdownImage } from './MarkdownImage';
 
-const MIN_COLUMN_WIDTH = 106;
+const MIN_COLUMN_WIDTH = 96;
+const COLUMN_ALIGNMENTS = ['center', 'right'] as const;
 
 function renderHeading(node: ASTNode, children: ReactNode[]): ReactElement {
   return (
@@ -42,6 +43,18 @@ function renderTable(node: ASTNode, children: ReactNode[]): ReactElement {
   );
 }
 
+/** Applies a table column's alignment, which has no effect on nested text. */
+function renderTextGroup(node: ASTNode, children: ReactNode[], [parent]: ASTNode[]): ReactElement {
+  const textAlign = COLUMN_ALIGNMENTS.find(
+    (alignment) => parent?.attributes?.style === `text-align:${alignment}`,
+  );
+  return (
+    <Text key={node.key} style={{ textAlign }}>
+      {children}
+    </Text>
+  );
+}
+
 export const MARKDOWN_RULES: RenderRules = {
   heading1: renderHeading,
   heading2: renderHeading,
@@ -51,6 +64,7 @@ export const MARKDOWN_RULES: RenderRules = {
   heading6: renderHeading,
   list_item: renderListItem,
   table: renderTable,
+  textgroup: renderTextGroup,
   image: ({ key, attributes }, _children, parents) => (
     <MarkdownImage
       key={key}

@@ -7,12 +7,12 @@ import { SwitchField } from '@/src/components/form/SwitchField';
 import { TextField } from '@/src/components/form/TextField';
 import { useForm } from '@/src/components/form/useForm';
 import { createTextSchema } from '@/src/components/form/validation';
+import { useFeedback } from '@/src/components/overlays/FeedbackProvider';
 import { MAX_ARTICLE_LENGTH } from '@/src/features/news/articles';
 import { createArticle, updateArticle } from '@/src/features/news/articleWrites';
 import { useCurrentOrg } from '@/src/features/orgs/currentOrg';
 import { useTranslation, type TranslationKey } from '@/src/i18n';
 import { useAppDispatch } from '@/src/store/hooks';
-import { useFeedback } from '@/src/components/overlays/FeedbackProvider';
 import { omitUnchangedValues } from '@/src/utils/omitUnchangedValues';
 import { CoverField } from './components/CoverField';
 

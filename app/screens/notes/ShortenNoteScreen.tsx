@@ -8,7 +8,7 @@ import { useForm } from '@/src/components/form/useForm';
 import { createTextSchema } from '@/src/components/form/validation';
 import { MAX_MESSAGE_LENGTH } from '@/src/constants/limits';
 import { useTranslation } from '@/src/i18n';
-import { useSendNote } from './components/NoteChatPicker';
+import { useSendNote } from './useSendNote';
 
 export function ShortenNoteScreen({
   navigation,

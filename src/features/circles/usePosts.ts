@@ -101,7 +101,12 @@ export function useComments({
   );
   return usePendingList(
     'circle-comments',
-    { ...query, data: query.data ?? recentComments },
+    {
+      ...query,
+      data: query.data ?? recentComments,
+      // RTK Query throws when a skipped query is refetched.
+      refetch: async () => isStored && query.refetch(),
+    },
     filterComments,
   );
 }
