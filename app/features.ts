@@ -2,8 +2,11 @@ import type { AppFeature } from './appFeature';
 import { accountFeature } from './screens/account';
 import { appLockFeature } from './screens/appLock';
 import { chatFeature } from './screens/chat';
+import { circlesFeature } from './screens/circles';
 import { mediaFeature } from './screens/media';
 import { membersFeature } from './screens/members';
+import { newsFeature } from './screens/news';
+import { notesFeature } from './screens/notes';
 import { notificationsFeature } from './screens/notifications';
 import { orgsFeature } from './screens/orgs';
 import { outboxFeature } from './screens/outbox';
@@ -13,8 +16,11 @@ export const APP_FEATURES: AppFeature[] = [
   accountFeature,
   appLockFeature,
   chatFeature,
+  circlesFeature,
   mediaFeature,
   membersFeature,
+  newsFeature,
+  notesFeature,
   notificationsFeature,
   orgsFeature,
   outboxFeature,

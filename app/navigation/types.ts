@@ -7,8 +7,11 @@ import type { ComponentType } from 'react';
 import type { AccountParamList } from '../screens/account';
 import type { AppLockParamList } from '../screens/appLock';
 import type { ChatParamList } from '../screens/chat';
+import type { CirclesParamList } from '../screens/circles';
 import type { MediaParamList } from '../screens/media';
 import type { MembersParamList } from '../screens/members';
+import type { NewsParamList } from '../screens/news';
+import type { NotesParamList } from '../screens/notes';
 import type { NotificationsParamList } from '../screens/notifications';
 import type { OrgsParamList } from '../screens/orgs';
 import type { OutboxParamList } from '../screens/outbox';
@@ -29,8 +32,11 @@ export type RootStackParamList = ShellParamList &
   AccountParamList &
   AppLockParamList &
   ChatParamList &
+  CirclesParamList &
   MediaParamList &
   MembersParamList &
+  NewsParamList &
+  NotesParamList &
   NotificationsParamList &
   OrgsParamList &
   OutboxParamList &

@@ -1,9 +1,12 @@
 import { accountModule } from './account/index.js';
+import { articlesModule } from './articles/index.js';
 import { authModule } from './auth/index.js';
 import { chatModule } from './chat/index.js';
+import { circlesModule } from './circles/index.js';
 import { devicesModule } from './devices/index.js';
 import { mediaModule } from './media/index.js';
 import { membersModule } from './members/index.js';
+import { notesModule } from './notes/index.js';
 import { notificationsModule } from './notifications/index.js';
 import { orgsModule } from './orgs/index.js';
 import type { ServerModule } from './serverModule.js';
@@ -12,11 +15,14 @@ import { usersModule } from './users/index.js';
 
 export const serverModules: ServerModule[] = [
   accountModule,
+  articlesModule,
   authModule,
   chatModule,
+  circlesModule,
   devicesModule,
   mediaModule,
   membersModule,
+  notesModule,
   notificationsModule,
   orgsModule,
   systemModule,

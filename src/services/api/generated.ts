@@ -1,11 +1,14 @@
 import { baseApi as api } from "./baseApi";
 export const addTagTypes = [
   "me",
+  "articles",
   "conversations",
   "members",
   "messages",
   "read-marks",
+  "circle-posts",
   "devices",
+  "notes",
   "notifications",
   "notification-settings",
   "orgs",
@@ -27,6 +30,55 @@ const injectedRtkApi = api
           body: queryArg.body,
         }),
         invalidatesTags: ["me"],
+      }),
+      listArticles: build.query<ListArticlesApiResponse, ListArticlesApiArg>({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/articles`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            status: queryArg.status,
+          },
+        }),
+        providesTags: ["articles"],
+      }),
+      createArticle: build.mutation<
+        CreateArticleApiResponse,
+        CreateArticleApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/articles`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["articles"],
+      }),
+      getArticle: build.query<GetArticleApiResponse, GetArticleApiArg>({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/articles/${queryArg.articleId}`,
+        }),
+        providesTags: ["articles"],
+      }),
+      updateArticle: build.mutation<
+        UpdateArticleApiResponse,
+        UpdateArticleApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/articles/${queryArg.articleId}`,
+          method: "PATCH",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["articles"],
+      }),
+      deleteArticle: build.mutation<
+        DeleteArticleApiResponse,
+        DeleteArticleApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/articles/${queryArg.articleId}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["articles"],
       }),
       getSignInMethods: build.query<
         GetSignInMethodsApiResponse,
@@ -203,6 +255,148 @@ const injectedRtkApi = api
         }),
         providesTags: ["read-marks"],
       }),
+      listCirclePosts: build.query<
+        ListCirclePostsApiResponse,
+        ListCirclePostsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/circle-posts`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["circle-posts"],
+      }),
+      createCirclePost: build.mutation<
+        CreateCirclePostApiResponse,
+        CreateCirclePostApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/circle-posts`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["circle-posts"],
+      }),
+      getCirclePost: build.query<GetCirclePostApiResponse, GetCirclePostApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/orgs/${queryArg.orgId}/circle-posts/${queryArg.postId}`,
+          }),
+          providesTags: ["circle-posts"],
+        },
+      ),
+      updateCirclePost: build.mutation<
+        UpdateCirclePostApiResponse,
+        UpdateCirclePostApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/circle-posts/${queryArg.postId}`,
+          method: "PATCH",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["circle-posts"],
+      }),
+      deleteCirclePost: build.mutation<
+        DeleteCirclePostApiResponse,
+        DeleteCirclePostApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/circle-posts/${queryArg.postId}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["circle-posts"],
+      }),
+      listCircleLikes: build.query<
+        ListCircleLikesApiResponse,
+        ListCircleLikesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/circle-posts/${queryArg.postId}/likes`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["circle-posts"],
+      }),
+      setCircleLike: build.mutation<
+        SetCircleLikeApiResponse,
+        SetCircleLikeApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/circle-posts/${queryArg.postId}/like`,
+          method: "PUT",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["circle-posts"],
+      }),
+      reportCirclePost: build.mutation<
+        ReportCirclePostApiResponse,
+        ReportCirclePostApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/circle-posts/${queryArg.postId}/reports`,
+          method: "POST",
+        }),
+        invalidatesTags: ["circle-posts"],
+      }),
+      dismissCircleReports: build.mutation<
+        DismissCircleReportsApiResponse,
+        DismissCircleReportsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/circle-posts/${queryArg.postId}/reports`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["circle-posts"],
+      }),
+      listCircleComments: build.query<
+        ListCircleCommentsApiResponse,
+        ListCircleCommentsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/circle-posts/${queryArg.postId}/comments`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["circle-posts"],
+      }),
+      createCircleComment: build.mutation<
+        CreateCircleCommentApiResponse,
+        CreateCircleCommentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/circle-posts/${queryArg.postId}/comments`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["circle-posts"],
+      }),
+      updateCircleComment: build.mutation<
+        UpdateCircleCommentApiResponse,
+        UpdateCircleCommentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/circle-posts/${queryArg.postId}/comments/${queryArg.commentId}`,
+          method: "PATCH",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["circle-posts"],
+      }),
+      deleteCircleComment: build.mutation<
+        DeleteCircleCommentApiResponse,
+        DeleteCircleCommentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/circle-posts/${queryArg.postId}/comments/${queryArg.commentId}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["circle-posts"],
+      }),
       listDevices: build.query<ListDevicesApiResponse, ListDevicesApiArg>({
         query: (queryArg) => ({
           url: `/me/devices`,
@@ -273,6 +467,63 @@ const injectedRtkApi = api
           url: `/orgs/${queryArg.orgId}/members/${queryArg.userId}`,
         }),
         providesTags: ["members"],
+      }),
+      listNotes: build.query<ListNotesApiResponse, ListNotesApiArg>({
+        query: (queryArg) => ({
+          url: `/notes`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            searchText: queryArg.searchText,
+            tag: queryArg.tag,
+          },
+        }),
+        providesTags: ["notes"],
+      }),
+      createNote: build.mutation<CreateNoteApiResponse, CreateNoteApiArg>({
+        query: (queryArg) => ({
+          url: `/notes`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["notes"],
+      }),
+      getNote: build.query<GetNoteApiResponse, GetNoteApiArg>({
+        query: (queryArg) => ({ url: `/notes/${queryArg.noteId}` }),
+        providesTags: ["notes"],
+      }),
+      updateNote: build.mutation<UpdateNoteApiResponse, UpdateNoteApiArg>({
+        query: (queryArg) => ({
+          url: `/notes/${queryArg.noteId}`,
+          method: "PATCH",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["notes"],
+      }),
+      deleteNote: build.mutation<DeleteNoteApiResponse, DeleteNoteApiArg>({
+        query: (queryArg) => ({
+          url: `/notes/${queryArg.noteId}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["notes"],
+      }),
+      listNoteTags: build.query<ListNoteTagsApiResponse, ListNoteTagsApiArg>({
+        query: (queryArg) => ({
+          url: `/note-tags`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["notes"],
+      }),
+      shareNote: build.mutation<ShareNoteApiResponse, ShareNoteApiArg>({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/conversations/${queryArg.conversationId}/shared-notes`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["messages"],
       }),
       listNotifications: build.query<
         ListNotificationsApiResponse,
@@ -412,6 +663,58 @@ export type SetIdentifierApiArg = {
     identifier: string;
     code: string;
   };
+};
+export type ListArticlesApiResponse = /** status 200 Success */ {
+  items: ArticleSummary[];
+  nextCursor: string | null;
+};
+export type ListArticlesApiArg = {
+  orgId: string;
+  cursor?: string;
+  limit?: number;
+  status?: "published" | "draft" | "all";
+};
+export type CreateArticleApiResponse = /** status 201 Success */ Article;
+export type CreateArticleApiArg = {
+  orgId: string;
+  body: {
+    title: string;
+    bodyMarkdown?: string;
+    coverUrl?: string | null;
+    /** The server sets or clears `publishedAt`. */
+    isPublished?: boolean;
+    /** Has no effect on a draft. */
+    isPinned?: boolean;
+    /** Applies when this request publishes the article. */
+    notifiesMembers?: boolean;
+    id?: string;
+  };
+};
+export type GetArticleApiResponse = /** status 200 Success */ Article;
+export type GetArticleApiArg = {
+  orgId: string;
+  articleId: string;
+};
+export type UpdateArticleApiResponse = /** status 200 Success */ Article;
+export type UpdateArticleApiArg = {
+  orgId: string;
+  articleId: string;
+  body: {
+    title?: string;
+    bodyMarkdown?: string;
+    coverUrl?: string | null;
+    /** The server sets or clears `publishedAt`. */
+    isPublished?: boolean;
+    /** Has no effect on a draft. */
+    isPinned?: boolean;
+    /** Applies when this request publishes the article. */
+    notifiesMembers?: boolean;
+  };
+};
+export type DeleteArticleApiResponse = unknown;
+export type DeleteArticleApiArg = {
+  orgId: string;
+  articleId: string;
 };
 export type GetSignInMethodsApiResponse =
   /** status 200 Success */ SignInMethods;
@@ -557,6 +860,107 @@ export type ListMessageReadersApiArg = {
   limit?: number;
   searchText?: string;
 };
+export type ListCirclePostsApiResponse = /** status 200 Success */ {
+  items: CirclePost[];
+  nextCursor: string | null;
+};
+export type ListCirclePostsApiArg = {
+  orgId: string;
+  cursor?: string;
+  limit?: number;
+};
+export type CreateCirclePostApiResponse = /** status 201 Success */ CirclePost;
+export type CreateCirclePostApiArg = {
+  orgId: string;
+  body: {
+    text?: string;
+    imageUrls?: string[];
+    id?: string;
+  };
+};
+export type GetCirclePostApiResponse = /** status 200 Success */ CirclePost;
+export type GetCirclePostApiArg = {
+  orgId: string;
+  postId: string;
+};
+export type UpdateCirclePostApiResponse = /** status 200 Success */ CirclePost;
+export type UpdateCirclePostApiArg = {
+  orgId: string;
+  postId: string;
+  body: {
+    text?: string;
+    imageUrls?: string[];
+  };
+};
+export type DeleteCirclePostApiResponse = unknown;
+export type DeleteCirclePostApiArg = {
+  orgId: string;
+  postId: string;
+};
+export type ListCircleLikesApiResponse = /** status 200 Success */ {
+  items: UserSummary[];
+  nextCursor: string | null;
+};
+export type ListCircleLikesApiArg = {
+  orgId: string;
+  postId: string;
+  cursor?: string;
+  limit?: number;
+};
+export type SetCircleLikeApiResponse = unknown;
+export type SetCircleLikeApiArg = {
+  orgId: string;
+  postId: string;
+  body: {
+    isLiked: boolean;
+  };
+};
+export type ReportCirclePostApiResponse = unknown;
+export type ReportCirclePostApiArg = {
+  orgId: string;
+  postId: string;
+};
+export type DismissCircleReportsApiResponse = unknown;
+export type DismissCircleReportsApiArg = {
+  orgId: string;
+  postId: string;
+};
+export type ListCircleCommentsApiResponse = /** status 200 Success */ {
+  items: CircleComment[];
+  nextCursor: string | null;
+};
+export type ListCircleCommentsApiArg = {
+  orgId: string;
+  postId: string;
+  cursor?: string;
+  limit?: number;
+};
+export type CreateCircleCommentApiResponse =
+  /** status 201 Success */ CircleComment;
+export type CreateCircleCommentApiArg = {
+  orgId: string;
+  postId: string;
+  body: {
+    text: string;
+    id?: string;
+  };
+};
+export type UpdateCircleCommentApiResponse =
+  /** status 200 Success */ CircleComment;
+export type UpdateCircleCommentApiArg = {
+  orgId: string;
+  postId: string;
+  commentId: string;
+  body: {
+    text: string;
+  };
+};
+export type DeleteCircleCommentApiResponse = unknown;
+export type DeleteCircleCommentApiArg = {
+  orgId: string;
+  postId: string;
+  commentId: string;
+};
 export type ListDevicesApiResponse = /** status 200 Success */ {
   items: Device[];
   nextCursor: string | null;
@@ -609,6 +1013,80 @@ export type GetMemberApiResponse = /** status 200 Success */ Member;
 export type GetMemberApiArg = {
   orgId: string;
   userId: string;
+};
+export type ListNotesApiResponse = /** status 200 Success */ {
+  items: Note[];
+  nextCursor: string | null;
+};
+export type ListNotesApiArg = {
+  cursor?: string;
+  limit?: number;
+  searchText?: string;
+  tag?: string;
+};
+export type CreateNoteApiResponse = /** status 201 Success */ Note;
+export type CreateNoteApiArg = {
+  body: {
+    title?: string;
+    body?: string;
+    tags?: string[];
+    /** Consecutive saves with the same value never conflict. */
+    editSessionId?: string;
+    id?: string;
+  };
+};
+export type GetNoteApiResponse = /** status 200 Success */ Note;
+export type GetNoteApiArg = {
+  noteId: string;
+};
+export type UpdateNoteApiResponse = /** status 200 Success */ {
+  id: string;
+  userId: string;
+  title: string;
+  body: string;
+  tags: string[];
+  version: number;
+  /** Holds text that a concurrent edit overwrote. Saving clears it. */
+  isConflictCopy: boolean;
+  updatedAt: string;
+  /** The note that keeps the text that this request overwrote. */
+  conflictCopyId: string | null;
+};
+export type UpdateNoteApiArg = {
+  noteId: string;
+  body: {
+    title?: string;
+    body?: string;
+    tags?: string[];
+    /** Consecutive saves with the same value never conflict. */
+    editSessionId?: string;
+    /** The `version` from which the editing session started. */
+    baseVersion?: number;
+  };
+};
+export type DeleteNoteApiResponse = unknown;
+export type DeleteNoteApiArg = {
+  noteId: string;
+};
+export type ListNoteTagsApiResponse = /** status 200 Success */ {
+  items: {
+    name: string;
+  }[];
+  nextCursor: string | null;
+};
+export type ListNoteTagsApiArg = {
+  cursor?: string;
+  limit?: number;
+};
+export type ShareNoteApiResponse = /** status 201 Success */ Message;
+export type ShareNoteApiArg = {
+  orgId: string;
+  conversationId: string;
+  body: {
+    id?: string;
+    title: string;
+    text: string;
+  };
 };
 export type ListNotificationsApiResponse = /** status 200 Success */ {
   items: Notification[];
@@ -731,6 +1209,40 @@ export type Problem = {
     [key: string]: string | number;
   };
 };
+export type UserSummary = {
+  id: string;
+  displayName: string;
+  avatarUrl: string | null;
+};
+export type ArticleSummary = {
+  id: string;
+  orgId: string;
+  title: string;
+  excerpt: string;
+  coverUrl: string | null;
+  authorId: string;
+  author: UserSummary;
+  /** Null for a draft. */
+  publishedAt: string | null;
+  isPinned: boolean;
+  updatedAt: string;
+  canEdit: boolean;
+};
+export type Article = {
+  id: string;
+  orgId: string;
+  title: string;
+  excerpt: string;
+  coverUrl: string | null;
+  authorId: string;
+  author: UserSummary;
+  /** Null for a draft. */
+  publishedAt: string | null;
+  isPinned: boolean;
+  updatedAt: string;
+  canEdit: boolean;
+  bodyMarkdown: string;
+};
 export type SignInMethods = {
   email: boolean;
   phone: boolean;
@@ -740,11 +1252,6 @@ export type Session = {
   user: User;
 };
 export type DevicePlatform = "ios" | "android" | "other";
-export type UserSummary = {
-  id: string;
-  displayName: string;
-  avatarUrl: string | null;
-};
 export type MessageKind =
   "text" | "image" | "file" | "notice" | "note" | "red_packet";
 export type Attachment = {
@@ -842,6 +1349,33 @@ export type MessagePage = {
   revision: number;
   lastSequenceNumber: number;
 };
+export type CircleComment = {
+  id: string;
+  authorId: string;
+  author: UserSummary;
+  text: string;
+  createdAt: string;
+  canEdit: boolean;
+  canDelete: boolean;
+  postId: string;
+};
+export type CirclePost = {
+  id: string;
+  authorId: string;
+  author: UserSummary;
+  text: string;
+  createdAt: string;
+  canEdit: boolean;
+  canDelete: boolean;
+  orgId: string;
+  imageUrls: string[];
+  likeIds: string[];
+  commentCount: number;
+  /** The last few, oldest first. */
+  recentComments: CircleComment[];
+  /** By the caller. For an admin, by anyone. */
+  isReported: boolean;
+};
 export type Device = {
   id: string;
   userId: string;
@@ -864,6 +1398,17 @@ export type Member = {
   position: string | null;
   status: "active" | "left";
   joinedAt: string;
+};
+export type Note = {
+  id: string;
+  userId: string;
+  title: string;
+  body: string;
+  tags: string[];
+  version: number;
+  /** Holds text that a concurrent edit overwrote. Saving clears it. */
+  isConflictCopy: boolean;
+  updatedAt: string;
 };
 export type NotificationCategory =
   | "messages"
@@ -925,6 +1470,11 @@ export type LocaleOptions = {
 };
 export const {
   useSetIdentifierMutation,
+  useListArticlesQuery,
+  useCreateArticleMutation,
+  useGetArticleQuery,
+  useUpdateArticleMutation,
+  useDeleteArticleMutation,
   useGetSignInMethodsQuery,
   useSendSignInCodeMutation,
   useVerifySignInCodeMutation,
@@ -941,6 +1491,19 @@ export const {
   useRecallMessageMutation,
   useSetReactionMutation,
   useListMessageReadersQuery,
+  useListCirclePostsQuery,
+  useCreateCirclePostMutation,
+  useGetCirclePostQuery,
+  useUpdateCirclePostMutation,
+  useDeleteCirclePostMutation,
+  useListCircleLikesQuery,
+  useSetCircleLikeMutation,
+  useReportCirclePostMutation,
+  useDismissCircleReportsMutation,
+  useListCircleCommentsQuery,
+  useCreateCircleCommentMutation,
+  useUpdateCircleCommentMutation,
+  useDeleteCircleCommentMutation,
   useListDevicesQuery,
   useSignOutOtherDevicesMutation,
   useSignOutDeviceMutation,
@@ -950,6 +1513,13 @@ export const {
   useDownloadThumbnailQuery,
   useListMembersQuery,
   useGetMemberQuery,
+  useListNotesQuery,
+  useCreateNoteMutation,
+  useGetNoteQuery,
+  useUpdateNoteMutation,
+  useDeleteNoteMutation,
+  useListNoteTagsQuery,
+  useShareNoteMutation,
   useListNotificationsQuery,
   useUpdateNotificationMutation,
   useGetInboxQuery,

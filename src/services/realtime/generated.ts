@@ -157,6 +157,43 @@ export interface components {
             /** Format: date-time */
             createdAt: string;
         };
+        ArticleSummary: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            orgId: string;
+            title: string;
+            excerpt: string;
+            coverUrl: string | null;
+            /** Format: uuid */
+            authorId: string;
+            author: components["schemas"]["UserSummary"];
+            /** @description Null for a draft. */
+            publishedAt: string | null;
+            isPinned: boolean;
+            /** Format: date-time */
+            updatedAt: string;
+            canEdit: boolean;
+        };
+        Article: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            orgId: string;
+            title: string;
+            excerpt: string;
+            coverUrl: string | null;
+            /** Format: uuid */
+            authorId: string;
+            author: components["schemas"]["UserSummary"];
+            /** @description Null for a draft. */
+            publishedAt: string | null;
+            isPinned: boolean;
+            /** Format: date-time */
+            updatedAt: string;
+            canEdit: boolean;
+            bodyMarkdown: string;
+        };
         SignInMethods: {
             email: boolean;
             phone: boolean;
@@ -200,6 +237,41 @@ export interface components {
             revision: number;
             lastSequenceNumber: number;
         };
+        CirclePost: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            authorId: string;
+            author: components["schemas"]["UserSummary"];
+            text: string;
+            /** Format: date-time */
+            createdAt: string;
+            canEdit: boolean;
+            canDelete: boolean;
+            /** Format: uuid */
+            orgId: string;
+            imageUrls: string[];
+            likeIds: string[];
+            commentCount: number;
+            /** @description The last few, oldest first. */
+            recentComments: components["schemas"]["CircleComment"][];
+            /** @description By the caller. For an admin, by anyone. */
+            isReported: boolean;
+        };
+        CircleComment: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            authorId: string;
+            author: components["schemas"]["UserSummary"];
+            text: string;
+            /** Format: date-time */
+            createdAt: string;
+            canEdit: boolean;
+            canDelete: boolean;
+            /** Format: uuid */
+            postId: string;
+        };
         Device: {
             /** Format: uuid */
             id: string;
@@ -231,6 +303,20 @@ export interface components {
             status: "active" | "left";
             /** Format: date-time */
             joinedAt: string;
+        };
+        Note: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            userId: string;
+            title: string;
+            body: string;
+            tags: string[];
+            version: number;
+            /** @description Holds text that a concurrent edit overwrote. Saving clears it. */
+            isConflictCopy: boolean;
+            /** Format: date-time */
+            updatedAt: string;
         };
         Notification: {
             /** Format: uuid */
