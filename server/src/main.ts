@@ -6,6 +6,7 @@ import { requireCurrentSchema } from './db/migrations.js';
 import { createSmtpMailer } from './gateways/smtpMailer.js';
 import { createWebhookPushGateway, createWebhookSmsGateway } from './gateways/webhookGateways.js';
 import { createLogger } from './logger.js';
+import { startMetricsServer } from './metrics.js';
 import { generateRandomSignInCode } from './modules/auth/signInCodes.js';
 import { runEntryPoint, waitForShutdownSignal } from './process.js';
 
