@@ -1,0 +1,98 @@
+import { useState, type ReactElement } from 'react';
+import { object } from 'yup';
+import type { RootStackScreenProps } from '@/app/navigation/types';
+import { useRootNavigation } from '@/app/navigation/useRootNavigation';
+import { FieldFrame } from '@/src/components/form/FieldFrame';
+import { FormScreen } from '@/src/components/form/FormScreen';
+import { useForm } from '@/src/components/form/useForm';
+import { useFeedback } from '@/src/components/overlays/FeedbackProvider';
+import { Screen } from '@/src/components/screen/Screen';
+import { ErrorState, isAccessError } from '@/src/components/states/ErrorState';
+import { Notice } from '@/src/components/states/Notice';
+import { DetailSkeleton } from '@/src/components/states/Skeleton';
+import { submitApprovalRequest } from '@/src/features/approvals/requests';
+import { useCurrentOrg } from '@/src/features/orgs/currentOrg';
+import { useTranslation } from '@/src/i18n';
+import {
+  useGetApprovalTemplateQuery,
+  type ApprovalField,
+  type ApprovalRequest,
+  type ApprovalTemplateDetail,
+} from '@/src/services/api/generated';
+import { useAppDispatch } from '@/src/store/hooks';
+import { generateId } from '@/src/utils/ids';
+import { ConnectionNotice } from './components/ConnectionNotice';
+import { RequestField } from './components/RequestField';
+import { ChainPreview } from './components/RequestTimeline';
+import { useFieldRules } from './useFieldRules';
+
+interface ApprovalFormProps {
+  template: ApprovalTemplateDetail;
+  initialValues?: ApprovalRequest['values'];
+}
+
+function mapFieldsByKey<Value>(
+  fields: ApprovalField[],
+  getValue: (field: ApprovalField) => Value,
+): Record<string, Value> {
+  return Object.fromEntries(fields.map((field) => [field.key, getValue(field)]));
+}
+
+function ApprovalForm({ template, initialValues }: ApprovalFormProps): ReactElement {
+  const { id: templateId, orgId, fields } = template;
+  const navigation = useRootNavigation();
+  const dispatch = useAppDispatch();
+  const { t } = useTranslation();
+  const { showToast } = useFeedback();
+  const { createFieldSchema, toFieldInput, toFieldValue } = useFieldRules();
+  const [requestId] = useState(generateId);
+
+  const form = useForm({
+    initialValues: {
+      values: mapFieldsByKey(fields, (field) => toFieldInput(field, initialValues?.[field.key])),
+    },
+    validationSchema: object({ values: object(mapFieldsByKey(fields, createFieldSchema)) }),
+    async onSubmit({ values: inputs }) {
+      const values = mapFieldsByKey(fields, (field) => toFieldValue(field, inputs[field.key]));
+      await dispatch(submitApprovalRequest({ id: requestId, orgId, templateId, values }));
+      showToast(t('approvals.form.submitted'));
+      navigation.replace('ApprovalRequest', { requestId });
+    },
+  });
+
+  return (
+    <FormScreen title={template.name} form={form} submitLabel={t('approvals.form.submit')}>
+      <ConnectionNotice />
+      {template.isArchived && (
+        <Notice tone="warning" text={t('approvals.errors.template_archived')} />
+      )}
+      {fields.map((field) => (
+        <RequestField key={field.key} field={field} />
+      ))}
+      <FieldFrame label={t('approvals.approvers')}>
+        <ChainPreview approvers={template.resolvedApprovers} />
+      </FieldFrame>
+    </FormScreen>
+  );
+}
+
+export function ApprovalFormScreen({ route }: RootStackScreenProps<'ApprovalForm'>): ReactElement {
+  const { templateId, initialValues } = route.params;
+  const { t } = useTranslation();
+  const { id: orgId } = useCurrentOrg();
+  const { data: template, error, refetch } = useGetApprovalTemplateQuery({ orgId, templateId });
+
+  if (!template || isAccessError(error)) {
+    return (
+      <Screen title={t('approvals.request')}>
+        {error ? <ErrorState error={error} onRetry={refetch} /> : <DetailSkeleton />}
+      </Screen>
+    );
+  }
+  // The form's values depend on the fields' keys and types, so a change to those restarts it.
+  const formKey = template.fields
+    .map(({ key, type }) => `${key}:${type}`)
+    .sort()
+    .join();
+  return <ApprovalForm key={formKey} template={template} initialValues={initialValues} />;
+}

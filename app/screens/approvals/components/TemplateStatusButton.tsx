@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { useRootNavigation } from '@/app/navigation/useRootNavigation';
+import { Button } from '@/src/components/Button';
+import { useFeedback } from '@/src/components/overlays/FeedbackProvider';
+import { deleteTemplate, setTemplateArchived } from '@/src/features/approvals/templates';
+import { useTranslation } from '@/src/i18n';
+import type { ApprovalTemplate } from '@/src/services/api/generated';
+import { useAppDispatch } from '@/src/store/hooks';
+
+const ACTION_ICONS = { restore: 'arrow-undo', archive: 'archive', delete: 'trash' } as const;
+
+function getAvailableAction({ isArchived, isUsed }: ApprovalTemplate): keyof typeof ACTION_ICONS {
+  if (isArchived) return 'restore';
+  return isUsed ? 'archive' : 'delete';
+}
+
+export function TemplateStatusButton({ template }: { template: ApprovalTemplate }): ReactElement {
+  const navigation = useRootNavigation();
+  const dispatch = useAppDispatch();
+  const { t } = useTranslation();
+  const { requestConfirmation, runAction, showToast } = useFeedback();
+  const action = getAvailableAction(template);
+  const label = t(`approvals.templates.${action}.action`);
+  const isDestructive = action !== 'restore';
+
+  async function confirmAction(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      icon: ACTION_ICONS[action],
+      title: t(`approvals.templates.${action}.title`),
+      message: t(`approvals.templates.${action}.message`),
+      confirmLabel: label,
+      isDestructive,
+    });
+    if (!isConfirmed) return;
+
+    await dispatch(
+      action === 'delete'
+        ? deleteTemplate(template)
+        : setTemplateArchived(template, action === 'archive'),
+    );
+    showToast(t(`approvals.templates.${action}.done`));
+    navigation.goBack();
+  }
+
+  return (
+    <Button
+      variant={isDestructive ? 'dangerTinted' : 'tinted'}
+      icon={ACTION_ICONS[action]}
+      label={label}
+      onPress={() => runAction(confirmAction)}
+    />
+  );
+}

@@ -1,0 +1,46 @@
+import type { AppFeature } from '@/app/appFeature';
+import { isAdmin } from '@/src/features/orgs/currentOrg';
+import type { ApprovalRequest, ApprovalTemplate } from '@/src/services/api/generated';
+import { ApprovalFormScreen } from './ApprovalFormScreen';
+import { ApprovalRequestScreen } from './ApprovalRequestScreen';
+import { TemplateFormScreen } from './TemplateFormScreen';
+import { TemplateListScreen } from './TemplateListScreen';
+import { TemplatePickerScreen } from './TemplatePickerScreen';
+
+export type ApprovalsParamList = {
+  ApprovalRequest: { requestId: string };
+  ApprovalTemplatePicker: undefined;
+  /** `initialValues` prefills fields by key, in the API's form: money is in minor units. */
+  ApprovalForm: { templateId: string; initialValues?: ApprovalRequest['values'] };
+  ApprovalTemplates: undefined;
+  ApprovalTemplateForm: { template: ApprovalTemplate } | undefined;
+};
+
+export const approvalsFeature: AppFeature = {
+  screens: {
+    ApprovalRequest: { component: ApprovalRequestScreen, path: 'approval-requests/:requestId' },
+    ApprovalTemplatePicker: { component: TemplatePickerScreen },
+    ApprovalForm: { component: ApprovalFormScreen },
+    ApprovalTemplates: { component: TemplateListScreen },
+    ApprovalTemplateForm: { component: TemplateFormScreen },
+  },
+  quickActions: [
+    {
+      order: 40,
+      labelKey: 'approvals.request',
+      icon: 'checkmark-done',
+      color: 'amber',
+      onPress: (navigation) => navigation.navigate('ApprovalTemplatePicker'),
+    },
+  ],
+  managementTools: [
+    {
+      order: 30,
+      labelKey: 'approvals.templates.title',
+      icon: 'checkmark-done',
+      color: 'amber',
+      isVisible: isAdmin,
+      onPress: (navigation) => navigation.navigate('ApprovalTemplates'),
+    },
+  ],
+};

@@ -1,0 +1,31 @@
+import { useTranslation } from '@/src/i18n';
+import type { ApprovalField, ApprovalRequest } from '@/src/services/api/generated';
+import { useCurrentOrg } from '../orgs/currentOrg';
+
+/** The request's filled fields in order, each with its value as text. Attachments are left out. */
+export function useFormattedValues({
+  fields,
+  values,
+}: ApprovalRequest): (ApprovalField & { text: string })[] {
+  const { formatMoney, formatWithOptions, decimalSeparator } = useTranslation();
+  const { currencyCode } = useCurrentOrg();
+
+  function formatValue({ type }: ApprovalField, value: string | number): string {
+    if (typeof value === 'string') {
+      return type === 'date'
+        ? formatWithOptions(value, { year: 'numeric', month: 'short', day: 'numeric' })
+        : value;
+    }
+    // `formatNumber` would round the submitted value to 3 decimals.
+    return type === 'money'
+      ? formatMoney(value, currencyCode)
+      : String(value).replace('.', decimalSeparator);
+  }
+
+  return fields.flatMap((field) => {
+    const value = values[field.key];
+    return typeof value === 'string' || typeof value === 'number'
+      ? [{ ...field, text: formatValue(field, value) }]
+      : [];
+  });
+}
