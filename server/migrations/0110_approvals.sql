@@ -9,6 +9,8 @@ create table approval_templates (
   fields jsonb not null,
   approver_chain uuid[] not null check (cardinality(approver_chain) > 0),
   is_archived boolean not null default false,
+  -- Set by the first submission.
+  is_used boolean not null default false,
   unique (org_id, id)
 );
 create index on approval_templates (org_id, is_archived, position);

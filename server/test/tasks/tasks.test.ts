@@ -194,6 +194,16 @@ describe('notifications', () => {
     expect(await listNotificationTitles(assignee)).not.toContain('A task is due');
   });
 
+  it('publishes no change to an assignee who has left', async () => {
+    const { org, creator, assignee, task } = await createOrgWithTask();
+    await updateMembership(server, org, assignee, { status: 'left' });
+    const socket = await connectSocket(assignee);
+
+    await creator.patch(task.path, { title: 'Renamed' }).expect(200);
+
+    expect(await socket.listEvents('resource:changed')).toEqual([]);
+  });
+
   it('publishes the change to a removed assignee and not to other members', async () => {
     const { org, admin, creator, assignee, task } = await createOrgWithTask();
     const [assigneeSocket, adminSocket] = await Promise.all([assignee, admin].map(connectSocket));

@@ -1,6 +1,6 @@
 import { sql, type Expression, type RawBuilder } from 'kysely';
 import type { MemberContext, ServerContext } from '../../context.js';
-import { matchesAnyId } from '../../db/expressions.js';
+import { filterActiveMemberIds } from '../members/activeMemberIds.js';
 import { selectUserSummary } from '../users/queries.js';
 import type { UserSummary } from '../users/schemas.js';
 
@@ -42,16 +42,9 @@ export async function resolveApproverChain(
   const { orgId, userId: requesterId } = context;
   const fallbackId =
     (await findFallbackApproverId(context, orgId, requesterId)) ?? context.org.ownerId;
-  const activeMembers = await context.db
-    .selectFrom('memberships')
-    .select('userId')
-    .where('orgId', '=', orgId)
-    .where('status', '=', 'active')
-    .where(matchesAnyId('userId', templateChain))
-    .execute();
-  const activeIds = new Set(activeMembers.map((member) => member.userId));
+  const activeIds = await filterActiveMemberIds(context, orgId, templateChain);
 
-  const chain = templateChain.map((userId) => (activeIds.has(userId) ? userId : fallbackId));
+  const chain = templateChain.map((userId) => (activeIds.includes(userId) ? userId : fallbackId));
   const hasOnlyRequester = chain.every((userId) => userId === requesterId);
   return hasOnlyRequester && fallbackId !== requesterId ? [...chain, fallbackId] : chain;
 }

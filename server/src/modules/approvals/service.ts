@@ -6,7 +6,7 @@ import { resolveFieldValues } from './fieldValues.js';
 import { escalateOrphanedSteps } from './reassignment.js';
 import { getRequest, lockRequest, type RequestRow } from './requestQueries.js';
 import type { ApprovalRequest, Decision, NewRequest } from './requestSchemas.js';
-import { lockTemplate } from './templates.js';
+import { lockTemplate, markTemplateUsed } from './templates.js';
 import { announceRequest, applyTransition, requirePendingStep } from './transitions.js';
 
 export async function submitRequest(
@@ -34,6 +34,7 @@ export async function submitRequest(
     })
     .returningAll()
     .executeTakeFirstOrThrow();
+  await markTemplateUsed(context, template);
   await announceRequest(context, row);
   return getRequest(context, id);
 }

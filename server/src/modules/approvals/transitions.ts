@@ -4,6 +4,7 @@ import type { ApprovalActions } from '../../db/generated.js';
 import { ConflictError } from '../../http/errors.js';
 import { toLocalizedText, type LocalizedText } from '../../language.js';
 import { publishResourceChange } from '../../realtime/resourceChanges.js';
+import { filterActiveMemberIds } from '../members/activeMemberIds.js';
 import { listMemberIds } from '../members/service.js';
 import { notifyUsers } from '../notifications/service.js';
 import type { RequestRow } from './requestQueries.js';
@@ -46,19 +47,13 @@ export async function announceRequest(
 ): Promise<void> {
   const { id, orgId, state, requesterId, currentApproverId, approverChain } = request;
   const adminIds = await listMemberIds(context, orgId, ['admin']);
-  const recipientIds = new Set([requesterId, ...approverChain, ...previousChain, ...adminIds]);
-  const activeMembers = await context.db
-    .selectFrom('memberships')
-    .select('userId')
-    .where('orgId', '=', orgId)
-    .where('status', '=', 'active')
-    .where('userId', 'in', [...recipientIds])
-    .execute();
-  publishResourceChange(
-    context,
-    activeMembers.map((member) => member.userId),
-    { orgId, resource: 'approval-requests', id },
-  );
+  const recipientIds = await filterActiveMemberIds(context, orgId, [
+    requesterId,
+    ...approverChain,
+    ...previousChain,
+    ...adminIds,
+  ]);
+  publishResourceChange(context, recipientIds, { orgId, resource: 'approval-requests', id });
 
   if (state === 'approved' || state === 'rejected') {
     await notifyAboutRequest(context, request, requesterId, OUTCOME_TITLES[state]);

@@ -69,7 +69,7 @@ export async function createTaskComment(
     .executeTakeFirstOrThrow();
 
   const comment = await getOwnComment(context, task, id);
-  publishTaskChange(context, task, 'task-comments');
+  await publishTaskChange(context, task, 'task-comments');
   await notifyOtherUsers(context, task, listReaderIds(task), {
     en: `${comment.author.displayName} commented on a task`,
     zh: `${comment.author.displayName}评论了任务`,
@@ -85,7 +85,7 @@ export async function updateTaskComment(
   const task = await lockTask(context, taskId);
   const comment = await getOwnComment(context, task, commentId);
   await context.db.updateTable('taskComments').set({ text }).where('id', '=', comment.id).execute();
-  publishTaskChange(context, task, 'task-comments');
+  await publishTaskChange(context, task, 'task-comments');
   return { ...comment, text };
 }
 
@@ -96,5 +96,5 @@ export async function deleteTaskComment(
   const task = await lockTask(context, taskId);
   const comment = await getOwnComment(context, task, commentId);
   await context.db.deleteFrom('taskComments').where('id', '=', comment.id).execute();
-  publishTaskChange(context, task, 'task-comments');
+  await publishTaskChange(context, task, 'task-comments');
 }

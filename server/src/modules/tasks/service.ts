@@ -95,5 +95,5 @@ export async function deleteTask(context: MemberContext, taskId: string): Promis
 
   await context.db.deleteFrom('tasks').where('id', '=', taskId).execute();
   await deleteMediaReferences(context, 'tasks', [taskId]);
-  publishTaskChange(context, task, 'tasks');
+  await publishTaskChange(context, task, 'tasks');
 }
