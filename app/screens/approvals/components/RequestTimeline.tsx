@@ -1,8 +1,9 @@
+import dayjs from 'dayjs';
 import type { ReactElement } from 'react';
 import { Card } from '@/src/components/Card';
-import { Column } from '@/src/components/Layout';
 import { TimelineItem } from '@/src/components/TimelineItem';
-import { useTranslation, type Localization, type Translate } from '@/src/i18n';
+import { useCurrentTime } from '@/src/hooks/useCurrentTime';
+import { useTranslation, type Translate } from '@/src/i18n';
 import type {
   ApprovalHistoryEntry,
   ApprovalRequest,
@@ -10,6 +11,7 @@ import type {
 } from '@/src/services/api/generated';
 import { RequestStateTag, type DisplayedState } from './RequestStateTag';
 
+const REFRESH_INTERVAL_MS = 60_000;
 const ACTION_STATES: Record<ApprovalHistoryEntry['action'], DisplayedState> = {
   approve: 'approved',
   reject: 'rejected',
@@ -36,18 +38,26 @@ function describeAction(
   );
 }
 
+function describeWaitingTime(request: ApprovalRequest, nowMs: number, t: Translate): string {
+  const startTime = request.history.at(-1)?.at ?? request.createdAt;
+  const now = dayjs(nowMs);
+  const unit =
+    (['day', 'hour'] as const).find((candidate) => now.diff(startTime, candidate) > 0) ?? 'minute';
+  return t(`approvals.timeline.waiting.${unit}`, { count: Math.max(now.diff(startTime, unit), 1) });
+}
+
 function buildRemainingSteps(
   request: ApprovalRequest,
-  { t, formatDateTime }: Localization,
+  nowMs: number,
+  t: Translate,
 ): TimelineEntry[] {
   const [currentApprover, ...laterApprovers] = request.approvers.slice(request.step);
   if (request.state !== 'pending' || !currentApprover) return [];
 
-  const time = formatDateTime(request.history.at(-1)?.at ?? request.createdAt);
   return [
     {
       person: currentApprover,
-      caption: t('approvals.timeline.waitingSince', { time }),
+      caption: describeWaitingTime(request, nowMs, t),
       state: request.canDecide ? 'ownTurn' : 'pending',
     },
     ...laterApprovers.map((person) => ({ person, caption: t('approvals.timeline.later') })),
@@ -57,23 +67,21 @@ function buildRemainingSteps(
 function TimelineCard({ entries }: { entries: TimelineEntry[] }): ReactElement {
   return (
     <Card>
-      <Column>
-        {entries.map(({ state, ...itemProps }, index) => (
-          <TimelineItem
-            key={index}
-            {...itemProps}
-            trailing={state && <RequestStateTag state={state} />}
-            isLast={index === entries.length - 1}
-          />
-        ))}
-      </Column>
+      {entries.map(({ state, ...itemProps }, index) => (
+        <TimelineItem
+          key={index}
+          {...itemProps}
+          trailing={state && <RequestStateTag state={state} />}
+          isLast={index === entries.length - 1}
+        />
+      ))}
     </Card>
   );
 }
 
 export function RequestTimeline({ request }: { request: ApprovalRequest }): ReactElement {
-  const localization = useTranslation();
-  const { t, formatDateTime } = localization;
+  const { t, formatDateTime } = useTranslation();
+  const nowMs = useCurrentTime(REFRESH_INTERVAL_MS);
   const entries: TimelineEntry[] = [
     { person: request.requester, caption: formatDateTime(request.createdAt), state: 'submitted' },
     ...request.history.map((entry) => ({
@@ -82,7 +90,7 @@ export function RequestTimeline({ request }: { request: ApprovalRequest }): Reac
       state: ACTION_STATES[entry.action],
       text: describeAction(entry, t),
     })),
-    ...buildRemainingSteps(request, localization),
+    ...buildRemainingSteps(request, nowMs, t),
   ];
   return <TimelineCard entries={entries} />;
 }

@@ -4,7 +4,6 @@ import { CommentSheet } from '@/app/screens/affairs/components/CommentSheet';
 import { Button } from '@/src/components/Button';
 import { Card, SectionTitle } from '@/src/components/Card';
 import { IconButton } from '@/src/components/IconButton';
-import { Column } from '@/src/components/Layout';
 import { useFeedback } from '@/src/components/overlays/FeedbackProvider';
 import { Notice } from '@/src/components/states/Notice';
 import { ListSkeleton } from '@/src/components/states/Skeleton';
@@ -97,30 +96,28 @@ export function TaskComments({ task }: { task: Task }): ReactElement {
       <SectionTitle title={t('tasks.comments.title')} />
       {comments ? (
         <Card>
-          <Column>
-            {fetchNextPage && (
-              <Button
-                variant="link"
-                label={t('tasks.comments.loadEarlier')}
-                onPress={fetchNextPage}
-              />
-            )}
-            {comments.length === 0 && (
-              <Typography variant="secondary" color="secondaryText">
-                {t('tasks.comments.empty')}
-              </Typography>
-            )}
-            {comments.map((comment, index) => (
-              <TimelineItem
-                key={comment.id}
-                person={comment.author}
-                caption={formatDateTime(comment.createdAt)}
-                text={comment.text}
-                trailing={comment.canEdit && <CommentMenu comment={comment} />}
-                isLast={index === comments.length - 1}
-              />
-            ))}
-          </Column>
+          {fetchNextPage && (
+            <Button
+              variant="link"
+              label={t('tasks.comments.loadEarlier')}
+              onPress={fetchNextPage}
+            />
+          )}
+          {comments.length === 0 && (
+            <Typography variant="secondary" color="secondaryText">
+              {t('tasks.comments.empty')}
+            </Typography>
+          )}
+          {comments.map((comment, index) => (
+            <TimelineItem
+              key={comment.id}
+              person={comment.author}
+              caption={formatDateTime(comment.createdAt)}
+              text={comment.text}
+              trailing={comment.canEdit && <CommentMenu comment={comment} />}
+              isLast={index === comments.length - 1}
+            />
+          ))}
         </Card>
       ) : (
         placeholder

@@ -4,6 +4,7 @@ import { FilterChips } from '@/src/components/FilterChips';
 import { Column } from '@/src/components/Layout';
 import { EmptyState } from '@/src/components/states/EmptyState';
 import { QueryList } from '@/src/components/states/QueryList';
+import { useMemberSearch } from '@/src/features/members/useMemberSearch';
 import type { TaskFilter } from '@/src/features/tasks/taskRules';
 import { useDueGrouping } from '@/src/features/tasks/useDueGrouping';
 import { useTaskList } from '@/src/features/tasks/useTasks';
@@ -25,6 +26,8 @@ export function TaskList({
   const [progress, setProgress] = useState<TaskFilter['progress']>('open');
   const query = useTaskList({ scope, progress });
   const emptyKey = progress === 'open' ? scope : progress;
+  // Fills the response cache with the directory, so that assignees can be chosen offline.
+  useMemberSearch('');
 
   return (
     <QueryList
