@@ -1,8 +1,8 @@
 import type { MemberContext } from '../../context.js';
 import type { OrgType } from '../../db/generated.js';
 import { languageSchema, type Language, type LocalizedText } from '../../language.js';
-import { insertTemplate } from './templates.js';
 import type { ApprovalField } from './templateSchemas.js';
+import { insertTemplate } from './templates.js';
 
 interface StarterField {
   label: LocalizedText;

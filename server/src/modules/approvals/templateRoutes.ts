@@ -1,13 +1,6 @@
 import { defineRoute } from '../../http/route.js';
 import { createPageSchema, orgParamsSchema } from '../../http/schemas.js';
 import {
-  createTemplate,
-  deleteTemplate,
-  getTemplateDetail,
-  listTemplates,
-  updateTemplate,
-} from './templates.js';
-import {
   approvalTemplateSchema,
   newTemplateSchema,
   templateChangesSchema,
@@ -15,6 +8,13 @@ import {
   templateListQuerySchema,
   templateParamsSchema,
 } from './templateSchemas.js';
+import {
+  createTemplate,
+  deleteTemplate,
+  getTemplateDetail,
+  listTemplates,
+  updateTemplate,
+} from './templates.js';
 
 export const templateRoutes = [
   defineRoute({

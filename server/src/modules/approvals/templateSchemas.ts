@@ -39,7 +39,7 @@ const newFieldSchema = z
   })
   .refine((field) => field.type !== 'choice' || field.options.length > 0, {
     path: ['options'],
-    message: 'Expected at least one option for type "choice"',
+    error: 'Expected at least one option for type "choice"',
   });
 
 export const approvalTemplateSchema = z
