@@ -77,6 +77,18 @@ it('sends only the edited field', async () => {
   expect(listBodies()).toEqual([{ title: 'Order lanyards' }]);
 });
 
+it('deletes a task after a confirmation', async () => {
+  const app = createAffairsApp({ tasks: [OWN_TASK] });
+  const listBodies = recordBodies(app, `DELETE ${TASK_PATH}`);
+  await app.launch(TASK_PATH);
+  await pressButton('More');
+  await pressButton('Delete task');
+
+  await pressButton('Delete');
+
+  expect(listBodies()).toHaveLength(1);
+});
+
 it('shows who completed a task', async () => {
   const task = { ...OWN_TASK, status: 'done', closedBy: TASK.creator, closedAt: TASK.createdAt };
 

@@ -1,3 +1,4 @@
+import { useConfirmedDeletion } from '@/app/hooks/useConfirmedDeletion';
 import { useRootNavigation } from '@/app/navigation/useRootNavigation';
 import { useFeedback } from '@/src/components/overlays/FeedbackProvider';
 import { useCurrentUser } from '@/src/features/profile/profile';
@@ -15,7 +16,8 @@ export function useTaskActions(): TaskActions {
   const navigation = useRootNavigation();
   const dispatch = useAppDispatch();
   const { t } = useTranslation();
-  const { runAction, showActions, showToast, requestConfirmation } = useFeedback();
+  const { runAction, showActions, requestConfirmation } = useFeedback();
+  const requestDeletion = useConfirmedDeletion();
   const user = useCurrentUser();
 
   function changeStatus(task: Task, status: TaskStatus): void {
@@ -25,25 +27,24 @@ export function useTaskActions(): TaskActions {
     );
   }
 
-  function confirmAction(action: 'cancel' | 'delete'): Promise<boolean> {
-    return requestConfirmation({
-      icon: action === 'cancel' ? 'close-circle' : 'trash',
-      title: t(`tasks.${action}.title`),
-      message: t(`tasks.${action}.message`),
-      confirmLabel: t(`tasks.${action}.action`),
+  async function confirmCancellation(task: Task): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      icon: 'close-circle',
+      title: t('tasks.cancel.title'),
+      message: t('tasks.cancel.message'),
+      confirmLabel: t('tasks.cancel.action'),
       isDestructive: true,
     });
+    if (isConfirmed) changeStatus(task, 'cancelled');
   }
 
-  async function confirmCancellation(task: Task): Promise<void> {
-    if (await confirmAction('cancel')) changeStatus(task, 'cancelled');
-  }
-
-  async function confirmDeletion(task: Task): Promise<void> {
-    if (!(await confirmAction('delete'))) return;
-    await dispatch(deleteTask(task));
-    showToast(t('common.deleted'));
-    navigation.goBack();
+  function confirmDeletion(task: Task): Promise<void> {
+    return requestDeletion({
+      title: t('tasks.delete.title'),
+      message: t('tasks.delete.message'),
+      deletion: deleteTask(task),
+      onConfirm: navigation.goBack,
+    });
   }
 
   function showCreatorMenu(task: Task): void {

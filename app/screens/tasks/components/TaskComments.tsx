@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { SyncTag } from '@/app/components/SyncTag';
+import { useConfirmedDeletion } from '@/app/hooks/useConfirmedDeletion';
 import { CommentSheet } from '@/app/screens/affairs/components/CommentSheet';
 import { Button } from '@/src/components/Button';
 import { Card, SectionTitle } from '@/src/components/Card';
@@ -24,19 +25,16 @@ function CommentMenu({ comment }: { comment: PendingRecord<TaskComment> }): Reac
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { id: orgId } = useCurrentOrg();
-  const { showActions, requestConfirmation, runAction } = useFeedback();
+  const { showActions } = useFeedback();
+  const requestDeletion = useConfirmedDeletion();
   const [isEditing, setIsEditing] = useState(false);
 
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      icon: 'trash',
+  function confirmDeletion(): Promise<void> {
+    return requestDeletion({
       title: t('tasks.comments.deleteTitle'),
       message: t('tasks.comments.deleteMessage'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
+      deletion: deleteTaskComment(orgId, comment),
     });
-    if (isConfirmed)
-      runAction(() => dispatch(deleteTaskComment(orgId, comment)), t('common.deleted'));
   }
 
   function showMenu(): void {
