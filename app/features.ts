@@ -1,6 +1,8 @@
 import type { AppFeature } from './appFeature';
 import { accountFeature } from './screens/account';
+import { affairsFeature } from './screens/affairs';
 import { appLockFeature } from './screens/appLock';
+import { approvalsFeature } from './screens/approvals';
 import { chatFeature } from './screens/chat';
 import { circlesFeature } from './screens/circles';
 import { mediaFeature } from './screens/media';
@@ -11,10 +13,13 @@ import { notificationsFeature } from './screens/notifications';
 import { orgsFeature } from './screens/orgs';
 import { outboxFeature } from './screens/outbox';
 import { settingsFeature } from './screens/settings';
+import { tasksFeature } from './screens/tasks';
 
 export const APP_FEATURES: AppFeature[] = [
   accountFeature,
+  affairsFeature,
   appLockFeature,
+  approvalsFeature,
   chatFeature,
   circlesFeature,
   mediaFeature,
@@ -25,4 +30,5 @@ export const APP_FEATURES: AppFeature[] = [
   orgsFeature,
   outboxFeature,
   settingsFeature,
+  tasksFeature,
 ];

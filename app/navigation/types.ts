@@ -5,7 +5,9 @@ import type {
 } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 import type { AccountParamList } from '../screens/account';
+import type { AffairsParamList } from '../screens/affairs';
 import type { AppLockParamList } from '../screens/appLock';
+import type { ApprovalsParamList } from '../screens/approvals';
 import type { ChatParamList } from '../screens/chat';
 import type { CirclesParamList } from '../screens/circles';
 import type { MediaParamList } from '../screens/media';
@@ -16,6 +18,7 @@ import type { NotificationsParamList } from '../screens/notifications';
 import type { OrgsParamList } from '../screens/orgs';
 import type { OutboxParamList } from '../screens/outbox';
 import type { SettingsParamList } from '../screens/settings';
+import type { TasksParamList } from '../screens/tasks';
 import type { TabName } from './PillTabBar';
 
 type ShellParamList = {
@@ -30,7 +33,9 @@ type ShellParamList = {
 
 export type RootStackParamList = ShellParamList &
   AccountParamList &
+  AffairsParamList &
   AppLockParamList &
+  ApprovalsParamList &
   ChatParamList &
   CirclesParamList &
   MediaParamList &
@@ -40,7 +45,8 @@ export type RootStackParamList = ShellParamList &
   NotificationsParamList &
   OrgsParamList &
   OutboxParamList &
-  SettingsParamList;
+  SettingsParamList &
+  TasksParamList;
 
 export type ScreenName = keyof RootStackParamList;
 export type RootStackScreenProps<Name extends ScreenName> = NativeStackScreenProps<

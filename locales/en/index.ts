@@ -1,5 +1,8 @@
 import account from './account.json';
+import affairs from './affairs.json';
+import amount from './amount.json';
 import appLock from './appLock.json';
+import approvals from './approvals.json';
 import auth from './auth.json';
 import chat from './chat.json';
 import circles from './circles.json';
@@ -13,10 +16,14 @@ import notifications from './notifications.json';
 import orgs from './orgs.json';
 import outbox from './outbox.json';
 import settings from './settings.json';
+import tasks from './tasks.json';
 
 export const en = {
   account,
+  affairs,
+  amount,
   appLock,
+  approvals,
   auth,
   chat,
   circles,
@@ -30,4 +37,5 @@ export const en = {
   orgs,
   outbox,
   settings,
+  tasks,
 };

@@ -1,12 +1,22 @@
 import type { ServerContext } from '../../src/context.js';
 import { runInTransaction } from '../../src/db/transaction.js';
+import { seedApprovals } from './approvals.js';
 import { seedArticles } from './articles.js';
 import { seedChat } from './chat.js';
 import { seedCircles } from './circles.js';
 import { seedNotes } from './notes.js';
 import { seedOrgs } from './orgs.js';
+import { seedTasks } from './tasks.js';
 
-const SEEDERS = [seedOrgs, seedChat, seedArticles, seedCircles, seedNotes];
+const SEEDERS = [
+  seedOrgs,
+  seedChat,
+  seedTasks,
+  seedApprovals,
+  seedArticles,
+  seedCircles,
+  seedNotes,
+];
 
 /** Fills a database that has no users. Records are made through the services, dated from today. */
 export async function seedDemoData(serverContext: ServerContext): Promise<void> {

@@ -1,4 +1,5 @@
 import { accountModule } from './account/index.js';
+import { approvalsModule } from './approvals/index.js';
 import { articlesModule } from './articles/index.js';
 import { authModule } from './auth/index.js';
 import { chatModule } from './chat/index.js';
@@ -11,10 +12,12 @@ import { notificationsModule } from './notifications/index.js';
 import { orgsModule } from './orgs/index.js';
 import type { ServerModule } from './serverModule.js';
 import { systemModule } from './system/index.js';
+import { tasksModule } from './tasks/index.js';
 import { usersModule } from './users/index.js';
 
 export const serverModules: ServerModule[] = [
   accountModule,
+  approvalsModule,
   articlesModule,
   authModule,
   chatModule,
@@ -26,5 +29,6 @@ export const serverModules: ServerModule[] = [
   notificationsModule,
   orgsModule,
   systemModule,
+  tasksModule,
   usersModule,
 ];

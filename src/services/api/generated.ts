@@ -1,9 +1,11 @@
 import { baseApi as api } from "./baseApi";
 export const addTagTypes = [
   "me",
+  "approval-templates",
+  "members",
+  "approval-requests",
   "articles",
   "conversations",
-  "members",
   "messages",
   "read-marks",
   "circle-posts",
@@ -13,6 +15,8 @@ export const addTagTypes = [
   "notification-settings",
   "orgs",
   "own-orgs",
+  "tasks",
+  "task-comments",
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -30,6 +34,136 @@ const injectedRtkApi = api
           body: queryArg.body,
         }),
         invalidatesTags: ["me"],
+      }),
+      listApprovalTemplates: build.query<
+        ListApprovalTemplatesApiResponse,
+        ListApprovalTemplatesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/approval-templates`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            status: queryArg.status,
+          },
+        }),
+        providesTags: ["approval-templates"],
+      }),
+      createApprovalTemplate: build.mutation<
+        CreateApprovalTemplateApiResponse,
+        CreateApprovalTemplateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/approval-templates`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["approval-templates"],
+      }),
+      getApprovalTemplate: build.query<
+        GetApprovalTemplateApiResponse,
+        GetApprovalTemplateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/approval-templates/${queryArg.templateId}`,
+        }),
+        providesTags: ["approval-templates", "members"],
+      }),
+      updateApprovalTemplate: build.mutation<
+        UpdateApprovalTemplateApiResponse,
+        UpdateApprovalTemplateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/approval-templates/${queryArg.templateId}`,
+          method: "PATCH",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["approval-templates"],
+      }),
+      deleteApprovalTemplate: build.mutation<
+        DeleteApprovalTemplateApiResponse,
+        DeleteApprovalTemplateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/approval-templates/${queryArg.templateId}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["approval-templates"],
+      }),
+      listApprovalRequests: build.query<
+        ListApprovalRequestsApiResponse,
+        ListApprovalRequestsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/approval-requests`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            scope: queryArg.scope,
+          },
+        }),
+        providesTags: ["approval-requests"],
+      }),
+      submitApprovalRequest: build.mutation<
+        SubmitApprovalRequestApiResponse,
+        SubmitApprovalRequestApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/approval-requests`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["approval-requests", "approval-templates"],
+      }),
+      getApprovalCounts: build.query<
+        GetApprovalCountsApiResponse,
+        GetApprovalCountsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/approval-counts`,
+        }),
+        providesTags: ["approval-requests"],
+      }),
+      getApprovalRequest: build.query<
+        GetApprovalRequestApiResponse,
+        GetApprovalRequestApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/approval-requests/${queryArg.requestId}`,
+        }),
+        providesTags: ["approval-requests"],
+      }),
+      decideApprovalRequest: build.mutation<
+        DecideApprovalRequestApiResponse,
+        DecideApprovalRequestApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/approval-requests/${queryArg.requestId}/decisions`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["approval-requests"],
+      }),
+      withdrawApprovalRequest: build.mutation<
+        WithdrawApprovalRequestApiResponse,
+        WithdrawApprovalRequestApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/approval-requests/${queryArg.requestId}/withdrawal`,
+          method: "POST",
+        }),
+        invalidatesTags: ["approval-requests"],
+      }),
+      reassignApprovalRequest: build.mutation<
+        ReassignApprovalRequestApiResponse,
+        ReassignApprovalRequestApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/approval-requests/${queryArg.requestId}/reassignments`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["approval-requests"],
       }),
       listArticles: build.query<ListArticlesApiResponse, ListArticlesApiArg>({
         query: (queryArg) => ({
@@ -638,6 +772,92 @@ const injectedRtkApi = api
         query: () => ({ url: `/health` }),
         providesTags: [],
       }),
+      listTasks: build.query<ListTasksApiResponse, ListTasksApiArg>({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/tasks`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            scope: queryArg.scope,
+            progress: queryArg.progress,
+          },
+        }),
+        providesTags: ["tasks"],
+      }),
+      createTask: build.mutation<CreateTaskApiResponse, CreateTaskApiArg>({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/tasks`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["tasks", "task-comments"],
+      }),
+      getTask: build.query<GetTaskApiResponse, GetTaskApiArg>({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/tasks/${queryArg.taskId}`,
+        }),
+        providesTags: ["tasks"],
+      }),
+      updateTask: build.mutation<UpdateTaskApiResponse, UpdateTaskApiArg>({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/tasks/${queryArg.taskId}`,
+          method: "PATCH",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["tasks"],
+      }),
+      deleteTask: build.mutation<DeleteTaskApiResponse, DeleteTaskApiArg>({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/tasks/${queryArg.taskId}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["tasks"],
+      }),
+      listTaskComments: build.query<
+        ListTaskCommentsApiResponse,
+        ListTaskCommentsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/tasks/${queryArg.taskId}/comments`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["task-comments"],
+      }),
+      createTaskComment: build.mutation<
+        CreateTaskCommentApiResponse,
+        CreateTaskCommentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/tasks/${queryArg.taskId}/comments`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["task-comments"],
+      }),
+      updateTaskComment: build.mutation<
+        UpdateTaskCommentApiResponse,
+        UpdateTaskCommentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/tasks/${queryArg.taskId}/comments/${queryArg.commentId}`,
+          method: "PATCH",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["task-comments"],
+      }),
+      deleteTaskComment: build.mutation<
+        DeleteTaskCommentApiResponse,
+        DeleteTaskCommentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/tasks/${queryArg.taskId}/comments/${queryArg.commentId}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["task-comments"],
+      }),
       getProfile: build.query<GetProfileApiResponse, GetProfileApiArg>({
         query: () => ({ url: `/me` }),
         providesTags: ["me"],
@@ -662,6 +882,130 @@ export type SetIdentifierApiArg = {
   body: {
     identifier: string;
     code: string;
+  };
+};
+export type ListApprovalTemplatesApiResponse = /** status 200 Success */ {
+  items: ApprovalTemplate[];
+  nextCursor: string | null;
+};
+export type ListApprovalTemplatesApiArg = {
+  orgId: string;
+  cursor?: string;
+  limit?: number;
+  status?: "active" | "archived";
+};
+export type CreateApprovalTemplateApiResponse =
+  /** status 201 Success */ ApprovalTemplate;
+export type CreateApprovalTemplateApiArg = {
+  orgId: string;
+  body: {
+    name: string;
+    fields: {
+      key: string;
+      label: string;
+      type: ApprovalFieldType;
+      isRequired?: boolean;
+      options?: string[];
+    }[];
+    approverChain: string[];
+    id?: string;
+  };
+};
+export type GetApprovalTemplateApiResponse =
+  /** status 200 Success */ ApprovalTemplateDetail;
+export type GetApprovalTemplateApiArg = {
+  orgId: string;
+  templateId: string;
+};
+export type UpdateApprovalTemplateApiResponse =
+  /** status 200 Success */ ApprovalTemplate;
+export type UpdateApprovalTemplateApiArg = {
+  orgId: string;
+  templateId: string;
+  body: {
+    name?: string;
+    fields?: {
+      key: string;
+      label: string;
+      type: ApprovalFieldType;
+      isRequired?: boolean;
+      options?: string[];
+    }[];
+    approverChain?: string[];
+    isArchived?: boolean;
+  };
+};
+export type DeleteApprovalTemplateApiResponse = unknown;
+export type DeleteApprovalTemplateApiArg = {
+  orgId: string;
+  templateId: string;
+};
+export type ListApprovalRequestsApiResponse = /** status 200 Success */ {
+  items: ApprovalRequest[];
+  nextCursor: string | null;
+};
+export type ListApprovalRequestsApiArg = {
+  orgId: string;
+  cursor?: string;
+  limit?: number;
+  scope?: "all" | "waiting" | "decided" | "submitted";
+};
+export type SubmitApprovalRequestApiResponse =
+  /** status 201 Success */ ApprovalRequest;
+export type SubmitApprovalRequestApiArg = {
+  orgId: string;
+  body: {
+    id?: string;
+    templateId: string;
+    /** By field key. Money is in minor units and a date is `YYYY-MM-DD`. */
+    values: {
+      [key: string]:
+        | string
+        | number
+        | {
+            url: string;
+          }[]
+        | null;
+    };
+  };
+};
+export type GetApprovalCountsApiResponse = /** status 200 Success */ {
+  waitingCount: number;
+};
+export type GetApprovalCountsApiArg = {
+  orgId: string;
+};
+export type GetApprovalRequestApiResponse =
+  /** status 200 Success */ ApprovalRequest;
+export type GetApprovalRequestApiArg = {
+  orgId: string;
+  requestId: string;
+};
+export type DecideApprovalRequestApiResponse =
+  /** status 200 Success */ ApprovalRequest;
+export type DecideApprovalRequestApiArg = {
+  orgId: string;
+  requestId: string;
+  body: {
+    action: "approve" | "reject";
+    comment?: string;
+    expectedStep: number;
+  };
+};
+export type WithdrawApprovalRequestApiResponse =
+  /** status 200 Success */ ApprovalRequest;
+export type WithdrawApprovalRequestApiArg = {
+  orgId: string;
+  requestId: string;
+};
+export type ReassignApprovalRequestApiResponse =
+  /** status 200 Success */ ApprovalRequest;
+export type ReassignApprovalRequestApiArg = {
+  orgId: string;
+  requestId: string;
+  body: {
+    approverId: string;
+    expectedStep: number;
   };
 };
 export type ListArticlesApiResponse = /** status 200 Success */ {
@@ -1172,6 +1516,97 @@ export type GetHealthApiResponse = /** status 200 Success */ {
   status: string;
 };
 export type GetHealthApiArg = void;
+export type ListTasksApiResponse = /** status 200 Success */ {
+  items: Task[];
+  nextCursor: string | null;
+};
+export type ListTasksApiArg = {
+  orgId: string;
+  cursor?: string;
+  limit?: number;
+  scope?: "all" | "assigned" | "created";
+  /** Applies to the scopes `assigned` and `created`. */
+  progress?: "open" | "finished";
+};
+export type CreateTaskApiResponse = /** status 201 Success */ Task;
+export type CreateTaskApiArg = {
+  orgId: string;
+  body: {
+    title: string;
+    description?: string;
+    assigneeIds: string[];
+    /** Whether one assignee completes the task, or each must. */
+    completionMode?: "any" | "all";
+    dueAt?: string | null;
+    attachments?: {
+      url: string;
+    }[];
+    id?: string;
+  };
+};
+export type GetTaskApiResponse = /** status 200 Success */ Task;
+export type GetTaskApiArg = {
+  orgId: string;
+  taskId: string;
+};
+export type UpdateTaskApiResponse = /** status 200 Success */ Task;
+export type UpdateTaskApiArg = {
+  orgId: string;
+  taskId: string;
+  body: {
+    title?: string;
+    description?: string;
+    assigneeIds?: string[];
+    /** Whether one assignee completes the task, or each must. */
+    completionMode?: "any" | "all";
+    dueAt?: string | null;
+    attachments?: {
+      url: string;
+    }[];
+    status?: TaskStatus;
+  };
+};
+export type DeleteTaskApiResponse = unknown;
+export type DeleteTaskApiArg = {
+  orgId: string;
+  taskId: string;
+};
+export type ListTaskCommentsApiResponse = /** status 200 Success */ {
+  items: TaskComment[];
+  nextCursor: string | null;
+};
+export type ListTaskCommentsApiArg = {
+  orgId: string;
+  taskId: string;
+  cursor?: string;
+  limit?: number;
+};
+export type CreateTaskCommentApiResponse =
+  /** status 201 Success */ TaskComment;
+export type CreateTaskCommentApiArg = {
+  orgId: string;
+  taskId: string;
+  body: {
+    text: string;
+    id?: string;
+  };
+};
+export type UpdateTaskCommentApiResponse =
+  /** status 200 Success */ TaskComment;
+export type UpdateTaskCommentApiArg = {
+  orgId: string;
+  taskId: string;
+  commentId: string;
+  body: {
+    text: string;
+  };
+};
+export type DeleteTaskCommentApiResponse = unknown;
+export type DeleteTaskCommentApiArg = {
+  orgId: string;
+  taskId: string;
+  commentId: string;
+};
 export type GetProfileApiResponse = /** status 200 Success */ User;
 export type GetProfileApiArg = void;
 export type UpdateProfileApiResponse = /** status 200 Success */ User;
@@ -1209,10 +1644,87 @@ export type Problem = {
     [key: string]: string | number;
   };
 };
+export type ApprovalFieldType =
+  "text" | "number" | "date" | "money" | "choice" | "attachment";
+export type ApprovalField = {
+  key: string;
+  label: string;
+  type: ApprovalFieldType;
+  isRequired: boolean;
+  options: string[];
+};
 export type UserSummary = {
   id: string;
   displayName: string;
   avatarUrl: string | null;
+};
+export type ApprovalTemplate = {
+  id: string;
+  orgId: string;
+  name: string;
+  fields: ApprovalField[];
+  approverChain: string[];
+  approvers: UserSummary[];
+  isArchived: boolean;
+  /** Deleting a used template archives it. */
+  isUsed: boolean;
+};
+export type ApprovalTemplateDetail = {
+  id: string;
+  orgId: string;
+  name: string;
+  fields: ApprovalField[];
+  approverChain: string[];
+  approvers: UserSummary[];
+  isArchived: boolean;
+  /** Deleting a used template archives it. */
+  isUsed: boolean;
+  /** The chain of a request that the caller submits now. */
+  resolvedApprovers: UserSummary[];
+};
+export type Attachment = {
+  id: string;
+  url: string;
+  name: string;
+  mime: string;
+  size: number;
+  /** Set for an image with `{url}/thumbnail`. */
+  width: number | null;
+  height: number | null;
+  /** An image whose metadata has been removed. */
+  isPhoto: boolean;
+};
+export type ApprovalHistoryEntry = {
+  userId: string;
+  user: UserSummary;
+  /** `escalate` means that `user` left the org while it was their turn. */
+  action: "approve" | "reject" | "withdraw" | "reassign" | "escalate";
+  comment: string;
+  newApprover: UserSummary | null;
+  at: string;
+};
+export type ApprovalRequest = {
+  id: string;
+  orgId: string;
+  templateId: string;
+  templateName: string;
+  requesterId: string;
+  requester: UserSummary;
+  requesterPosition: string | null;
+  fields: ApprovalField[];
+  values: {
+    [key: string]: string | number | Attachment[];
+  };
+  approverChain: string[];
+  approvers: UserSummary[];
+  step: number;
+  state: "pending" | "approved" | "rejected" | "withdrawn";
+  history: ApprovalHistoryEntry[];
+  createdAt: string;
+  canDecide: boolean;
+  canWithdraw: boolean;
+  canReassign: boolean;
+  canResubmit: boolean;
 };
 export type ArticleSummary = {
   id: string;
@@ -1254,18 +1766,6 @@ export type Session = {
 export type DevicePlatform = "ios" | "android" | "other";
 export type MessageKind =
   "text" | "image" | "file" | "notice" | "note" | "red_packet";
-export type Attachment = {
-  id: string;
-  url: string;
-  name: string;
-  mime: string;
-  size: number;
-  /** Set for an image with `{url}/thumbnail`. */
-  width: number | null;
-  height: number | null;
-  /** An image whose metadata has been removed. */
-  isPhoto: boolean;
-};
 export type NoticeCard = {
   kind: "notice";
   action: "created" | "renamed" | "added" | "removed" | "left";
@@ -1468,8 +1968,52 @@ export type LocaleOptions = {
   currencies: NamedCode[];
   regions: NamedCode[];
 };
+export type TaskStatus = "open" | "done" | "cancelled";
+export type Task = {
+  id: string;
+  orgId: string;
+  title: string;
+  description: string;
+  creatorId: string;
+  creator: UserSummary;
+  assigneeIds: string[];
+  assignees: {
+    user: UserSummary;
+    completedAt: string | null;
+  }[];
+  /** Whether one assignee completes the task, or each must. */
+  completionMode: "any" | "all";
+  dueAt: string | null;
+  status: TaskStatus;
+  attachments: Attachment[];
+  closedAt: string | null;
+  closedBy: UserSummary | null;
+  createdAt: string;
+  canEdit: boolean;
+};
+export type TaskComment = {
+  id: string;
+  taskId: string;
+  authorId: string;
+  author: UserSummary;
+  text: string;
+  createdAt: string;
+  canEdit: boolean;
+};
 export const {
   useSetIdentifierMutation,
+  useListApprovalTemplatesQuery,
+  useCreateApprovalTemplateMutation,
+  useGetApprovalTemplateQuery,
+  useUpdateApprovalTemplateMutation,
+  useDeleteApprovalTemplateMutation,
+  useListApprovalRequestsQuery,
+  useSubmitApprovalRequestMutation,
+  useGetApprovalCountsQuery,
+  useGetApprovalRequestQuery,
+  useDecideApprovalRequestMutation,
+  useWithdrawApprovalRequestMutation,
+  useReassignApprovalRequestMutation,
   useListArticlesQuery,
   useCreateArticleMutation,
   useGetArticleQuery,
@@ -1533,6 +2077,15 @@ export const {
   useGetOrgQuery,
   useGetLocaleOptionsQuery,
   useGetHealthQuery,
+  useListTasksQuery,
+  useCreateTaskMutation,
+  useGetTaskQuery,
+  useUpdateTaskMutation,
+  useDeleteTaskMutation,
+  useListTaskCommentsQuery,
+  useCreateTaskCommentMutation,
+  useUpdateTaskCommentMutation,
+  useDeleteTaskCommentMutation,
   useGetProfileQuery,
   useUpdateProfileMutation,
 } = injectedRtkApi;

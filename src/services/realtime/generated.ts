@@ -3,6 +3,8 @@ export type webhooks = Record<string, never>;
 export interface components {
     schemas: {
         /** @enum {string} */
+        ApprovalFieldType: "text" | "number" | "date" | "money" | "choice" | "attachment";
+        /** @enum {string} */
         Language: "en" | "zh";
         /** @enum {string} */
         DevicePlatform: "ios" | "android" | "other";
@@ -14,6 +16,8 @@ export interface components {
         NotificationCategory: "messages" | "tasks" | "approvals" | "news" | "circles" | "attendance" | "wallet" | "schedule" | "organization";
         /** @enum {string} */
         OrgType: "company" | "association" | "school" | "family";
+        /** @enum {string} */
+        TaskStatus: "open" | "done" | "cancelled";
         MessageAcknowledgement: {
             /** Format: uuid */
             id: string;
@@ -156,6 +160,84 @@ export interface components {
             language: components["schemas"]["Language"];
             /** Format: date-time */
             createdAt: string;
+        };
+        ApprovalTemplate: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            orgId: string;
+            name: string;
+            fields: components["schemas"]["ApprovalField"][];
+            approverChain: string[];
+            approvers: components["schemas"]["UserSummary"][];
+            isArchived: boolean;
+            /** @description Deleting a used template archives it. */
+            isUsed: boolean;
+        };
+        ApprovalField: {
+            key: string;
+            label: string;
+            type: components["schemas"]["ApprovalFieldType"];
+            isRequired: boolean;
+            options: string[];
+        };
+        ApprovalTemplateDetail: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            orgId: string;
+            name: string;
+            fields: components["schemas"]["ApprovalField"][];
+            approverChain: string[];
+            approvers: components["schemas"]["UserSummary"][];
+            isArchived: boolean;
+            /** @description Deleting a used template archives it. */
+            isUsed: boolean;
+            /** @description The chain of a request that the caller submits now. */
+            resolvedApprovers: components["schemas"]["UserSummary"][];
+        };
+        ApprovalRequest: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            orgId: string;
+            /** Format: uuid */
+            templateId: string;
+            templateName: string;
+            /** Format: uuid */
+            requesterId: string;
+            requester: components["schemas"]["UserSummary"];
+            requesterPosition: string | null;
+            fields: components["schemas"]["ApprovalField"][];
+            values: {
+                [key: string]: string | number | components["schemas"]["Attachment"][];
+            };
+            approverChain: string[];
+            approvers: components["schemas"]["UserSummary"][];
+            step: number;
+            /** @enum {string} */
+            state: "pending" | "approved" | "rejected" | "withdrawn";
+            history: components["schemas"]["ApprovalHistoryEntry"][];
+            /** Format: date-time */
+            createdAt: string;
+            canDecide: boolean;
+            canWithdraw: boolean;
+            canReassign: boolean;
+            canResubmit: boolean;
+        };
+        ApprovalHistoryEntry: {
+            /** Format: uuid */
+            userId: string;
+            user: components["schemas"]["UserSummary"];
+            /**
+             * @description `escalate` means that `user` left the org while it was their turn.
+             * @enum {string}
+             */
+            action: "approve" | "reject" | "withdraw" | "reassign" | "escalate";
+            comment: string;
+            newApprover: components["schemas"]["UserSummary"] | null;
+            /** Format: date-time */
+            at: string;
         };
         ArticleSummary: {
             /** Format: uuid */
@@ -370,6 +452,48 @@ export interface components {
         NamedCode: {
             code: string;
             name: string;
+        };
+        Task: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            orgId: string;
+            title: string;
+            description: string;
+            /** Format: uuid */
+            creatorId: string;
+            creator: components["schemas"]["UserSummary"];
+            assigneeIds: string[];
+            assignees: {
+                user: components["schemas"]["UserSummary"];
+                completedAt: string | null;
+            }[];
+            /**
+             * @description Whether one assignee completes the task, or each must.
+             * @enum {string}
+             */
+            completionMode: "any" | "all";
+            dueAt: string | null;
+            status: components["schemas"]["TaskStatus"];
+            attachments: components["schemas"]["Attachment"][];
+            closedAt: string | null;
+            closedBy: components["schemas"]["UserSummary"] | null;
+            /** Format: date-time */
+            createdAt: string;
+            canEdit: boolean;
+        };
+        TaskComment: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            taskId: string;
+            /** Format: uuid */
+            authorId: string;
+            author: components["schemas"]["UserSummary"];
+            text: string;
+            /** Format: date-time */
+            createdAt: string;
+            canEdit: boolean;
         };
         SendMessageRequest: {
             clientId: string;
