@@ -25,4 +25,11 @@ export interface ServerModule {
   createSocketEvents?: (context: ServerContext) => SocketEvent[];
   /** Runs in the transaction that creates an org, as its creator. */
   onOrgCreated?: (context: MemberContext) => Promise<void>;
+  /**
+   * Runs in the transaction that ends the membership of `userId`, just before its status changes.
+   * The caller is that user when they leave, and an admin when they are removed.
+   */
+  onMembershipEnded?: (context: MemberContext, userId: string) => Promise<void>;
+  /** Whether the module holds an amount in the org's currency, which then cannot change. */
+  hasRecordedAmounts?: (context: MemberContext) => Promise<boolean>;
 }

@@ -1,5 +1,6 @@
 import type { ServerModule } from '../serverModule.js';
 import { conversationRoutes } from './conversationRoutes.js';
+import { leaveAllGroups } from './groups.js';
 import { messageProcessEvents } from './messageDelivery.js';
 import { pushMessagesJob } from './messageNotifications.js';
 import { canReadAnyMessage } from './messageQueries.js';
@@ -12,4 +13,5 @@ export const chatModule: ServerModule = {
   mediaAccessRules: [{ resource: 'messages', scope: 'org', canReadAny: canReadAnyMessage }],
   processEvents: messageProcessEvents,
   createSocketEvents: createChatSocketEvents,
+  onMembershipEnded: leaveAllGroups,
 };

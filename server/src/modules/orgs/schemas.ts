@@ -2,6 +2,7 @@ import { isSupportedCountry } from 'libphonenumber-js';
 import { IANAZone } from 'luxon';
 import { z } from 'zod';
 import { createTextSchema, idSchema, nameSchema, timestampSchema } from '../../http/schemas.js';
+import { mediaUrlSchema } from '../media/schemas.js';
 import { roleSchema } from '../members/schemas.js';
 import { INVITE_CODE_LENGTH, normalizeInviteCode } from './inviteCodes.js';
 
@@ -24,6 +25,7 @@ export const orgSchema = z
   .object({
     id: idSchema,
     name: z.string(),
+    logoUrl: z.string().nullable(),
     type: orgTypeSchema,
     inviteCode: z.string().nullable().meta({ description: 'Null unless the caller is an admin.' }),
     ownerId: idSchema,
@@ -46,6 +48,17 @@ export const newOrgSchema = z.object({
   regionCode: regionCodeSchema.default('US'),
 });
 export type NewOrg = z.output<typeof newOrgSchema>;
+
+export const orgChangesSchema = z
+  .object({
+    name: nameSchema,
+    logoUrl: mediaUrlSchema.nullable(),
+    timeZone: timeZoneSchema,
+    currencyCode: currencyCodeSchema,
+    regionCode: regionCodeSchema,
+  })
+  .partial();
+export type OrgChanges = z.output<typeof orgChangesSchema>;
 
 export const joinRequestSchema = z.object({
   inviteCode: createTextSchema(64)

@@ -22,7 +22,7 @@ function selectOwnOrgs(context: UserContext): SelectQueryBuilder<DB, 'orgs' | 'm
     .selectFrom('orgs')
     .innerJoin('memberships', 'memberships.orgId', 'orgs.id')
     .select(['orgs.id', 'name', 'type', 'ownerId', 'createdAt', 'role'])
-    .select(['timeZone', 'currencyCode', 'regionCode'])
+    .select(['logoUrl', 'timeZone', 'currencyCode', 'regionCode'])
     .select(sql<string | null>`case when role = 'admin' then invite_code end`.as('inviteCode'))
     .select(selectOrgUnreadCount('orgs.id', context.userId).as('unreadCount'))
     .where('memberships.userId', '=', context.userId)

@@ -1,0 +1,4 @@
+import type { ServerModule } from '../serverModule.js';
+import { employeeRoutes } from './routes.js';
+
+export const employeesModule: ServerModule = { routes: employeeRoutes };
