@@ -17,6 +17,7 @@ export const PEER = {
 export const ORG = {
   id: '00000000-0000-4000-8000-0000000000a1',
   name: 'Northfield Studio',
+  logoUrl: null,
   type: 'company',
   inviteCode: 'ACDE3467',
   ownerId: USER.id,
@@ -46,13 +47,31 @@ export function buildMember(person, fields = {}) {
     orgId: ORG.id,
     userId: person.id,
     role: 'member',
+    departmentId: null,
+    departmentName: null,
     position: null,
     status: 'active',
     joinedAt: USER.createdAt,
+    leftAt: null,
+    canEdit: true,
+    canChangeAccess: person.id !== ORG.ownerId,
     ...fields,
   };
 }
 
 export function buildPage(items, fields = {}) {
   return { items, nextCursor: null, totalCount: items.length, ...fields };
+}
+
+export function buildDepartment(name, fields = {}) {
+  return {
+    id: name.toLowerCase(),
+    orgId: ORG.id,
+    name,
+    parentId: null,
+    headId: null,
+    head: null,
+    directMemberCount: 0,
+    ...fields,
+  };
 }

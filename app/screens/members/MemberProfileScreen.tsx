@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { ContactButtons } from '@/app/components/ContactButtons';
+import { useMemberActions } from '@/app/hooks/useMemberActions';
 import { useOpenDirectChat } from '@/app/hooks/useOpenDirectChat';
 import type { RootStackScreenProps } from '@/app/navigation/types';
 import { Button } from '@/src/components/Button';
@@ -12,6 +13,7 @@ import { QueryView } from '@/src/components/states/QueryView';
 import { Tag } from '@/src/components/Tag';
 import { describeJob } from '@/src/features/members/memberText';
 import { useCurrentOrg } from '@/src/features/orgs/currentOrg';
+import { usePendingRecord } from '@/src/features/outbox/usePendingChanges';
 import { useCurrentUser } from '@/src/features/profile/profile';
 import { useTranslation } from '@/src/i18n';
 import { useGetMemberQuery } from '@/src/services/api/generated';
@@ -24,13 +26,23 @@ export function MemberProfileScreen({
   const org = useCurrentOrg();
   const user = useCurrentUser();
   const openDirectChat = useOpenDirectChat();
-  const query = useGetMemberQuery({ orgId: org.id, userId: route.params.userId });
+  const showMemberActions = useMemberActions();
+  const { userId } = route.params;
+  const query = usePendingRecord('members', userId, useGetMemberQuery({ orgId: org.id, userId }));
+  const editableMember = query.data?.canEdit ? query.data : undefined;
   const peer =
     query.data?.status === 'active' && query.data.id !== user.id ? query.data : undefined;
 
   return (
     <Screen
       title={t('members.profile')}
+      actions={[
+        editableMember && {
+          icon: 'ellipsis-horizontal',
+          label: t('members.manage'),
+          onPress: () => showMemberActions(editableMember),
+        },
+      ]}
       headerContent={query.data && <OverlappingAvatar person={query.data} />}
       footer={
         peer && (
@@ -61,6 +73,12 @@ export function MemberProfileScreen({
             />
             <ContactButtons phone={member.phone} email={member.email} />
             <Card>
+              {member.departmentName ? (
+                <DetailRow label={t('departments.department')} value={member.departmentName} />
+              ) : null}
+              {member.position ? (
+                <DetailRow label={t('members.position')} value={member.position} />
+              ) : null}
               {member.phone ? (
                 <DetailRow label={t('common.phone')} value={formatPhoneNumber(member.phone)} />
               ) : null}

@@ -3,6 +3,7 @@ import { Share, StyleSheet, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import { AccessDenied } from '@/app/components/AccessDenied';
 import { useCopyText } from '@/app/hooks/useCopyText';
+import { useWriteActions } from '@/app/hooks/useWriteActions';
 import { Button } from '@/src/components/Button';
 import { Card } from '@/src/components/Card';
 import { DetailRow } from '@/src/components/DetailRow';
@@ -15,12 +16,28 @@ import { useCurrentOrg } from '@/src/features/orgs/currentOrg';
 import { formatServerAddress } from '@/src/features/session/serverAddress';
 import { useServices } from '@/src/hooks/useServices';
 import { useTranslation } from '@/src/i18n';
+import { useReplaceInviteCodeMutation } from '@/src/services/api/generated';
 
 export function InviteScreen(): ReactElement {
   const { t } = useTranslation();
   const copyText = useCopyText();
-  const { name, inviteCode } = useCurrentOrg();
+  const { id: orgId, name, inviteCode } = useCurrentOrg();
+  const { confirmAction } = useWriteActions();
+  const [replaceInviteCode] = useReplaceInviteCodeMutation();
   const { serverUrl } = useServices().session;
+
+  function confirmReplacement(): void {
+    confirmAction(
+      {
+        icon: 'refresh',
+        title: t('orgs.invite.replace.title'),
+        message: t('orgs.invite.replace.message'),
+        confirmLabel: t('orgs.invite.replace.confirm'),
+        successText: t('orgs.invite.replace.done'),
+      },
+      () => replaceInviteCode({ orgId }).unwrap(),
+    );
+  }
 
   if (!inviteCode) {
     return (
@@ -69,6 +86,12 @@ export function InviteScreen(): ReactElement {
         <Card>
           <DetailRow label={t('auth.server.address')} value={server} />
         </Card>
+        <Button
+          variant="surface"
+          icon="refresh"
+          label={t('orgs.invite.replace.action')}
+          onPress={confirmReplacement}
+        />
       </ScrollContent>
     </Screen>
   );

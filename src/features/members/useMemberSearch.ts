@@ -5,14 +5,17 @@ import { containsSearchText } from '@/src/utils/text';
 import { useCurrentOrg } from '../orgs/currentOrg';
 
 /** Filters the loaded members until the server's result arrives, so it works offline too. */
-export function useMemberSearch(typedText: string): ListQuery<Member> & { memberCount?: number } {
+export function useMemberSearch(
+  typedText: string,
+  departmentId?: string,
+): ListQuery<Member> & { memberCount?: number } {
   const { id: orgId } = useCurrentOrg();
   const searchText = useDebouncedValue(typedText.trim());
   const isSearching = searchText !== '' && searchText === typedText.trim();
-  const allMembers = usePagedQuery(api.endpoints.listMembers, { orgId });
+  const allMembers = usePagedQuery(api.endpoints.listMembers, { orgId, departmentId });
   const matches = usePagedQuery(
     api.endpoints.listMembers,
-    { orgId, searchText },
+    { orgId, departmentId, searchText },
     { skip: !isSearching },
   );
   const memberCount = allMembers.firstPage?.totalCount;

@@ -1,11 +1,12 @@
 import { MAX_PAGE_SIZE } from '@/src/constants/limits';
-import { api } from '@/src/services/api/generated';
+import { addTagTypes, api } from '@/src/services/api/generated';
 import type { SessionProcess } from '@/src/store/types';
+import { refreshTags } from '../connection/invalidation';
 import { orgAccessLost } from './orgsSlice';
 
 export const ORG_LIST_ARGS = { limit: MAX_PAGE_SIZE };
 
-/** Drops the cached data of each org that disappears from the user's list. */
+/** Drops the cached data of each org that leaves the user's list or in which their role changes. */
 export const startOrgCacheEviction: SessionProcess = ({ dispatch, startListening, services }) => {
   startListening({
     matcher: api.endpoints.listOrgs.matchFulfilled,
@@ -17,6 +18,14 @@ export const startOrgCacheEviction: SessionProcess = ({ dispatch, startListening
         dispatch(orgAccessLost(id));
         await services.responseCache.remove((url) => url.includes(id));
         await services.device.fileStore.clearCaches();
+      }
+
+      const changedOrgs = previousOrgs.filter(({ id, role }) =>
+        payload.items.some((org) => org.id === id && org.role !== role),
+      );
+      for (const { id } of changedOrgs) {
+        await services.responseCache.remove((url) => url.includes(id));
+        await dispatch(refreshTags(addTagTypes));
       }
     },
   });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useRootNavigation } from '@/app/navigation/useRootNavigation';
-import { OrgTypeIcon } from '@/app/screens/orgs/components/OrgTypeIcon';
+import { OrgLogo } from '@/app/screens/orgs/components/OrgLogo';
 import { Badge } from '@/src/components/Badge';
 import { Button } from '@/src/components/Button';
 import { RowGroup } from '@/src/components/Card';
@@ -43,7 +43,7 @@ export function OrgSwitcherSheet({ isVisible, onClose }: OverlayProps): ReactEle
             key={org.id}
             role="radio"
             aria-checked={org.id === currentOrg.id}
-            leading={<OrgTypeIcon type={org.type} />}
+            leading={<OrgLogo type={org.type} logoUrl={org.logoUrl} />}
             title={org.name}
             subtitle={`${t(`orgs.types.${org.type}`)} · ${t(`members.roles.${org.role}`)}`}
             trailing={

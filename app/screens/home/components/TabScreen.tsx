@@ -5,12 +5,13 @@ import { SyncBanner } from '@/app/components/SyncBanner';
 import { AttentionDot } from '@/src/components/Badge';
 import { Icon } from '@/src/components/Icon';
 import { Column } from '@/src/components/Layout';
+import { MediaImage } from '@/src/components/MediaImage';
 import { HeaderPanel } from '@/src/components/screen/HeaderPanel';
 import { Touchable } from '@/src/components/Touchable';
 import { Typography } from '@/src/components/Typography';
 import { MAX_BAR_FONT_SCALE, SPACING } from '@/src/constants/theme';
 import { selectUnreadCounts } from '@/src/features/chat/useConversations';
-import { useCurrentOrg } from '@/src/features/orgs/currentOrg';
+import { usePendingOrg } from '@/src/features/orgs/orgDetails';
 import { createThemedStyles } from '@/src/hooks/useTheme';
 import { useTranslation } from '@/src/i18n';
 import { useAppSelector } from '@/src/store/hooks';
@@ -25,7 +26,7 @@ interface TabScreenProps {
 export function TabScreen({ headerContent, children }: TabScreenProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
-  const org = useCurrentOrg();
+  const org = usePendingOrg();
   const [isSwitcherOpen, setIsSwitcherOpen] = useState(false);
   const hasUnreadElsewhere = useAppSelector((state) =>
     Object.entries(selectUnreadCounts(state)).some(
@@ -46,6 +47,7 @@ export function TabScreen({ headerContent, children }: TabScreenProps): ReactEle
               <Typography allowFontScaling={false} weight="bold" color="link">
                 {Array.from(org.name)[0]?.toUpperCase()}
               </Typography>
+              {org.logoUrl ? <MediaImage url={org.logoUrl} style={styles.logo} /> : null}
               {hasUnreadElsewhere && <AttentionDot style={styles.dot} />}
             </View>
             <Typography
@@ -81,6 +83,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: 10,
     backgroundColor: colors.headerButton,
   },
+  logo: { position: 'absolute', width: '100%', height: '100%', borderRadius: 10 },
   dot: { position: 'absolute', top: -2, end: -2 },
   name: { flexShrink: 1 },
 }));

@@ -6,7 +6,7 @@ import { ListRow } from '@/src/components/ListRow';
 import { SelectionMark } from '@/src/components/SelectionMark';
 import { useTranslation } from '@/src/i18n';
 import type { OrgType } from '@/src/services/api/generated';
-import { OrgTypeIcon } from './OrgTypeIcon';
+import { OrgLogo } from './OrgLogo';
 
 const ORG_TYPES: OrgType[] = ['company', 'association', 'school', 'family'];
 
@@ -22,7 +22,7 @@ export function OrgTypeField(): ReactElement {
             key={type}
             role="radio"
             aria-checked={type === value}
-            leading={<OrgTypeIcon type={type} />}
+            leading={<OrgLogo type={type} />}
             title={t(`orgs.types.${type}`)}
             subtitle={t(`orgs.typeHints.${type}`)}
             subtitleLineCount={2}

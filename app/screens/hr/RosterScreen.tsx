@@ -1,0 +1,98 @@
+import { useState, type ReactElement } from 'react';
+import { SyncTag } from '@/app/components/SyncTag';
+import type { RootStackScreenProps } from '@/app/navigation/types';
+import { Avatar } from '@/src/components/Avatar';
+import { ListRow } from '@/src/components/ListRow';
+import { Screen } from '@/src/components/screen/Screen';
+import { SearchField } from '@/src/components/SearchField';
+import { EmptyState } from '@/src/components/states/EmptyState';
+import { NoResults } from '@/src/components/states/NoResults';
+import { QueryList } from '@/src/components/states/QueryList';
+import { Tag } from '@/src/components/Tag';
+import { describeJob } from '@/src/features/members/memberText';
+import { useCurrentOrg } from '@/src/features/orgs/currentOrg';
+import type { PendingRecord } from '@/src/features/outbox/pendingChanges';
+import { usePendingList } from '@/src/features/outbox/usePendingChanges';
+import { useDebouncedValue } from '@/src/hooks/useDebouncedValue';
+import { usePagedQuery } from '@/src/hooks/usePagedQuery';
+import { useTranslation } from '@/src/i18n';
+import { api, type Employee } from '@/src/services/api/generated';
+import { HeadcountCard } from './components/HeadcountCard';
+import { RosterFilters, type RosterFilter } from './components/RosterFilters';
+
+/** Shows what sets an employee apart from an active, full-time one. */
+function EmployeeTag({ employee }: { employee: PendingRecord<Employee> }): ReactElement | null {
+  const { t } = useTranslation();
+  const { outboxEntry, status, employmentType } = employee;
+  if (outboxEntry) return <SyncTag entry={outboxEntry} />;
+  if (status === 'left') return <Tag label={t('hr.statuses.left')} />;
+  if (status === 'probation') return <Tag tone="warning" label={t('hr.statuses.probation')} />;
+  return employmentType === 'full' ? null : (
+    <Tag tone="info" label={t(`hr.types.${employmentType}`)} />
+  );
+}
+
+export function RosterScreen({ navigation }: RootStackScreenProps<'Roster'>): ReactElement {
+  const { t } = useTranslation();
+  const { id: orgId } = useCurrentOrg();
+  const [filter, setFilter] = useState<RosterFilter>({});
+  const [typedText, setTypedText] = useState('');
+  const searchText = useDebouncedValue(typedText.trim()) || undefined;
+  const pagedQuery = usePagedQuery(
+    api.endpoints.listEmployees,
+    { orgId, searchText, ...filter },
+    { keepsPreviousData: true },
+  );
+  const query = usePendingList('employees', pagedQuery);
+
+  return (
+    <Screen
+      title={t('hr.roster.title')}
+      actions={[
+        {
+          icon: 'person-add-outline',
+          label: t('members.invite'),
+          onPress: () => navigation.navigate('Invite'),
+        },
+      ]}
+    >
+      <QueryList
+        query={query}
+        header={
+          <>
+            <SearchField
+              value={typedText}
+              onChange={setTypedText}
+              placeholder={t('members.searchByName')}
+            />
+            {typedText === '' && <HeadcountCard />}
+            <RosterFilters filter={filter} onChange={setFilter} />
+          </>
+        }
+        getSectionTitle={() =>
+          t('hr.peopleCount', { count: pagedQuery.firstPage?.totalCount ?? 0 })
+        }
+        renderItem={({ item }) => (
+          <ListRow
+            leading={<Avatar person={item} />}
+            title={item.displayName}
+            subtitle={describeJob(item)}
+            trailing={<EmployeeTag employee={item} />}
+            onPress={() => navigation.navigate('EmployeeForm', { employee: item })}
+          />
+        )}
+        emptyState={
+          searchText ? (
+            <NoResults searchText={searchText} />
+          ) : (
+            <EmptyState
+              icon="people"
+              title={t('members.noMatch.title')}
+              hint={t('members.noMatch.hint')}
+            />
+          )
+        }
+      />
+    </Screen>
+  );
+}
