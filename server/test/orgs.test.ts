@@ -79,11 +79,13 @@ describe('POST /orgs/join', () => {
 
     const newMember = await addMember(server, org, 'Dora');
 
-    expect(await socket.listEvents('resource:changed')).toContainEqual({
-      orgId: org.id,
-      resource: 'members',
-      id: newMember.id,
-    });
+    await expect
+      .poll(() => socket.listEvents('resource:changed'))
+      .toContainEqual({
+        orgId: org.id,
+        resource: 'members',
+        id: newMember.id,
+      });
   });
 });
 

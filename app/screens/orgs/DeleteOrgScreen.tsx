@@ -51,7 +51,7 @@ export function DeleteOrgScreen(): ReactElement {
           <TextField
             name="name"
             label={t('orgs.delete.nameLabel')}
-            placeholder={org.name}
+
             autoCorrect={false}
           />
         </ScrollContent>

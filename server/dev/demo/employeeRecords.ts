@@ -31,7 +31,7 @@ const COMMENTS = [
   'Kept every deadline through a busy quarter and helped new colleagues settle in.',
   'Clients and colleagues praise the clear, early updates.',
   'Good results. Next step: delegate more of the routine work.',
-  'A steady start to the year.',
+  'A steady quarter with no surprises.',
 ];
 
 export async function seedEmployeeRecords(serverContext: ServerContext): Promise<void> {

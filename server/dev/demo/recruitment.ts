@@ -58,12 +58,12 @@ const OPENINGS: DemoOpening[] = [
   },
   {
     org: 'company',
-    title: 'Design intern',
+    title: 'Summer intern',
     headcount: 1,
     ageInDays: 100,
     isClosed: true,
     candidates: [
-      ['Noor Rahman', 'hired', 80, 5],
+      ['Mina Park', 'hired', 80, 5],
       ['Sam Ellis', 'rejected', 84, 3],
     ],
   },

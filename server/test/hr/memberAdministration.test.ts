@@ -33,11 +33,13 @@ describe('roles', () => {
 
     await setRole(admin, member, 'editor').expect(200);
 
-    expect(await socket.listEvents('resource:changed')).toContainEqual({
-      orgId: org.id,
-      resource: 'orgs',
-      id: org.id,
-    });
+    await expect
+      .poll(() => socket.listEvents('resource:changed'))
+      .toContainEqual({
+        orgId: org.id,
+        resource: 'orgs',
+        id: org.id,
+      });
   });
 
   it('audits a role change', async () => {

@@ -78,9 +78,11 @@ it('publishes the deletion to connected members', async () => {
 
   await admin.delete(`${org.path}?name=Acme`).expect(204);
 
-  expect(await socket.listEvents('resource:changed')).toContainEqual({
-    orgId: org.id,
-    resource: 'orgs',
-    id: org.id,
-  });
+  await expect
+    .poll(() => socket.listEvents('resource:changed'))
+    .toContainEqual({
+      orgId: org.id,
+      resource: 'orgs',
+      id: org.id,
+    });
 });

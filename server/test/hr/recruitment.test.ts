@@ -109,8 +109,10 @@ it('deletes candidates with their opening', async () => {
 
 it('publishes no recruitment change to a member', async () => {
   const socket = await connectSocket(member);
+  const adminSocket = await connectSocket(admin);
 
   await createCandidate();
+  await expect.poll(() => adminSocket.listEvents('resource:changed')).not.toEqual([]);
 
   expect(await socket.listEvents('resource:changed')).not.toContainEqual(
     expect.objectContaining({ resource: 'recruitment' }),
