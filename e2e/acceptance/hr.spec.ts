@@ -27,7 +27,7 @@ test('a removal closes the org in the member’s open app', async ({ launchApp }
   await expect(locateText(memberPage, 'Welcome, Ben Okoye')).toBeVisible();
 });
 
-test('a dragged candidate moves to the next stage', async ({ launchApp }) => {
+test('a candidate can be dragged to a stage that starts off screen', async ({ launchApp }) => {
   const { org, admin } = await createOrgWithMembers([]);
   const opening = await callApi(admin, 'POST', `${org.path}/job-openings`, {
     title: 'Designer',
@@ -47,10 +47,12 @@ test('a dragged candidate moves to the next stage', async ({ launchApp }) => {
   await page.mouse.down();
   // The drag preview repeats the name.
   await expect(locateText(page, 'Nora Berg')).toHaveCount(2);
-  await page.mouse.move(345, 400, { steps: 5 });
+  await page.mouse.move(380, 400, { steps: 5 });
+  await expect(page.getByRole('tab', { name: 'Rejected', selected: true })).toBeAttached();
+  await page.mouse.move(250, 400, { steps: 5 });
   await page.mouse.up();
 
   await expect(
-    locateText(page.getByRole('group', { name: 'Screening' }), 'Nora Berg'),
+    locateText(page.getByRole('group', { name: 'Rejected' }), 'Nora Berg'),
   ).toBeVisible();
 });

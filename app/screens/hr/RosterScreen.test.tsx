@@ -33,6 +33,17 @@ it('sends only the changed fields', async () => {
   ]);
 });
 
+it('sends probation without a status', async () => {
+  const app = await openEmployee();
+
+  await pressButton('Status');
+  await pressButton('Probation', 'radio');
+  await pressButton('Save');
+
+  await screen.findByText('Saved');
+  expect(app.api.listRequests(UPDATE_ROUTE)[0].body).toEqual({ isOnProbation: true });
+});
+
 it('shows an offline edit in the list', async () => {
   const app = await openEmployee();
   await app.setOnline(false);

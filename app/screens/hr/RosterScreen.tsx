@@ -1,12 +1,11 @@
 import { useState, type ReactElement } from 'react';
+import { NoMatchingMembers } from '@/app/components/members/NoMatchingMembers';
 import { SyncTag } from '@/app/components/SyncTag';
 import type { RootStackScreenProps } from '@/app/navigation/types';
 import { Avatar } from '@/src/components/Avatar';
 import { ListRow } from '@/src/components/ListRow';
 import { Screen } from '@/src/components/screen/Screen';
 import { SearchField } from '@/src/components/SearchField';
-import { EmptyState } from '@/src/components/states/EmptyState';
-import { NoResults } from '@/src/components/states/NoResults';
 import { QueryList } from '@/src/components/states/QueryList';
 import { Tag } from '@/src/components/Tag';
 import { describeJob } from '@/src/features/members/memberText';
@@ -81,17 +80,7 @@ export function RosterScreen({ navigation }: RootStackScreenProps<'Roster'>): Re
             onPress={() => navigation.navigate('EmployeeForm', { employee: item })}
           />
         )}
-        emptyState={
-          searchText ? (
-            <NoResults searchText={searchText} />
-          ) : (
-            <EmptyState
-              icon="people"
-              title={t('members.noMatch.title')}
-              hint={t('members.noMatch.hint')}
-            />
-          )
-        }
+        emptyState={<NoMatchingMembers searchText={searchText} />}
       />
     </Screen>
   );

@@ -1,12 +1,11 @@
 import { useState, type ReactElement } from 'react';
+import { NoMatchingMembers } from '@/app/components/members/NoMatchingMembers';
 import { useMemberActions } from '@/app/hooks/useMemberActions';
 import { Avatar } from '@/src/components/Avatar';
 import { FilterChips } from '@/src/components/FilterChips';
 import { ListRow } from '@/src/components/ListRow';
 import { Screen } from '@/src/components/screen/Screen';
 import { SearchField } from '@/src/components/SearchField';
-import { EmptyState } from '@/src/components/states/EmptyState';
-import { NoResults } from '@/src/components/states/NoResults';
 import { QueryList } from '@/src/components/states/QueryList';
 import { Tag } from '@/src/components/Tag';
 import { describeJob } from '@/src/features/members/memberText';
@@ -83,17 +82,7 @@ export function MemberAccessScreen(): ReactElement {
             onPress={() => showMemberActions(item)}
           />
         )}
-        emptyState={
-          searchText ? (
-            <NoResults searchText={searchText} />
-          ) : (
-            <EmptyState
-              icon="people"
-              title={t('members.noMatch.title')}
-              hint={t('members.noMatch.hint')}
-            />
-          )
-        }
+        emptyState={<NoMatchingMembers searchText={searchText} />}
       />
     </Screen>
   );

@@ -1,6 +1,13 @@
 import { act, screen } from '@testing-library/react-native';
 import { rejectWith } from '@/dev/testing/fakeApi';
-import { buildMember, buildPage, ORG, ORG_PATH, PEER } from '@/dev/testing/fixtures';
+import {
+  buildDepartment,
+  buildMember,
+  buildPage,
+  ORG,
+  ORG_PATH,
+  PEER,
+} from '@/dev/testing/fixtures';
 import { createTestApp, fillField, pressButton } from '@/dev/testing/testApp';
 
 const MEMBERS_ROUTE = `GET ${ORG_PATH}/members`;
@@ -89,4 +96,17 @@ it('searches the loaded members while offline', async () => {
 
   expect(screen.getByText('Maya Chen')).toBeOnTheScreen();
   expect(screen.queryByText('Leo Martin')).toBeNull();
+});
+
+it('lists the members of an opened department', async () => {
+  const app = createTestApp();
+  app.api.setResponse(`GET ${ORG_PATH}/departments`, buildPage([buildDepartment('Design')]));
+  app.api.setResponse(MEMBERS_ROUTE, ({ params }) =>
+    params.departmentId === 'design' ? RENAMED_PAGE : buildPage([]),
+  );
+  await openMembers(app);
+
+  await pressButton(/^Design/);
+
+  expect(await screen.findByText('Leonard Martin')).toBeOnTheScreen();
 });

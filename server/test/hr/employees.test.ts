@@ -71,3 +71,9 @@ it('reinstates a former member who gets another status', async () => {
 
   expect((await member.get(org.path)).status).toBe(200);
 });
+
+it('does not reinstate a former member through isOnProbation', async () => {
+  await updateEmployee(member, { status: 'left' });
+
+  expect((await updateEmployee(member, { isOnProbation: true })).body.status).toBe('left');
+});

@@ -36,9 +36,12 @@ export function updateMemberJob(
 /** Not for a change to or from status `left`, which changes access and needs a connection. */
 export function updateEmployee(
   { orgId, userId, displayName }: Employee,
-  body: UpdateEmployeeApiArg['body'],
+  changes: UpdateEmployeeApiArg['body'],
   department?: DepartmentNode,
 ): AppThunk<Promise<WriteOutcome>> {
+  // A queued `status` would reinstate someone who is removed before it is sent.
+  const { status, ...fields } = changes;
+  const body = status ? { ...fields, isOnProbation: status === 'probation' } : fields;
   return submitWrite(
     api.endpoints.updateEmployee,
     { orgId, userId, body },
@@ -49,7 +52,7 @@ export function updateEmployee(
         resource: 'employees',
         recordId: userId,
         type: 'update',
-        fields: { ...body, departmentName: department?.name ?? null },
+        fields: { ...changes, departmentName: department?.name ?? null },
       },
     },
   );

@@ -31,6 +31,9 @@ export const employeeChangesSchema = memberChangesSchema
     hireDate: z.iso.date(),
     employmentType: employmentTypeSchema,
     status: employeeStatusSchema,
+    isOnProbation: z
+      .boolean()
+      .meta({ description: 'Unlike `status`, never reinstates a former member.' }),
   })
   .partial();
 export type EmployeeChanges = z.output<typeof employeeChangesSchema>;

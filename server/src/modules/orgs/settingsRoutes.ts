@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import { defineRoute } from '../../http/route.js';
 import { nameSchema, orgParamsSchema } from '../../http/schemas.js';
+import { lockOrgAsAdmin } from './orgLock.js';
 import { orgChangesSchema, orgSchema } from './schemas.js';
 import { getOrg } from './service.js';
-import { lockOrgAsAdmin } from './orgLock.js';
 import { deleteOrg, replaceInviteCode, updateOrg } from './settings.js';
 
 export const orgSettingsRoutes = [
