@@ -5,6 +5,9 @@ import { appLockFeature } from './screens/appLock';
 import { approvalsFeature } from './screens/approvals';
 import { chatFeature } from './screens/chat';
 import { circlesFeature } from './screens/circles';
+import { departmentsFeature } from './screens/departments';
+import { employeeRecordsFeature } from './screens/employeeRecords';
+import { hrFeature } from './screens/hr';
 import { mediaFeature } from './screens/media';
 import { membersFeature } from './screens/members';
 import { newsFeature } from './screens/news';
@@ -12,6 +15,7 @@ import { notesFeature } from './screens/notes';
 import { notificationsFeature } from './screens/notifications';
 import { orgsFeature } from './screens/orgs';
 import { outboxFeature } from './screens/outbox';
+import { recruitmentFeature } from './screens/recruitment';
 import { settingsFeature } from './screens/settings';
 import { tasksFeature } from './screens/tasks';
 
@@ -22,6 +26,9 @@ export const APP_FEATURES: AppFeature[] = [
   approvalsFeature,
   chatFeature,
   circlesFeature,
+  departmentsFeature,
+  employeeRecordsFeature,
+  hrFeature,
   mediaFeature,
   membersFeature,
   newsFeature,
@@ -29,6 +36,7 @@ export const APP_FEATURES: AppFeature[] = [
   notificationsFeature,
   orgsFeature,
   outboxFeature,
+  recruitmentFeature,
   settingsFeature,
   tasksFeature,
 ];

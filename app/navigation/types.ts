@@ -10,6 +10,9 @@ import type { AppLockParamList } from '../screens/appLock';
 import type { ApprovalsParamList } from '../screens/approvals';
 import type { ChatParamList } from '../screens/chat';
 import type { CirclesParamList } from '../screens/circles';
+import type { DepartmentsParamList } from '../screens/departments';
+import type { EmployeeRecordsParamList } from '../screens/employeeRecords';
+import type { HrParamList } from '../screens/hr';
 import type { MediaParamList } from '../screens/media';
 import type { MembersParamList } from '../screens/members';
 import type { NewsParamList } from '../screens/news';
@@ -17,6 +20,7 @@ import type { NotesParamList } from '../screens/notes';
 import type { NotificationsParamList } from '../screens/notifications';
 import type { OrgsParamList } from '../screens/orgs';
 import type { OutboxParamList } from '../screens/outbox';
+import type { RecruitmentParamList } from '../screens/recruitment';
 import type { SettingsParamList } from '../screens/settings';
 import type { TasksParamList } from '../screens/tasks';
 import type { TabName } from './PillTabBar';
@@ -38,6 +42,9 @@ export type RootStackParamList = ShellParamList &
   ApprovalsParamList &
   ChatParamList &
   CirclesParamList &
+  DepartmentsParamList &
+  EmployeeRecordsParamList &
+  HrParamList &
   MediaParamList &
   MembersParamList &
   NewsParamList &
@@ -45,6 +52,7 @@ export type RootStackParamList = ShellParamList &
   NotificationsParamList &
   OrgsParamList &
   OutboxParamList &
+  RecruitmentParamList &
   SettingsParamList &
   TasksParamList;
 

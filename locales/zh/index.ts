@@ -7,6 +7,8 @@ import auth from './auth.json';
 import chat from './chat.json';
 import circles from './circles.json';
 import common from './common.json';
+import departments from './departments.json';
+import hr from './hr.json';
 import markdown from './markdown.json';
 import media from './media.json';
 import members from './members.json';
@@ -15,6 +17,8 @@ import notes from './notes.json';
 import notifications from './notifications.json';
 import orgs from './orgs.json';
 import outbox from './outbox.json';
+import records from './records.json';
+import recruitment from './recruitment.json';
 import settings from './settings.json';
 import tasks from './tasks.json';
 
@@ -28,6 +32,8 @@ export const zh = {
   chat,
   circles,
   common,
+  departments,
+  hr,
   markdown,
   media,
   members,
@@ -36,6 +42,8 @@ export const zh = {
   notifications,
   orgs,
   outbox,
+  records,
+  recruitment,
   settings,
   tasks,
 };

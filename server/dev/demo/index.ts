@@ -4,18 +4,26 @@ import { seedApprovals } from './approvals.js';
 import { seedArticles } from './articles.js';
 import { seedChat } from './chat.js';
 import { seedCircles } from './circles.js';
+import { seedDepartments } from './departments.js';
+import { seedEmployeeRecords } from './employeeRecords.js';
+import { seedEmployees } from './employees.js';
 import { seedNotes } from './notes.js';
 import { seedOrgs } from './orgs.js';
+import { seedRecruitment } from './recruitment.js';
 import { seedTasks } from './tasks.js';
 
 const SEEDERS = [
   seedOrgs,
+  seedDepartments,
+  seedEmployees,
   seedChat,
   seedTasks,
   seedApprovals,
   seedArticles,
   seedCircles,
   seedNotes,
+  seedEmployeeRecords,
+  seedRecruitment,
 ];
 
 /** Fills a database that has no users. Records are made through the services, dated from today. */

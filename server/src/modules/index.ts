@@ -4,12 +4,16 @@ import { articlesModule } from './articles/index.js';
 import { authModule } from './auth/index.js';
 import { chatModule } from './chat/index.js';
 import { circlesModule } from './circles/index.js';
+import { departmentsModule } from './departments/index.js';
 import { devicesModule } from './devices/index.js';
+import { employeeRecordsModule } from './employeeRecords/index.js';
+import { employeesModule } from './employees/index.js';
 import { mediaModule } from './media/index.js';
 import { membersModule } from './members/index.js';
 import { notesModule } from './notes/index.js';
 import { notificationsModule } from './notifications/index.js';
 import { orgsModule } from './orgs/index.js';
+import { recruitmentModule } from './recruitment/index.js';
 import type { ServerModule } from './serverModule.js';
 import { systemModule } from './system/index.js';
 import { tasksModule } from './tasks/index.js';
@@ -22,12 +26,16 @@ export const serverModules: ServerModule[] = [
   authModule,
   chatModule,
   circlesModule,
+  departmentsModule,
   devicesModule,
+  employeeRecordsModule,
+  employeesModule,
   mediaModule,
   membersModule,
   notesModule,
   notificationsModule,
   orgsModule,
+  recruitmentModule,
   systemModule,
   tasksModule,
   usersModule,

@@ -9,12 +9,17 @@ export const addTagTypes = [
   "messages",
   "read-marks",
   "circle-posts",
+  "departments",
   "devices",
+  "training-records",
+  "performance-records",
+  "employees",
+  "orgs",
   "notes",
   "notifications",
   "notification-settings",
-  "orgs",
   "own-orgs",
+  "recruitment",
   "tasks",
   "task-comments",
 ] as const;
@@ -531,6 +536,51 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["circle-posts"],
       }),
+      listDepartments: build.query<
+        ListDepartmentsApiResponse,
+        ListDepartmentsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/departments`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["departments", "members"],
+      }),
+      createDepartment: build.mutation<
+        CreateDepartmentApiResponse,
+        CreateDepartmentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/departments`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["departments", "members"],
+      }),
+      updateDepartment: build.mutation<
+        UpdateDepartmentApiResponse,
+        UpdateDepartmentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/departments/${queryArg.departmentId}`,
+          method: "PATCH",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["departments", "members"],
+      }),
+      deleteDepartment: build.mutation<
+        DeleteDepartmentApiResponse,
+        DeleteDepartmentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/departments/${queryArg.departmentId}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["departments", "members"],
+      }),
       listDevices: build.query<ListDevicesApiResponse, ListDevicesApiArg>({
         query: (queryArg) => ({
           url: `/me/devices`,
@@ -565,6 +615,146 @@ const injectedRtkApi = api
         query: () => ({ url: `/auth/session`, method: "DELETE" }),
         invalidatesTags: [],
       }),
+      listTrainingRecords: build.query<
+        ListTrainingRecordsApiResponse,
+        ListTrainingRecordsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/training-records`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            userId: queryArg.userId,
+          },
+        }),
+        providesTags: ["training-records"],
+      }),
+      createTrainingRecord: build.mutation<
+        CreateTrainingRecordApiResponse,
+        CreateTrainingRecordApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/training-records`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["training-records"],
+      }),
+      createTrainingBatch: build.mutation<
+        CreateTrainingBatchApiResponse,
+        CreateTrainingBatchApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/training-batches`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["training-records"],
+      }),
+      updateTrainingRecord: build.mutation<
+        UpdateTrainingRecordApiResponse,
+        UpdateTrainingRecordApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/training-records/${queryArg.recordId}`,
+          method: "PATCH",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["training-records"],
+      }),
+      deleteTrainingRecord: build.mutation<
+        DeleteTrainingRecordApiResponse,
+        DeleteTrainingRecordApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/training-records/${queryArg.recordId}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["training-records"],
+      }),
+      listPerformanceRecords: build.query<
+        ListPerformanceRecordsApiResponse,
+        ListPerformanceRecordsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/performance-records`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            userId: queryArg.userId,
+          },
+        }),
+        providesTags: ["performance-records"],
+      }),
+      createPerformanceRecord: build.mutation<
+        CreatePerformanceRecordApiResponse,
+        CreatePerformanceRecordApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/performance-records`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["performance-records"],
+      }),
+      updatePerformanceRecord: build.mutation<
+        UpdatePerformanceRecordApiResponse,
+        UpdatePerformanceRecordApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/performance-records/${queryArg.recordId}`,
+          method: "PATCH",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["performance-records"],
+      }),
+      deletePerformanceRecord: build.mutation<
+        DeletePerformanceRecordApiResponse,
+        DeletePerformanceRecordApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/performance-records/${queryArg.recordId}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["performance-records"],
+      }),
+      listEmployees: build.query<ListEmployeesApiResponse, ListEmployeesApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/orgs/${queryArg.orgId}/employees`,
+            params: {
+              cursor: queryArg.cursor,
+              limit: queryArg.limit,
+              searchText: queryArg.searchText,
+              departmentId: queryArg.departmentId,
+              employmentType: queryArg.employmentType,
+              status: queryArg.status,
+            },
+          }),
+          providesTags: ["employees", "members"],
+        },
+      ),
+      getEmployee: build.query<GetEmployeeApiResponse, GetEmployeeApiArg>({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/employees/${queryArg.userId}`,
+        }),
+        providesTags: ["employees", "members"],
+      }),
+      updateEmployee: build.mutation<
+        UpdateEmployeeApiResponse,
+        UpdateEmployeeApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/employees/${queryArg.userId}`,
+          method: "PATCH",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["employees", "members"],
+      }),
+      getHeadcount: build.query<GetHeadcountApiResponse, GetHeadcountApiArg>({
+        query: (queryArg) => ({ url: `/orgs/${queryArg.orgId}/headcount` }),
+        providesTags: ["employees", "members"],
+      }),
       uploadFile: build.mutation<UploadFileApiResponse, UploadFileApiArg>({
         query: (queryArg) => ({
           url: `/files`,
@@ -592,6 +782,8 @@ const injectedRtkApi = api
             limit: queryArg.limit,
             searchText: queryArg.searchText,
             role: queryArg.role,
+            departmentId: queryArg.departmentId,
+            status: queryArg.status,
           },
         }),
         providesTags: ["members"],
@@ -601,6 +793,53 @@ const injectedRtkApi = api
           url: `/orgs/${queryArg.orgId}/members/${queryArg.userId}`,
         }),
         providesTags: ["members"],
+      }),
+      updateMember: build.mutation<UpdateMemberApiResponse, UpdateMemberApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/orgs/${queryArg.orgId}/members/${queryArg.userId}`,
+            method: "PATCH",
+            body: queryArg.body,
+          }),
+          invalidatesTags: ["members"],
+        },
+      ),
+      removeMember: build.mutation<RemoveMemberApiResponse, RemoveMemberApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/orgs/${queryArg.orgId}/members/${queryArg.userId}`,
+            method: "DELETE",
+          }),
+          invalidatesTags: ["members", "orgs"],
+        },
+      ),
+      reinstateMember: build.mutation<
+        ReinstateMemberApiResponse,
+        ReinstateMemberApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/members/${queryArg.userId}/reinstatement`,
+          method: "POST",
+        }),
+        invalidatesTags: ["members"],
+      }),
+      leaveOrg: build.mutation<LeaveOrgApiResponse, LeaveOrgApiArg>({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/membership`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["orgs"],
+      }),
+      transferOwnership: build.mutation<
+        TransferOwnershipApiResponse,
+        TransferOwnershipApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/owner`,
+          method: "PUT",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["members", "orgs"],
       }),
       listNotes: build.query<ListNotesApiResponse, ListNotesApiArg>({
         query: (queryArg) => ({
@@ -756,6 +995,24 @@ const injectedRtkApi = api
         query: (queryArg) => ({ url: `/orgs/${queryArg.orgId}` }),
         providesTags: ["orgs"],
       }),
+      updateOrg: build.mutation<UpdateOrgApiResponse, UpdateOrgApiArg>({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}`,
+          method: "PATCH",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["orgs"],
+      }),
+      deleteOrg: build.mutation<DeleteOrgApiResponse, DeleteOrgApiArg>({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}`,
+          method: "DELETE",
+          params: {
+            name: queryArg.name,
+          },
+        }),
+        invalidatesTags: ["orgs"],
+      }),
       getLocaleOptions: build.query<
         GetLocaleOptionsApiResponse,
         GetLocaleOptionsApiArg
@@ -767,6 +1024,124 @@ const injectedRtkApi = api
           },
         }),
         providesTags: [],
+      }),
+      replaceInviteCode: build.mutation<
+        ReplaceInviteCodeApiResponse,
+        ReplaceInviteCodeApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/invite-code`,
+          method: "POST",
+        }),
+        invalidatesTags: ["orgs"],
+      }),
+      listJobOpenings: build.query<
+        ListJobOpeningsApiResponse,
+        ListJobOpeningsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/job-openings`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["recruitment"],
+      }),
+      createJobOpening: build.mutation<
+        CreateJobOpeningApiResponse,
+        CreateJobOpeningApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/job-openings`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["recruitment"],
+      }),
+      getJobOpening: build.query<GetJobOpeningApiResponse, GetJobOpeningApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/orgs/${queryArg.orgId}/job-openings/${queryArg.openingId}`,
+          }),
+          providesTags: ["recruitment"],
+        },
+      ),
+      updateJobOpening: build.mutation<
+        UpdateJobOpeningApiResponse,
+        UpdateJobOpeningApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/job-openings/${queryArg.openingId}`,
+          method: "PATCH",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["recruitment"],
+      }),
+      deleteJobOpening: build.mutation<
+        DeleteJobOpeningApiResponse,
+        DeleteJobOpeningApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/job-openings/${queryArg.openingId}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["recruitment"],
+      }),
+      listCandidates: build.query<
+        ListCandidatesApiResponse,
+        ListCandidatesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/candidates`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            searchText: queryArg.searchText,
+            openingId: queryArg.openingId,
+            stage: queryArg.stage,
+            minRating: queryArg.minRating,
+          },
+        }),
+        providesTags: ["recruitment"],
+      }),
+      createCandidate: build.mutation<
+        CreateCandidateApiResponse,
+        CreateCandidateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/candidates`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["recruitment"],
+      }),
+      getCandidate: build.query<GetCandidateApiResponse, GetCandidateApiArg>({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/candidates/${queryArg.candidateId}`,
+        }),
+        providesTags: ["recruitment"],
+      }),
+      updateCandidate: build.mutation<
+        UpdateCandidateApiResponse,
+        UpdateCandidateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/candidates/${queryArg.candidateId}`,
+          method: "PATCH",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["recruitment"],
+      }),
+      deleteCandidate: build.mutation<
+        DeleteCandidateApiResponse,
+        DeleteCandidateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/candidates/${queryArg.candidateId}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["recruitment"],
       }),
       getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
         query: () => ({ url: `/health` }),
@@ -1305,6 +1680,40 @@ export type DeleteCircleCommentApiArg = {
   postId: string;
   commentId: string;
 };
+export type ListDepartmentsApiResponse = /** status 200 Success */ {
+  items: Department[];
+  nextCursor: string | null;
+};
+export type ListDepartmentsApiArg = {
+  orgId: string;
+  cursor?: string;
+  limit?: number;
+};
+export type CreateDepartmentApiResponse = /** status 201 Success */ Department;
+export type CreateDepartmentApiArg = {
+  orgId: string;
+  body: {
+    name: string;
+    parentId?: string | null;
+    headId?: string | null;
+    id?: string;
+  };
+};
+export type UpdateDepartmentApiResponse = /** status 200 Success */ Department;
+export type UpdateDepartmentApiArg = {
+  orgId: string;
+  departmentId: string;
+  body: {
+    name?: string;
+    parentId?: string | null;
+    headId?: string | null;
+  };
+};
+export type DeleteDepartmentApiResponse = unknown;
+export type DeleteDepartmentApiArg = {
+  orgId: string;
+  departmentId: string;
+};
 export type ListDevicesApiResponse = /** status 200 Success */ {
   items: Device[];
   nextCursor: string | null;
@@ -1321,6 +1730,137 @@ export type SignOutDeviceApiArg = {
 };
 export type DeleteSessionApiResponse = unknown;
 export type DeleteSessionApiArg = void;
+export type ListTrainingRecordsApiResponse = /** status 200 Success */ {
+  items: TrainingRecord[];
+  nextCursor: string | null;
+  /** Null unless the list is of one person. */
+  totalHours: number | null;
+};
+export type ListTrainingRecordsApiArg = {
+  orgId: string;
+  cursor?: string;
+  limit?: number;
+  userId?: string;
+};
+export type CreateTrainingRecordApiResponse =
+  /** status 201 Success */ TrainingRecord;
+export type CreateTrainingRecordApiArg = {
+  orgId: string;
+  body: {
+    title: string;
+    date: string;
+    hours: number;
+    id?: string;
+    userId: string;
+  };
+};
+export type CreateTrainingBatchApiResponse = /** status 201 Success */ {
+  items: TrainingRecord[];
+};
+export type CreateTrainingBatchApiArg = {
+  orgId: string;
+  body: {
+    title: string;
+    date: string;
+    hours: number;
+    records: {
+      id?: string;
+      userId: string;
+    }[];
+  };
+};
+export type UpdateTrainingRecordApiResponse =
+  /** status 200 Success */ TrainingRecord;
+export type UpdateTrainingRecordApiArg = {
+  orgId: string;
+  recordId: string;
+  body: {
+    title?: string;
+    date?: string;
+    hours?: number;
+  };
+};
+export type DeleteTrainingRecordApiResponse = unknown;
+export type DeleteTrainingRecordApiArg = {
+  orgId: string;
+  recordId: string;
+};
+export type ListPerformanceRecordsApiResponse = /** status 200 Success */ {
+  items: PerformanceRecord[];
+  nextCursor: string | null;
+};
+export type ListPerformanceRecordsApiArg = {
+  orgId: string;
+  cursor?: string;
+  limit?: number;
+  userId?: string;
+};
+export type CreatePerformanceRecordApiResponse =
+  /** status 201 Success */ PerformanceRecord;
+export type CreatePerformanceRecordApiArg = {
+  orgId: string;
+  body: {
+    period: string;
+    score: number;
+    comment?: string;
+    id?: string;
+    userId: string;
+  };
+};
+export type UpdatePerformanceRecordApiResponse =
+  /** status 200 Success */ PerformanceRecord;
+export type UpdatePerformanceRecordApiArg = {
+  orgId: string;
+  recordId: string;
+  body: {
+    period?: string;
+    score?: number;
+    comment?: string;
+  };
+};
+export type DeletePerformanceRecordApiResponse = unknown;
+export type DeletePerformanceRecordApiArg = {
+  orgId: string;
+  recordId: string;
+};
+export type ListEmployeesApiResponse = /** status 200 Success */ {
+  items: Employee[];
+  nextCursor: string | null;
+  totalCount: number;
+};
+export type ListEmployeesApiArg = {
+  orgId: string;
+  cursor?: string;
+  limit?: number;
+  searchText?: string;
+  departmentId?: string;
+  employmentType?: EmploymentType;
+  /** By default, all but `left`. */
+  status?: EmployeeStatus;
+};
+export type GetEmployeeApiResponse = /** status 200 Success */ Employee;
+export type GetEmployeeApiArg = {
+  orgId: string;
+  userId: string;
+};
+export type UpdateEmployeeApiResponse = /** status 200 Success */ Employee;
+export type UpdateEmployeeApiArg = {
+  orgId: string;
+  userId: string;
+  body: {
+    departmentId?: string | null;
+    position?: string | null;
+    hireDate?: string;
+    employmentType?: EmploymentType;
+    status?: EmployeeStatus;
+    /** Unlike `status`, never reinstates a former member. */
+    isOnProbation?: boolean;
+  };
+};
+export type GetHeadcountApiResponse = /** status 200 Success */ Headcount;
+export type GetHeadcountApiArg = {
+  orgId: string;
+};
 export type UploadFileApiResponse = /** status 201 Success */ Attachment;
 export type UploadFileApiArg = {
   body: {
@@ -1352,11 +1892,46 @@ export type ListMembersApiArg = {
   limit?: number;
   searchText?: string;
   role?: Role;
+  /** Includes its sub-departments. */
+  departmentId?: string;
+  /** `left` is for admins. */
+  status?: "active" | "left";
 };
 export type GetMemberApiResponse = /** status 200 Success */ Member;
 export type GetMemberApiArg = {
   orgId: string;
   userId: string;
+};
+export type UpdateMemberApiResponse = /** status 200 Success */ Member;
+export type UpdateMemberApiArg = {
+  orgId: string;
+  userId: string;
+  body: {
+    role?: Role;
+    departmentId?: string | null;
+    position?: string | null;
+  };
+};
+export type RemoveMemberApiResponse = unknown;
+export type RemoveMemberApiArg = {
+  orgId: string;
+  userId: string;
+};
+export type ReinstateMemberApiResponse = unknown;
+export type ReinstateMemberApiArg = {
+  orgId: string;
+  userId: string;
+};
+export type LeaveOrgApiResponse = unknown;
+export type LeaveOrgApiArg = {
+  orgId: string;
+};
+export type TransferOwnershipApiResponse = unknown;
+export type TransferOwnershipApiArg = {
+  orgId: string;
+  body: {
+    userId: string;
+  };
 };
 export type ListNotesApiResponse = /** status 200 Success */ {
   items: Note[];
@@ -1507,10 +2082,121 @@ export type GetOrgApiResponse = /** status 200 Success */ Org;
 export type GetOrgApiArg = {
   orgId: string;
 };
+export type UpdateOrgApiResponse = /** status 200 Success */ Org;
+export type UpdateOrgApiArg = {
+  orgId: string;
+  body: {
+    name?: string;
+    logoUrl?: string | null;
+    timeZone?: string;
+    currencyCode?: string;
+    regionCode?: string;
+  };
+};
+export type DeleteOrgApiResponse = unknown;
+export type DeleteOrgApiArg = {
+  orgId: string;
+  /** The org’s name, as confirmation. */
+  name: string;
+};
 export type GetLocaleOptionsApiResponse =
   /** status 200 Success */ LocaleOptions;
 export type GetLocaleOptionsApiArg = {
   language?: Language;
+};
+export type ReplaceInviteCodeApiResponse = /** status 200 Success */ Org;
+export type ReplaceInviteCodeApiArg = {
+  orgId: string;
+};
+export type ListJobOpeningsApiResponse = /** status 200 Success */ {
+  items: JobOpening[];
+  nextCursor: string | null;
+  openCount: number;
+};
+export type ListJobOpeningsApiArg = {
+  orgId: string;
+  cursor?: string;
+  limit?: number;
+};
+export type CreateJobOpeningApiResponse = /** status 201 Success */ JobOpening;
+export type CreateJobOpeningApiArg = {
+  orgId: string;
+  body: {
+    id?: string;
+    title: string;
+    headcount: number;
+    open?: boolean;
+  };
+};
+export type GetJobOpeningApiResponse = /** status 200 Success */ JobOpening;
+export type GetJobOpeningApiArg = {
+  orgId: string;
+  openingId: string;
+};
+export type UpdateJobOpeningApiResponse = /** status 200 Success */ JobOpening;
+export type UpdateJobOpeningApiArg = {
+  orgId: string;
+  openingId: string;
+  body: {
+    title?: string;
+    headcount?: number;
+    open?: boolean;
+  };
+};
+export type DeleteJobOpeningApiResponse = unknown;
+export type DeleteJobOpeningApiArg = {
+  orgId: string;
+  openingId: string;
+};
+export type ListCandidatesApiResponse = /** status 200 Success */ {
+  items: Candidate[];
+  nextCursor: string | null;
+};
+export type ListCandidatesApiArg = {
+  orgId: string;
+  cursor?: string;
+  limit?: number;
+  searchText?: string;
+  openingId?: string;
+  stage?: CandidateStage;
+  minRating?: number;
+};
+export type CreateCandidateApiResponse = /** status 201 Success */ Candidate;
+export type CreateCandidateApiArg = {
+  orgId: string;
+  body: {
+    name: string;
+    phone?: string | null;
+    resumeUrl?: string | null;
+    stage?: CandidateStage;
+    rating?: number | null;
+    notes?: string;
+    id?: string;
+    openingId: string;
+  };
+};
+export type GetCandidateApiResponse = /** status 200 Success */ Candidate;
+export type GetCandidateApiArg = {
+  orgId: string;
+  candidateId: string;
+};
+export type UpdateCandidateApiResponse = /** status 200 Success */ Candidate;
+export type UpdateCandidateApiArg = {
+  orgId: string;
+  candidateId: string;
+  body: {
+    name?: string;
+    phone?: string | null;
+    resumeUrl?: string | null;
+    stage?: CandidateStage;
+    rating?: number | null;
+    notes?: string;
+  };
+};
+export type DeleteCandidateApiResponse = unknown;
+export type DeleteCandidateApiArg = {
+  orgId: string;
+  candidateId: string;
 };
 export type GetHealthApiResponse = /** status 200 Success */ {
   status: string;
@@ -1876,6 +2562,16 @@ export type CirclePost = {
   /** By the caller. For an admin, by anyone. */
   isReported: boolean;
 };
+export type Department = {
+  id: string;
+  orgId: string;
+  name: string;
+  parentId: string | null;
+  headId: string | null;
+  head: UserSummary | null;
+  /** Active members, excluding sub-departments. */
+  directMemberCount: number;
+};
 export type Device = {
   id: string;
   userId: string;
@@ -1884,7 +2580,62 @@ export type Device = {
   lastSeenAt: string;
   isCurrent: boolean;
 };
+export type TrainingRecord = {
+  id: string;
+  orgId: string;
+  userId: string;
+  user: UserSummary;
+  title: string;
+  date: string;
+  hours: number;
+};
+export type PerformanceRecord = {
+  id: string;
+  orgId: string;
+  userId: string;
+  user: UserSummary;
+  period: string;
+  score: number;
+  comment: string;
+  createdAt: string;
+};
 export type Role = "admin" | "editor" | "member";
+export type EmployeeStatus = "active" | "probation" | "left";
+export type EmploymentType = "full" | "part" | "intern";
+export type Employee = {
+  id: string;
+  displayName: string;
+  avatarUrl: string | null;
+  orgId: string;
+  /** Equal to `id`. */
+  userId: string;
+  email: string | null;
+  phone: string | null;
+  role: Role;
+  departmentId: string | null;
+  departmentName: string | null;
+  position: string | null;
+  status: EmployeeStatus;
+  joinedAt: string;
+  leftAt: string | null;
+  /** The caller may set the department and position. */
+  canEdit: boolean;
+  /** The caller may set the role, remove or reinstate. */
+  canChangeAccess: boolean;
+  /** Equal to `id`. */
+  membershipId: string;
+  hireDate: string;
+  employmentType: EmploymentType;
+};
+export type Headcount = {
+  totalCount: number;
+  probationCount: number;
+  countByType: {
+    full: number;
+    part: number;
+    intern: number;
+  };
+};
 export type Member = {
   id: string;
   displayName: string;
@@ -1895,9 +2646,16 @@ export type Member = {
   email: string | null;
   phone: string | null;
   role: Role;
+  departmentId: string | null;
+  departmentName: string | null;
   position: string | null;
   status: "active" | "left";
   joinedAt: string;
+  leftAt: string | null;
+  /** The caller may set the department and position. */
+  canEdit: boolean;
+  /** The caller may set the role, remove or reinstate. */
+  canChangeAccess: boolean;
 };
 export type Note = {
   id: string;
@@ -1947,6 +2705,7 @@ export type OrgType = "company" | "association" | "school" | "family";
 export type Org = {
   id: string;
   name: string;
+  logoUrl: string | null;
   type: OrgType;
   /** Null unless the caller is an admin. */
   inviteCode: string | null;
@@ -1967,6 +2726,32 @@ export type LocaleOptions = {
   timeZones: string[];
   currencies: NamedCode[];
   regions: NamedCode[];
+};
+export type JobOpening = {
+  id: string;
+  orgId: string;
+  title: string;
+  headcount: number;
+  open: boolean;
+  candidateCount: number;
+  hiredCount: number;
+  createdAt: string;
+};
+export type CandidateStage =
+  "applied" | "screening" | "interview" | "offer" | "hired" | "rejected";
+export type Candidate = {
+  id: string;
+  orgId: string;
+  openingId: string;
+  name: string;
+  phone: string | null;
+  resumeUrl: string | null;
+  resume: Attachment | null;
+  stage: CandidateStage;
+  rating: number | null;
+  notes: string;
+  stageChangedAt: string;
+  createdAt: string;
 };
 export type TaskStatus = "open" | "done" | "cancelled";
 export type Task = {
@@ -2048,15 +2833,37 @@ export const {
   useCreateCircleCommentMutation,
   useUpdateCircleCommentMutation,
   useDeleteCircleCommentMutation,
+  useListDepartmentsQuery,
+  useCreateDepartmentMutation,
+  useUpdateDepartmentMutation,
+  useDeleteDepartmentMutation,
   useListDevicesQuery,
   useSignOutOtherDevicesMutation,
   useSignOutDeviceMutation,
   useDeleteSessionMutation,
+  useListTrainingRecordsQuery,
+  useCreateTrainingRecordMutation,
+  useCreateTrainingBatchMutation,
+  useUpdateTrainingRecordMutation,
+  useDeleteTrainingRecordMutation,
+  useListPerformanceRecordsQuery,
+  useCreatePerformanceRecordMutation,
+  useUpdatePerformanceRecordMutation,
+  useDeletePerformanceRecordMutation,
+  useListEmployeesQuery,
+  useGetEmployeeQuery,
+  useUpdateEmployeeMutation,
+  useGetHeadcountQuery,
   useUploadFileMutation,
   useDownloadFileQuery,
   useDownloadThumbnailQuery,
   useListMembersQuery,
   useGetMemberQuery,
+  useUpdateMemberMutation,
+  useRemoveMemberMutation,
+  useReinstateMemberMutation,
+  useLeaveOrgMutation,
+  useTransferOwnershipMutation,
   useListNotesQuery,
   useCreateNoteMutation,
   useGetNoteQuery,
@@ -2075,7 +2882,20 @@ export const {
   useCreateOrgMutation,
   useJoinOrgMutation,
   useGetOrgQuery,
+  useUpdateOrgMutation,
+  useDeleteOrgMutation,
   useGetLocaleOptionsQuery,
+  useReplaceInviteCodeMutation,
+  useListJobOpeningsQuery,
+  useCreateJobOpeningMutation,
+  useGetJobOpeningQuery,
+  useUpdateJobOpeningMutation,
+  useDeleteJobOpeningMutation,
+  useListCandidatesQuery,
+  useCreateCandidateMutation,
+  useGetCandidateQuery,
+  useUpdateCandidateMutation,
+  useDeleteCandidateMutation,
   useGetHealthQuery,
   useListTasksQuery,
   useCreateTaskMutation,

@@ -11,11 +11,17 @@ export interface components {
         /** @enum {string} */
         ReactionType: "like" | "love" | "smile" | "sad" | "done" | "question";
         /** @enum {string} */
+        EmploymentType: "full" | "part" | "intern";
+        /** @enum {string} */
+        EmployeeStatus: "active" | "probation" | "left";
+        /** @enum {string} */
         Role: "admin" | "editor" | "member";
         /** @enum {string} */
         NotificationCategory: "messages" | "tasks" | "approvals" | "news" | "circles" | "attendance" | "wallet" | "schedule" | "organization";
         /** @enum {string} */
         OrgType: "company" | "association" | "school" | "family";
+        /** @enum {string} */
+        CandidateStage: "applied" | "screening" | "interview" | "offer" | "hired" | "rejected";
         /** @enum {string} */
         TaskStatus: "open" | "done" | "cancelled";
         MessageAcknowledgement: {
@@ -354,6 +360,18 @@ export interface components {
             /** Format: uuid */
             postId: string;
         };
+        Department: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            orgId: string;
+            name: string;
+            parentId: string | null;
+            headId: string | null;
+            head: components["schemas"]["UserSummary"] | null;
+            /** @description Active members, excluding sub-departments. */
+            directMemberCount: number;
+        };
         Device: {
             /** Format: uuid */
             id: string;
@@ -364,6 +382,77 @@ export interface components {
             /** Format: date-time */
             lastSeenAt: string;
             isCurrent: boolean;
+        };
+        TrainingRecord: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            orgId: string;
+            /** Format: uuid */
+            userId: string;
+            user: components["schemas"]["UserSummary"];
+            title: string;
+            /** Format: date */
+            date: string;
+            hours: number;
+        };
+        PerformanceRecord: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            orgId: string;
+            /** Format: uuid */
+            userId: string;
+            user: components["schemas"]["UserSummary"];
+            period: string;
+            score: number;
+            comment: string;
+            /** Format: date-time */
+            createdAt: string;
+        };
+        Employee: {
+            /** Format: uuid */
+            id: string;
+            displayName: string;
+            avatarUrl: string | null;
+            /** Format: uuid */
+            orgId: string;
+            /**
+             * Format: uuid
+             * @description Equal to `id`.
+             */
+            userId: string;
+            email: string | null;
+            phone: string | null;
+            role: components["schemas"]["Role"];
+            departmentId: string | null;
+            departmentName: string | null;
+            position: string | null;
+            status: components["schemas"]["EmployeeStatus"];
+            /** Format: date-time */
+            joinedAt: string;
+            leftAt: string | null;
+            /** @description The caller may set the department and position. */
+            canEdit: boolean;
+            /** @description The caller may set the role, remove or reinstate. */
+            canChangeAccess: boolean;
+            /**
+             * Format: uuid
+             * @description Equal to `id`.
+             */
+            membershipId: string;
+            /** Format: date */
+            hireDate: string;
+            employmentType: components["schemas"]["EmploymentType"];
+        };
+        Headcount: {
+            totalCount: number;
+            probationCount: number;
+            countByType: {
+                full: number;
+                part: number;
+                intern: number;
+            };
         };
         Member: {
             /** Format: uuid */
@@ -380,11 +469,18 @@ export interface components {
             email: string | null;
             phone: string | null;
             role: components["schemas"]["Role"];
+            departmentId: string | null;
+            departmentName: string | null;
             position: string | null;
             /** @enum {string} */
             status: "active" | "left";
             /** Format: date-time */
             joinedAt: string;
+            leftAt: string | null;
+            /** @description The caller may set the department and position. */
+            canEdit: boolean;
+            /** @description The caller may set the role, remove or reinstate. */
+            canChangeAccess: boolean;
         };
         Note: {
             /** Format: uuid */
@@ -430,6 +526,7 @@ export interface components {
             /** Format: uuid */
             id: string;
             name: string;
+            logoUrl: string | null;
             type: components["schemas"]["OrgType"];
             /** @description Null unless the caller is an admin. */
             inviteCode: string | null;
@@ -452,6 +549,38 @@ export interface components {
         NamedCode: {
             code: string;
             name: string;
+        };
+        JobOpening: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            orgId: string;
+            title: string;
+            headcount: number;
+            open: boolean;
+            candidateCount: number;
+            hiredCount: number;
+            /** Format: date-time */
+            createdAt: string;
+        };
+        Candidate: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            orgId: string;
+            /** Format: uuid */
+            openingId: string;
+            name: string;
+            phone: string | null;
+            resumeUrl: string | null;
+            resume: components["schemas"]["Attachment"] | null;
+            stage: components["schemas"]["CandidateStage"];
+            rating: number | null;
+            notes: string;
+            /** Format: date-time */
+            stageChangedAt: string;
+            /** Format: date-time */
+            createdAt: string;
         };
         Task: {
             /** Format: uuid */
