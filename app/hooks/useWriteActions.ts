@@ -17,6 +17,13 @@ interface WriteActions {
     options: ConfirmOptions & { successText: string },
     action: () => Promise<unknown>,
   ) => void;
+  /** Dispatches `deletion` once the user confirms. `onConfirm` runs before the record disappears. */
+  confirmDeletion: (options: {
+    title: string;
+    message: string;
+    deletion: AppThunk<Promise<unknown>>;
+    onConfirm?: () => void;
+  }) => void;
   /** A title bar button that confirms, deletes and closes `screenCount` screens. */
   createDeleteButton: (options: {
     name: string;
@@ -40,8 +47,24 @@ export function useWriteActions(): WriteActions {
       showToast(successText);
     });
 
+  const confirmDeletion: WriteActions['confirmDeletion'] = ({ deletion, onConfirm, ...texts }) =>
+    confirmAction(
+      {
+        ...texts,
+        icon: 'trash',
+        confirmLabel: t('common.delete'),
+        isDestructive: true,
+        successText: t('common.deleted'),
+      },
+      () => {
+        onConfirm?.();
+        return dispatch(deletion);
+      },
+    );
+
   return {
     confirmAction,
+    confirmDeletion,
     async saveAndClose(write) {
       showToast(t(`common.saved.${await dispatch(write)}`));
       navigation.goBack();
@@ -50,16 +73,10 @@ export function useWriteActions(): WriteActions {
       icon: 'trash-outline',
       label: t('common.delete'),
       onPress: () =>
-        confirmAction(
-          {
-            icon: 'trash',
-            title: t('hr.deleteTitle', { name }),
-            message,
-            confirmLabel: t('common.delete'),
-            isDestructive: true,
-            successText: t('common.deleted'),
-          },
-          async () => {
+        confirmDeletion({
+          title: t('common.deleteTitle', { name }),
+          message,
+          deletion: async () => {
             // A submitting form does not ask about its unsaved input when it closes.
             form.setSubmitting(true);
             try {
@@ -69,7 +86,7 @@ export function useWriteActions(): WriteActions {
               form.setSubmitting(false);
             }
           },
-        ),
+        }),
     }),
   };
 }

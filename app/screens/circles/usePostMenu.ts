@@ -1,4 +1,4 @@
-import { useConfirmedDeletion } from '@/app/hooks/useConfirmedDeletion';
+import { useWriteActions } from '@/app/hooks/useWriteActions';
 import { useCopyText } from '@/app/hooks/useCopyText';
 import { useRootNavigation } from '@/app/navigation/useRootNavigation';
 import { useFeedback } from '@/src/components/overlays/FeedbackProvider';
@@ -14,7 +14,7 @@ export function usePostMenu(post: CirclePost, onDelete?: () => void): () => void
   const navigation = useRootNavigation();
   const org = useCurrentOrg();
   const copyText = useCopyText();
-  const confirmDeletion = useConfirmedDeletion();
+  const { confirmDeletion } = useWriteActions();
   const { showActions, requestConfirmation, runAction } = useFeedback();
 
   async function confirmReport(): Promise<void> {

@@ -13,7 +13,7 @@ import { createArticle, updateArticle } from '@/src/features/news/articleWrites'
 import { useCurrentOrg } from '@/src/features/orgs/currentOrg';
 import { useTranslation, type TranslationKey } from '@/src/i18n';
 import { useAppDispatch } from '@/src/store/hooks';
-import { omitUnchangedValues } from '@/src/utils/omitUnchangedValues';
+import { pickChangedFields } from '@/src/utils/changedFields';
 import { CoverField } from './components/CoverField';
 
 function getSubmitLabelKey(wasPublished: boolean, isPublished: boolean): TranslationKey {
@@ -50,7 +50,7 @@ export function ArticleFormScreen({
     }),
     async onSubmit(values) {
       const changes = {
-        ...omitUnchangedValues(values, initialValues),
+        ...pickChangedFields(initialValues, values),
         notifiesMembers: values.notifiesMembers,
       };
       const outcome = await dispatch(

@@ -1,4 +1,4 @@
-import { useConfirmedDeletion } from '@/app/hooks/useConfirmedDeletion';
+import { useWriteActions } from '@/app/hooks/useWriteActions';
 import { useRootNavigation } from '@/app/navigation/useRootNavigation';
 import type { SheetAction } from '@/src/components/overlays/ActionSheet';
 import { useFeedback } from '@/src/components/overlays/FeedbackProvider';
@@ -16,7 +16,7 @@ export function useArticleMenu(): (article: Article) => void {
   const dispatch = useAppDispatch();
   const navigation = useRootNavigation();
   const { showActions, showToast } = useFeedback();
-  const confirmDeletion = useConfirmedDeletion();
+  const { confirmDeletion } = useWriteActions();
 
   return (article) => {
     async function saveChanges(changes: ArticleChanges): Promise<void> {

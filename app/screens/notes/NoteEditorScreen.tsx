@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { Share } from 'react-native';
-import { useConfirmedDeletion } from '@/app/hooks/useConfirmedDeletion';
+import { useWriteActions } from '@/app/hooks/useWriteActions';
 import { useCopyText } from '@/app/hooks/useCopyText';
 import type { RootStackScreenProps } from '@/app/navigation/types';
 import { useDiscardGuard } from '@/src/components/form/FormScreen';
@@ -33,7 +33,7 @@ export function NoteEditorScreen({
   const { t } = useTranslation();
   const { showActions } = useFeedback();
   const copyText = useCopyText();
-  const confirmDeletion = useConfirmedDeletion();
+  const { confirmDeletion } = useWriteActions();
   const isNew = route.params.noteId === undefined;
   const [noteId] = useState(() => route.params.noteId ?? generateId());
   const [isPickingChat, setIsPickingChat] = useState(false);
@@ -70,8 +70,8 @@ export function NoteEditorScreen({
     });
   }
 
-  function requestDeletion(): Promise<void> {
-    return confirmDeletion({
+  function requestDeletion(): void {
+    confirmDeletion({
       title: t('notes.delete.title'),
       message: t('notes.delete.message'),
       deletion: deleteNote(noteId, editor.content.title),

@@ -44,7 +44,7 @@ export function DeleteOrgScreen(): ReactElement {
         <ScrollContent gap="lg">
           <Introduction
             icon="trash"
-            title={t('hr.deleteTitle', { name: org.name })}
+            title={t('common.deleteTitle', { name: org.name })}
             hint={t('orgs.delete.message')}
           />
           <Notice tone="danger" text={form.submitError ?? t('orgs.delete.warning')} />

@@ -1,4 +1,4 @@
-import { useConfirmedDeletion } from '@/app/hooks/useConfirmedDeletion';
+import { useWriteActions } from '@/app/hooks/useWriteActions';
 import { useRootNavigation } from '@/app/navigation/useRootNavigation';
 import { useFeedback } from '@/src/components/overlays/FeedbackProvider';
 import { useCurrentUser } from '@/src/features/profile/profile';
@@ -17,7 +17,7 @@ export function useTaskActions(): TaskActions {
   const dispatch = useAppDispatch();
   const { t } = useTranslation();
   const { runAction, showActions, requestConfirmation } = useFeedback();
-  const requestDeletion = useConfirmedDeletion();
+  const { confirmDeletion } = useWriteActions();
   const user = useCurrentUser();
 
   function changeStatus(task: Task, status: TaskStatus): void {
@@ -38,8 +38,8 @@ export function useTaskActions(): TaskActions {
     if (isConfirmed) changeStatus(task, 'cancelled');
   }
 
-  function confirmDeletion(task: Task): Promise<void> {
-    return requestDeletion({
+  function requestDeletion(task: Task): void {
+    confirmDeletion({
       title: t('tasks.delete.title'),
       message: t('tasks.delete.message'),
       deletion: deleteTask(task),
@@ -64,7 +64,7 @@ export function useTaskActions(): TaskActions {
           label: t('tasks.delete.action'),
           icon: 'trash-outline',
           isDestructive: true,
-          onPress: () => confirmDeletion(task),
+          onPress: () => requestDeletion(task),
         },
       ],
     });

@@ -8,7 +8,7 @@ import {
 } from '@/src/services/api/generated';
 import type { AppThunk } from '@/src/store/types';
 import { generateId } from '@/src/utils/ids';
-import { omitUnchangedValues } from '@/src/utils/omitUnchangedValues';
+import { pickChangedFields } from '@/src/utils/changedFields';
 import { submitWrite, type WriteOutcome } from '../outbox/submitWrite';
 import { toUserSummary } from '../profile/profile';
 import { findCompletionTime, predictTaskProgress } from './taskRules';
@@ -68,7 +68,7 @@ export function editTask(task: Task, values: TaskValues): AppThunk<Promise<Write
   const { title, description, dueAt, completionMode, attachments } = values;
   const assigneeIds = values.assignees.map(({ id }) => id);
   const changes = {
-    ...omitUnchangedValues({ title, description, dueAt, completionMode }, task),
+    ...pickChangedFields(task, { title, description, dueAt, completionMode }),
     ...(!shallowEqual(attachments, task.attachments) && { attachments }),
     ...(!shallowEqual(assigneeIds, task.assigneeIds) && { assigneeIds }),
   };

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { SyncTag } from '@/app/components/SyncTag';
-import { useConfirmedDeletion } from '@/app/hooks/useConfirmedDeletion';
+import { useWriteActions } from '@/app/hooks/useWriteActions';
 import { useCopyText } from '@/app/hooks/useCopyText';
 import { Avatar } from '@/src/components/Avatar';
 import { IconButton } from '@/src/components/IconButton';
@@ -24,7 +24,7 @@ export function CommentRow({ comment, onEdit }: CommentRowProps): ReactElement {
   const org = useCurrentOrg();
   const { showActions } = useFeedback();
   const copyText = useCopyText();
-  const confirmDeletion = useConfirmedDeletion();
+  const { confirmDeletion } = useWriteActions();
   const { author, text } = comment;
 
   function showMenu(): void {

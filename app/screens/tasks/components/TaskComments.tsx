@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { SyncTag } from '@/app/components/SyncTag';
-import { useConfirmedDeletion } from '@/app/hooks/useConfirmedDeletion';
+import { useWriteActions } from '@/app/hooks/useWriteActions';
 import { CommentSheet } from '@/app/screens/affairs/components/CommentSheet';
 import { Button } from '@/src/components/Button';
 import { Card, SectionTitle } from '@/src/components/Card';
@@ -26,11 +26,11 @@ function CommentMenu({ comment }: { comment: PendingRecord<TaskComment> }): Reac
   const dispatch = useAppDispatch();
   const { id: orgId } = useCurrentOrg();
   const { showActions } = useFeedback();
-  const requestDeletion = useConfirmedDeletion();
+  const { confirmDeletion } = useWriteActions();
   const [isEditing, setIsEditing] = useState(false);
 
-  function confirmDeletion(): Promise<void> {
-    return requestDeletion({
+  function requestDeletion(): void {
+    confirmDeletion({
       title: t('tasks.comments.deleteTitle'),
       message: t('tasks.comments.deleteMessage'),
       deletion: deleteTaskComment(orgId, comment),
@@ -49,7 +49,7 @@ function CommentMenu({ comment }: { comment: PendingRecord<TaskComment> }): Reac
           label: t('tasks.comments.delete'),
           icon: 'trash-outline',
           isDestructive: true,
-          onPress: confirmDeletion,
+          onPress: requestDeletion,
         },
       ],
     });
