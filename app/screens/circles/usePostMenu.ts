@@ -1,5 +1,5 @@
-import { useWriteActions } from '@/app/hooks/useWriteActions';
 import { useCopyText } from '@/app/hooks/useCopyText';
+import { useWriteActions } from '@/app/hooks/useWriteActions';
 import { useRootNavigation } from '@/app/navigation/useRootNavigation';
 import { useFeedback } from '@/src/components/overlays/FeedbackProvider';
 import { deletePost, dismissReports, reportPost } from '@/src/features/circles/postWrites';

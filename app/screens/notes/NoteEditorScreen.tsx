@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { Share } from 'react-native';
-import { useWriteActions } from '@/app/hooks/useWriteActions';
 import { useCopyText } from '@/app/hooks/useCopyText';
+import { useWriteActions } from '@/app/hooks/useWriteActions';
 import type { RootStackScreenProps } from '@/app/navigation/types';
 import { useDiscardGuard } from '@/src/components/form/FormScreen';
 import { useFeedback } from '@/src/components/overlays/FeedbackProvider';

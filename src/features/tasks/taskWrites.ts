@@ -7,8 +7,8 @@ import {
   type UserSummary,
 } from '@/src/services/api/generated';
 import type { AppThunk } from '@/src/store/types';
-import { generateId } from '@/src/utils/ids';
 import { pickChangedFields } from '@/src/utils/changedFields';
+import { generateId } from '@/src/utils/ids';
 import { submitWrite, type WriteOutcome } from '../outbox/submitWrite';
 import { toUserSummary } from '../profile/profile';
 import { findCompletionTime, predictTaskProgress } from './taskRules';

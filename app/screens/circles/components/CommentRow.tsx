@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { SyncTag } from '@/app/components/SyncTag';
-import { useWriteActions } from '@/app/hooks/useWriteActions';
 import { useCopyText } from '@/app/hooks/useCopyText';
+import { useWriteActions } from '@/app/hooks/useWriteActions';
 import { Avatar } from '@/src/components/Avatar';
 import { IconButton } from '@/src/components/IconButton';
 import { Column, Row } from '@/src/components/Layout';
