@@ -11,6 +11,7 @@ import { useAppFeatures } from '../appFeature';
 import { AccessDenied } from '../components/AccessDenied';
 import { Widgets } from '../components/Contributions';
 import { SyncBanner } from '../components/SyncBanner';
+import { accountFeature } from '../screens/account';
 import { AccountLoadingScreen } from '../screens/auth/AccountLoadingScreen';
 import { DisplayNameScreen } from '../screens/auth/DisplayNameScreen';
 import { ServerAddressScreen } from '../screens/auth/ServerAddressScreen';
@@ -37,6 +38,7 @@ const NO_ORG_SCREENS: ScreenDefinitions = {
   Welcome: { component: WelcomeScreen },
   CreateOrg: { component: CreateOrgScreen },
   JoinOrg: { component: JoinOrgScreen },
+  ...accountFeature.screens,
 };
 
 /** A change of `orgId` closes every screen above the tabs, since it shows the previous org. */

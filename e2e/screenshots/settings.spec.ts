@@ -21,6 +21,9 @@ test('settings', async ({ launchApp, saveScreenshot, t }) => {
   await saveScreenshot(page, 'settings-account');
   await pressRow(page, t('common.phone'));
   await saveScreenshot(page, 'settings-phone');
+  await pressButton(page, t('common.back'));
+  await pressButton(page, t('account.deletion.title'));
+  await saveScreenshot(page, 'settings-delete-account');
 });
 
 test('app lock', async ({ launchApp, saveScreenshot, t }) => {

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useShareFile } from '@/app/hooks/useShareFile';
 import type { RootStackScreenProps } from '@/app/navigation/types';
 import { Avatar } from '@/src/components/Avatar';
 import { RowGroup, SectionTitle } from '@/src/components/Card';
@@ -10,9 +11,16 @@ import { useTranslation } from '@/src/i18n';
 import { useGetSignInMethodsQuery } from '@/src/services/api/generated';
 import { formatPhoneNumber } from '@/src/utils/phoneNumbers';
 
+const PERSONAL_DATA_FILE = {
+  url: '/me/export',
+  name: 'teamhall-data.json',
+  mime: 'application/json',
+};
+
 export function AccountScreen({ navigation }: RootStackScreenProps<'Account'>): ReactElement {
   const { t } = useTranslation();
   const user = useCurrentUser();
+  const { shareFile, isSharing } = useShareFile();
   const { data: methods } = useGetSignInMethodsQuery();
 
   return (
@@ -45,6 +53,22 @@ export function AccountScreen({ navigation }: RootStackScreenProps<'Account'>): 
               onPress={() => navigation.navigate('ChangeIdentifier', { method: 'phone' })}
             />
           )}
+        </RowGroup>
+        <SectionTitle title={t('account.data.title')} />
+        <RowGroup>
+          <ListRow
+            icon="download-outline"
+            title={t('account.data.download')}
+            subtitle={t(isSharing ? 'account.data.preparing' : 'account.data.hint')}
+            onPress={isSharing ? undefined : () => shareFile(PERSONAL_DATA_FILE)}
+          />
+          <ListRow
+            icon="trash-outline"
+            title={t('account.deletion.title')}
+            isDestructive
+            hasChevron
+            onPress={() => navigation.navigate('DeleteAccount')}
+          />
         </RowGroup>
       </ScrollContent>
     </Screen>

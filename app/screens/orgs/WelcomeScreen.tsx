@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { BrandScreen } from '@/app/components/BrandScreen';
 import { SignOutButton } from '@/app/components/SignOutButton';
 import type { RootStackScreenProps } from '@/app/navigation/types';
+import { Button } from '@/src/components/Button';
 import { RowGroup } from '@/src/components/Card';
 import { IconTile } from '@/src/components/IconTile';
 import { ListRow } from '@/src/components/ListRow';
@@ -16,7 +17,16 @@ export function WelcomeScreen({ navigation }: RootStackScreenProps<'Welcome'>): 
     <BrandScreen
       title={t('orgs.welcome.title', { name: displayName })}
       hint={t('orgs.welcome.hint')}
-      footer={<SignOutButton />}
+      footer={
+        <>
+          <Button
+            variant="link"
+            label={t('account.title')}
+            onPress={() => navigation.navigate('Account')}
+          />
+          <SignOutButton />
+        </>
+      }
     >
       <RowGroup>
         <ListRow

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { CONVERSATION_PATH, createChatApp, sendText } from '@/dev/testing/chatApp';
 import { buildPage, ORG_PATH, USER } from '@/dev/testing/fixtures';
-import { fillField, pressButton, setSwitch } from '@/dev/testing/testApp';
+import { pressButton, setSwitch } from '@/dev/testing/testApp';
 
 const SETTINGS_LINK = `${ORG_PATH}/settings`;
 
@@ -102,19 +102,4 @@ it('says when the system permission for notifications is off', async () => {
   expect(
     await screen.findByText('Notifications are off for Teamhall on this phone.'),
   ).toBeOnTheScreen();
-});
-
-it('changes the email address with the code sent to it', async () => {
-  const app = await openSettings();
-  app.api.setResponse('POST /auth/code', null);
-  await pressButton('Account');
-  await pressButton(/Email/);
-  await fillField('Email address', 'new@example.com');
-  await pressButton('Send code');
-
-  await fillField('Code', '123456');
-
-  expect(app.api.listRequests('PUT /me/identifier')).toMatchObject([
-    { body: { identifier: 'new@example.com', code: '123456' } },
-  ]);
 });

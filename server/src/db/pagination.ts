@@ -3,6 +3,8 @@ import { z } from 'zod';
 import { InvalidFieldError } from '../http/errors.js';
 import type { Page, PageQuery } from '../http/schemas.js';
 
+const ITERATION_PAGE_SIZE = 1000;
+
 export interface PageOrder {
   /** Columns or expressions that are never null and, taken together, unique. */
   keys: (string | Expression<unknown>)[];
@@ -40,11 +42,24 @@ export async function fetchPage<Tables, Table extends keyof Tables, Row>(
   }
 
   const rows = await pageQuery.execute();
-  const lastRow = rows.length > limit ? rows[limit - 1] : undefined;
+  const cursorJson = rows.length > limit ? rows[limit - 1]?.cursorJson : undefined;
   return {
-    items: rows.slice(0, limit),
-    nextCursor: lastRow ? Buffer.from(lastRow.cursorJson).toString('base64url') : null,
+    items: rows.slice(0, limit).map((row) => ({ ...row, cursorJson: undefined })),
+    nextCursor: cursorJson ? Buffer.from(cursorJson).toString('base64url') : null,
   };
+}
+
+/** Yields every row of `query` and holds one page in memory. */
+export async function* iterateRows<Tables, Table extends keyof Tables, Row>(
+  query: SelectQueryBuilder<Tables, Table, Row>,
+  order: PageOrder,
+): AsyncIterable<Row> {
+  let cursor: string | undefined;
+  do {
+    const page = await fetchPage(query, { cursor, limit: ITERATION_PAGE_SIZE }, order);
+    yield* page.items;
+    cursor = page.nextCursor ?? undefined;
+  } while (cursor);
 }
 
 /** Counts the rows that `query` matches, ignoring what it selects. */

@@ -35,6 +35,18 @@ export async function requireMemberContext(
   return memberContext;
 }
 
+/** One context per org of the caller, ordered by `orgId` so that locks are taken in one order. */
+export async function listMemberContexts(context: UserContext): Promise<MemberContext[]> {
+  const memberships = await context.db
+    .selectFrom('memberships')
+    .select('orgId')
+    .where('userId', '=', context.userId)
+    .where('status', '=', 'active')
+    .orderBy('orgId')
+    .execute();
+  return Promise.all(memberships.map(({ orgId }) => requireMemberContext(context, orgId)));
+}
+
 function hasAccessLevel({ role, userId, org }: MemberContext, access: Route['access']): boolean {
   if (access === 'owner') return userId === org.ownerId;
   if (access === 'admin') return role === 'admin';

@@ -1,8 +1,9 @@
 import { baseApi as api } from "./baseApi";
 export const addTagTypes = [
   "me",
-  "approval-templates",
+  "orgs",
   "members",
+  "approval-templates",
   "approval-requests",
   "articles",
   "conversations",
@@ -14,7 +15,6 @@ export const addTagTypes = [
   "training-records",
   "performance-records",
   "employees",
-  "orgs",
   "notes",
   "notifications",
   "notification-settings",
@@ -36,6 +36,46 @@ const injectedRtkApi = api
         query: (queryArg) => ({
           url: `/me/identifier`,
           method: "PUT",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["me"],
+      }),
+      exportPersonalData: build.query<
+        ExportPersonalDataApiResponse,
+        ExportPersonalDataApiArg
+      >({
+        query: () => ({ url: `/me/export` }),
+        providesTags: [],
+      }),
+      getAccountDeletionPlan: build.query<
+        GetAccountDeletionPlanApiResponse,
+        GetAccountDeletionPlanApiArg
+      >({
+        query: () => ({ url: `/me/deletion-plan` }),
+        providesTags: ["orgs", "members"],
+      }),
+      deleteAccount: build.mutation<
+        DeleteAccountApiResponse,
+        DeleteAccountApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me`,
+          method: "DELETE",
+          body: queryArg.body,
+        }),
+        invalidatesTags: [],
+      }),
+      getProfile: build.query<GetProfileApiResponse, GetProfileApiArg>({
+        query: () => ({ url: `/me` }),
+        providesTags: ["me"],
+      }),
+      updateProfile: build.mutation<
+        UpdateProfileApiResponse,
+        UpdateProfileApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me`,
+          method: "PATCH",
           body: queryArg.body,
         }),
         invalidatesTags: ["me"],
@@ -1233,21 +1273,6 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["task-comments"],
       }),
-      getProfile: build.query<GetProfileApiResponse, GetProfileApiArg>({
-        query: () => ({ url: `/me` }),
-        providesTags: ["me"],
-      }),
-      updateProfile: build.mutation<
-        UpdateProfileApiResponse,
-        UpdateProfileApiArg
-      >({
-        query: (queryArg) => ({
-          url: `/me`,
-          method: "PATCH",
-          body: queryArg.body,
-        }),
-        invalidatesTags: ["me"],
-      }),
     }),
     overrideExisting: false,
   });
@@ -1257,6 +1282,28 @@ export type SetIdentifierApiArg = {
   body: {
     identifier: string;
     code: string;
+  };
+};
+export type ExportPersonalDataApiResponse = /** status 200 Success */ Blob;
+export type ExportPersonalDataApiArg = void;
+export type GetAccountDeletionPlanApiResponse =
+  /** status 200 Success */ AccountDeletionPlan;
+export type GetAccountDeletionPlanApiArg = void;
+export type DeleteAccountApiResponse = unknown;
+export type DeleteAccountApiArg = {
+  body: {
+    code: string;
+  };
+};
+export type GetProfileApiResponse = /** status 200 Success */ User;
+export type GetProfileApiArg = void;
+export type UpdateProfileApiResponse = /** status 200 Success */ User;
+export type UpdateProfileApiArg = {
+  body: {
+    displayName?: string;
+    avatarUrl?: string | null;
+    language?: Language;
+    timeZone?: string;
   };
 };
 export type ListApprovalTemplatesApiResponse = /** status 200 Success */ {
@@ -2293,17 +2340,6 @@ export type DeleteTaskCommentApiArg = {
   taskId: string;
   commentId: string;
 };
-export type GetProfileApiResponse = /** status 200 Success */ User;
-export type GetProfileApiArg = void;
-export type UpdateProfileApiResponse = /** status 200 Success */ User;
-export type UpdateProfileApiArg = {
-  body: {
-    displayName?: string;
-    avatarUrl?: string | null;
-    language?: Language;
-    timeZone?: string;
-  };
-};
 export type Language = "en" | "zh";
 export type User = {
   id: string;
@@ -2329,6 +2365,21 @@ export type Problem = {
   params?: {
     [key: string]: string | number;
   };
+};
+export type OrgType = "company" | "association" | "school" | "family";
+export type AccountDeletionPlan = {
+  orgsToTransfer: {
+    id: string;
+    name: string;
+    type: OrgType;
+    logoUrl: string | null;
+  }[];
+  orgsToDelete: {
+    id: string;
+    name: string;
+    type: OrgType;
+    logoUrl: string | null;
+  }[];
 };
 export type ApprovalFieldType =
   "text" | "number" | "date" | "money" | "choice" | "attachment";
@@ -2701,7 +2752,6 @@ export type NotificationSettings = {
   quietEndTime: string;
   showsMessageText: boolean;
 };
-export type OrgType = "company" | "association" | "school" | "family";
 export type Org = {
   id: string;
   name: string;
@@ -2787,6 +2837,11 @@ export type TaskComment = {
 };
 export const {
   useSetIdentifierMutation,
+  useExportPersonalDataQuery,
+  useGetAccountDeletionPlanQuery,
+  useDeleteAccountMutation,
+  useGetProfileQuery,
+  useUpdateProfileMutation,
   useListApprovalTemplatesQuery,
   useCreateApprovalTemplateMutation,
   useGetApprovalTemplateQuery,
@@ -2906,6 +2961,4 @@ export const {
   useCreateTaskCommentMutation,
   useUpdateTaskCommentMutation,
   useDeleteTaskCommentMutation,
-  useGetProfileQuery,
-  useUpdateProfileMutation,
 } = injectedRtkApi;

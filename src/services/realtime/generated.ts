@@ -3,9 +3,9 @@ export type webhooks = Record<string, never>;
 export interface components {
     schemas: {
         /** @enum {string} */
-        ApprovalFieldType: "text" | "number" | "date" | "money" | "choice" | "attachment";
-        /** @enum {string} */
         Language: "en" | "zh";
+        /** @enum {string} */
+        ApprovalFieldType: "text" | "number" | "date" | "money" | "choice" | "attachment";
         /** @enum {string} */
         DevicePlatform: "ios" | "android" | "other";
         /** @enum {string} */
@@ -166,6 +166,22 @@ export interface components {
             language: components["schemas"]["Language"];
             /** Format: date-time */
             createdAt: string;
+        };
+        AccountDeletionPlan: {
+            orgsToTransfer: {
+                /** Format: uuid */
+                id: string;
+                name: string;
+                type: components["schemas"]["OrgType"];
+                logoUrl: string | null;
+            }[];
+            orgsToDelete: {
+                /** Format: uuid */
+                id: string;
+                name: string;
+                type: components["schemas"]["OrgType"];
+                logoUrl: string | null;
+            }[];
         };
         ApprovalTemplate: {
             /** Format: uuid */

@@ -17,6 +17,8 @@ const RESEND_DELAY_SECONDS = 30;
 interface CodeEntryProps {
   /** The email address or phone number that a code has just been sent to. */
   identifier: string;
+  /** For an irreversible action: the code is then submitted only by a button with this label. */
+  destructiveLabel?: string;
   onSubmit: (code: string) => Promise<unknown>;
 }
 
@@ -25,7 +27,11 @@ function getTimeAfter(seconds: number): number {
 }
 
 /** Takes a one-time code and submits it with the last digit. */
-export function CodeEntry({ identifier, onSubmit }: CodeEntryProps): ReactElement {
+export function CodeEntry({
+  identifier,
+  destructiveLabel,
+  onSubmit,
+}: CodeEntryProps): ReactElement {
   const { t, language, describeError } = useTranslation();
   const [sendSignInCode] = useSendSignInCodeMutation();
   const { showToast } = useFeedback();
@@ -51,7 +57,9 @@ export function CodeEntry({ identifier, onSubmit }: CodeEntryProps): ReactElemen
   function changeCode(nextCode: string): void {
     if (isBusy || nextCode === code) return;
     setCode(nextCode);
-    if (nextCode.length === CODE_LENGTH) void runRequest(() => onSubmit(nextCode));
+    if (nextCode.length === CODE_LENGTH && !destructiveLabel) {
+      void runRequest(() => onSubmit(nextCode));
+    }
   }
 
   async function resendCode(): Promise<void> {
@@ -70,7 +78,8 @@ export function CodeEntry({ identifier, onSubmit }: CodeEntryProps): ReactElemen
       <CodeInput code={code} hasError={error !== undefined && code === ''} onChange={changeCode} />
       {error !== undefined && <Notice tone="danger" text={describeError(error)} />}
       <Button
-        label={t(error && code ? 'common.tryAgain' : 'common.continue')}
+        variant={destructiveLabel ? 'danger' : 'primary'}
+        label={destructiveLabel ?? t(error && code ? 'common.tryAgain' : 'common.continue')}
         isLoading={isBusy}
         isDisabled={code.length < CODE_LENGTH}
         onPress={() => runRequest(() => onSubmit(code))}

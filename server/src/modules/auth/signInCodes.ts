@@ -135,6 +135,13 @@ export async function consumeSignInCode(
   if (refusal) throw refusal;
 }
 
+export async function deleteChallenges(
+  { db }: ServerContext,
+  identifiers: string[],
+): Promise<void> {
+  await db.deleteFrom('signInChallenges').where('identifier', 'in', identifiers).execute();
+}
+
 export async function deleteExpiredChallenges({ db, clock }: ServerContext): Promise<void> {
   await db
     .deleteFrom('signInChallenges')

@@ -8,6 +8,7 @@ import { getDepartment } from '../departments/service.js';
 import { notifyUsers } from '../notifications/service.js';
 import { lockOrg, lockOrgAsAdmin, lockOrgAsOwner } from '../orgs/orgLock.js';
 import { replaceInviteCode } from '../orgs/settings.js';
+import { getUser } from '../users/service.js';
 import type { Member, MemberChanges } from './schemas.js';
 import { getMember, publishOrgChange, requireActiveMembers, updateMembership } from './service.js';
 
@@ -141,6 +142,10 @@ export async function reinstateMember(callerContext: MemberContext, userId: stri
   const context = await lockOrgAsAdmin(callerContext);
   const { status, displayName } = await getMember(context, userId);
   if (status === 'active') return;
+  const { email, phone } = await getUser(context, userId);
+  if (!email && !phone) {
+    throw new ConflictError('account_deleted', `User ${userId} has deleted their account`);
+  }
 
   await updateMembership(context, userId, { status: 'active', leftAt: null });
   await auditMembership(context, userId, 'member_reinstated', {
