@@ -1,6 +1,8 @@
 import type { Server } from 'socket.io';
 import type { ServerEventPayloads } from './events.js';
 
+const RELAY_EVENT_NAME = 'users:emit';
+
 type EmitToUsers = <Name extends keyof ServerEventPayloads>(
   userIds: string[],
   name: Name,
@@ -26,16 +28,19 @@ export function getDeviceRoom(deviceId: string): string {
 }
 
 export function createPublisher(io: Server): Publisher {
-  function createEmitter(target: Pick<Server, 'to'>): EmitToUsers {
-    return (userIds, name, payload) => {
-      // Socket.IO treats an empty room list as "every socket".
-      if (userIds.length > 0) target.to(userIds.map(getUserRoom)).emit(name, payload);
-    };
-  }
+  const emitToLocalUsers: EmitToUsers = (userIds, name, payload) => {
+    // Socket.IO treats an empty room list as "every socket".
+    if (userIds.length > 0) io.local.to(userIds.map(getUserRoom)).emit(name, payload);
+  };
+  io.on(RELAY_EVENT_NAME, emitToLocalUsers);
 
   return {
-    emitToUsers: createEmitter(io),
-    emitToLocalUsers: createEmitter(io.local),
+    // The adapter's own broadcast would make local sockets wait for the database notification.
+    emitToUsers(userIds, name, payload) {
+      emitToLocalUsers(userIds, name, payload);
+      io.serverSideEmit(RELAY_EVENT_NAME, userIds, name, payload);
+    },
+    emitToLocalUsers,
     emitToOtherProcesses: (name, ids) => io.serverSideEmit(name, ids),
     disconnectDevice: (deviceId) => io.in(getDeviceRoom(deviceId)).disconnectSockets(true),
   };
