@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
-import { Share, StyleSheet, View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
+import { Share, StyleSheet } from 'react-native';
 import { AccessDenied } from '@/app/components/AccessDenied';
 import { useCopyText } from '@/app/hooks/useCopyText';
 import { useWriteActions } from '@/app/hooks/useWriteActions';
 import { Button } from '@/src/components/Button';
 import { Card } from '@/src/components/Card';
 import { DetailRow } from '@/src/components/DetailRow';
+import { QrCode } from '@/src/components/QrCode';
 import { Screen } from '@/src/components/screen/Screen';
 import { ScrollContent } from '@/src/components/screen/ScrollContent';
 import { Typography } from '@/src/components/Typography';
-import { RADII, SPACING } from '@/src/constants/theme';
+import { SPACING } from '@/src/constants/theme';
 import { buildInviteLink } from '@/src/features/links/links';
 import { useCurrentOrg } from '@/src/features/orgs/currentOrg';
 import { formatServerAddress } from '@/src/features/session/serverAddress';
@@ -66,9 +66,7 @@ export function InviteScreen(): ReactElement {
           <Typography variant="title" isCentered>
             {name}
           </Typography>
-          <View accessible role="img" aria-label={t('orgs.invite.qrCode')} style={styles.qrCode}>
-            <QRCode value={link} size={212} quietZone={SPACING.md} />
-          </View>
+          <QrCode text={link} label={t('orgs.invite.qrCode')} />
           <Typography variant="secondary" color="secondaryText" isCentered>
             {t('orgs.invite.hint')}
           </Typography>
@@ -99,6 +97,5 @@ export function InviteScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   card: { alignItems: 'center', paddingVertical: SPACING.xl },
-  qrCode: { borderRadius: RADII.control, overflow: 'hidden' },
   code: { letterSpacing: 2 },
 });
