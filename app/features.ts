@@ -3,10 +3,12 @@ import { accountFeature } from './screens/account';
 import { affairsFeature } from './screens/affairs';
 import { appLockFeature } from './screens/appLock';
 import { approvalsFeature } from './screens/approvals';
+import { auditFeature } from './screens/audit';
 import { chatFeature } from './screens/chat';
 import { circlesFeature } from './screens/circles';
 import { departmentsFeature } from './screens/departments';
 import { employeeRecordsFeature } from './screens/employeeRecords';
+import { equipmentFeature } from './screens/equipment';
 import { hrFeature } from './screens/hr';
 import { mediaFeature } from './screens/media';
 import { membersFeature } from './screens/members';
@@ -24,10 +26,12 @@ export const APP_FEATURES: AppFeature[] = [
   affairsFeature,
   appLockFeature,
   approvalsFeature,
+  auditFeature,
   chatFeature,
   circlesFeature,
   departmentsFeature,
   employeeRecordsFeature,
+  equipmentFeature,
   hrFeature,
   mediaFeature,
   membersFeature,

@@ -1,12 +1,9 @@
 import { useRootNavigation } from '@/app/navigation/useRootNavigation';
 import type { SheetAction } from '@/src/components/overlays/ActionSheet';
-import type { ConfirmOptions } from '@/src/components/overlays/ConfirmDialog';
 import { useFeedback } from '@/src/components/overlays/FeedbackProvider';
 import { useTranslation } from '@/src/i18n';
-import type { Translate } from '@/src/i18n/translator';
 import {
   useReinstateMemberMutation,
-  useRemoveMemberMutation,
   useUpdateMemberMutation,
   type Member,
 } from '@/src/services/api/generated';
@@ -18,16 +15,6 @@ const ROLES = [
   { role: 'member', icon: 'person-outline' },
 ] as const;
 
-export function buildRemovalConfirmation(t: Translate, name: string): ConfirmOptions {
-  return {
-    icon: 'person-remove',
-    title: t('members.remove.title', { name }),
-    message: t('members.remove.message'),
-    confirmLabel: t('members.remove.confirm'),
-    isDestructive: true,
-  };
-}
-
 /** Returns a function that opens the sheet of what an admin can do with a member. */
 export function useMemberActions(): (member: Member) => void {
   const navigation = useRootNavigation();
@@ -35,7 +22,6 @@ export function useMemberActions(): (member: Member) => void {
   const { showActions } = useFeedback();
   const { confirmAction } = useWriteActions();
   const [updateMember] = useUpdateMemberMutation();
-  const [removeMember] = useRemoveMemberMutation();
   const [reinstateMember] = useReinstateMemberMutation();
 
   function listRoleActions({
@@ -82,11 +68,7 @@ export function useMemberActions(): (member: Member) => void {
       label: t('members.remove.action'),
       icon: 'person-remove-outline',
       isDestructive: true,
-      onPress: () =>
-        confirmAction(
-          { ...buildRemovalConfirmation(t, name), successText: t('members.remove.done', { name }) },
-          () => removeMember({ orgId, userId }).unwrap(),
-        ),
+      onPress: () => navigation.navigate('Offboarding', { person: member }),
     };
     return member.status === 'left'
       ? [reinstateAction]

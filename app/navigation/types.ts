@@ -8,10 +8,12 @@ import type { AccountParamList } from '../screens/account';
 import type { AffairsParamList } from '../screens/affairs';
 import type { AppLockParamList } from '../screens/appLock';
 import type { ApprovalsParamList } from '../screens/approvals';
+import type { AuditParamList } from '../screens/audit';
 import type { ChatParamList } from '../screens/chat';
 import type { CirclesParamList } from '../screens/circles';
 import type { DepartmentsParamList } from '../screens/departments';
 import type { EmployeeRecordsParamList } from '../screens/employeeRecords';
+import type { EquipmentParamList } from '../screens/equipment';
 import type { HrParamList } from '../screens/hr';
 import type { MediaParamList } from '../screens/media';
 import type { MembersParamList } from '../screens/members';
@@ -40,10 +42,12 @@ export type RootStackParamList = ShellParamList &
   AffairsParamList &
   AppLockParamList &
   ApprovalsParamList &
+  AuditParamList &
   ChatParamList &
   CirclesParamList &
   DepartmentsParamList &
   EmployeeRecordsParamList &
+  EquipmentParamList &
   HrParamList &
   MediaParamList &
   MembersParamList &

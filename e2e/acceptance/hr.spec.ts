@@ -22,6 +22,8 @@ test('a removal closes the org in the member’s open app', async ({ launchApp }
   await pressRow(page, 'Ben Okoye');
   await pressButton(page, 'Manage member');
   await pressButton(page, 'Remove from organization');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await pressButton(page, 'Remove from organization');
   await pressButton(page, 'Remove');
 
   await expect(locateText(memberPage, 'Welcome, Ben Okoye')).toBeVisible();

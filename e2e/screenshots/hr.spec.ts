@@ -1,26 +1,5 @@
-import { pressButton, pressRow, selectTab } from '../support/app';
-import { getDemoUser, test as screenshotTest } from '../support/screenshots';
-
-const test = screenshotTest.extend({
-  /** Maya's app on the Management tab. */
-  async page({ launchApp, t }, provideFixture) {
-    const page = await launchApp(await getDemoUser('maya'));
-    await selectTab(page, t('common.tabs.management'));
-    await provideFixture(page);
-  },
-
-  /** Presses the first button that matches `text` and saves the result as `name`. */
-  async openScreen({ page, saveScreenshot }, provideFixture) {
-    await provideFixture(async (text, name) => {
-      await pressRow(page, text);
-      await saveScreenshot(page, name);
-    });
-  },
-
-  async goBack({ page, t }, provideFixture) {
-    await provideFixture(() => pressButton(page, t('common.back')));
-  },
-});
+import { pressRow, selectTab } from '../support/app';
+import { getDemoUser, managementTest as test } from '../support/screenshots';
 
 test('org setup', async ({ page, openScreen, goBack, t }) => {
   await openScreen(t('orgs.setup.title'), 'setup-home');

@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import { createTranslator } from '../../src/i18n/translator';
 import { CONTROL_URL } from './addresses';
-import { test as appTest } from './app';
+import { pressButton, pressRow, selectTab, test as appTest } from './app';
 
 const TRANSITION_MS = 500;
 
@@ -31,3 +31,24 @@ export async function getDemoUser(person) {
   });
   return response.json();
 }
+
+export const managementTest = test.extend({
+  /** Maya's app on the Management tab. */
+  async page({ launchApp, t }, provideFixture) {
+    const page = await launchApp(await getDemoUser('maya'));
+    await selectTab(page, t('common.tabs.management'));
+    await provideFixture(page);
+  },
+
+  /** Presses the first button that matches `text` and saves the result as `name`. */
+  async openScreen({ page, saveScreenshot }, provideFixture) {
+    await provideFixture(async (text, name) => {
+      await pressRow(page, text);
+      await saveScreenshot(page, name);
+    });
+  },
+
+  async goBack({ page, t }, provideFixture) {
+    await provideFixture(() => pressButton(page, t('common.back')));
+  },
+});

@@ -3,11 +3,13 @@ import affairs from './affairs.json';
 import amount from './amount.json';
 import appLock from './appLock.json';
 import approvals from './approvals.json';
+import audit from './audit.json';
 import auth from './auth.json';
 import chat from './chat.json';
 import circles from './circles.json';
 import common from './common.json';
 import departments from './departments.json';
+import equipment from './equipment.json';
 import hr from './hr.json';
 import markdown from './markdown.json';
 import media from './media.json';
@@ -15,6 +17,7 @@ import members from './members.json';
 import news from './news.json';
 import notes from './notes.json';
 import notifications from './notifications.json';
+import offboarding from './offboarding.json';
 import orgs from './orgs.json';
 import outbox from './outbox.json';
 import records from './records.json';
@@ -28,11 +31,13 @@ export const zh = {
   amount,
   appLock,
   approvals,
+  audit,
   auth,
   chat,
   circles,
   common,
   departments,
+  equipment,
   hr,
   markdown,
   media,
@@ -40,6 +45,7 @@ export const zh = {
   news,
   notes,
   notifications,
+  offboarding,
   orgs,
   outbox,
   records,

@@ -13,3 +13,14 @@ create table audit_entries (
   foreign key (org_id, actor_id) references memberships on delete cascade
 );
 create index on audit_entries (org_id, created_at, id);
+create index on audit_entries (org_id, category, created_at, id);
+create index on audit_entries (org_id, actor_id, created_at, id);
+
+create function reject_audit_entry_update() returns trigger
+language plpgsql as $$
+begin
+  raise exception 'Audit entry % is immutable', old.id;
+end;
+$$;
+create trigger audit_entries_are_immutable before update on audit_entries
+  for each row execute function reject_audit_entry_update();

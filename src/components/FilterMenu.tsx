@@ -1,11 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { RADII, SPACING } from '@/src/constants/theme';
-import { createThemedStyles } from '@/src/hooks/useTheme';
-import { Icon } from './Icon';
+import { FilterPill } from './FilterPill';
 import { OptionSheet } from './overlays/OptionSheet';
 import type { Option } from './SegmentedControl';
-import { Touchable } from './Touchable';
-import { Typography } from './Typography';
 
 interface FilterMenuProps<Value> {
   label: string;
@@ -24,31 +20,16 @@ export function FilterMenu<Value>({
   value,
   onChange,
 }: FilterMenuProps<Value>): ReactElement {
-  const styles = useStyles();
   const [isOpen, setIsOpen] = useState(false);
   const selectedOption = options.find((option) => option.value === value);
-  const color = selectedOption ? 'onPrimary' : 'secondaryText';
 
   return (
     <>
-      <Touchable
-        aria-label={label}
-        aria-valuetext={selectedOption?.label ?? clearLabel}
-        hitSlop={SPACING.xs}
+      <FilterPill
+        label={label}
+        valueLabel={selectedOption?.label}
         onPress={() => setIsOpen(true)}
-        style={[styles.pill, selectedOption && styles.selected]}
-      >
-        <Typography
-          variant="secondary"
-          weight="semibold"
-          color={color}
-          numberOfLines={1}
-          style={styles.label}
-        >
-          {selectedOption?.label ?? label}
-        </Typography>
-        <Icon name="chevron-down" size={14} color={color} />
-      </Touchable>
+      />
       <OptionSheet
         isVisible={isOpen}
         onClose={() => setIsOpen(false)}
@@ -60,18 +41,3 @@ export function FilterMenu<Value>({
     </>
   );
 }
-
-const useStyles = createThemedStyles((colors) => ({
-  pill: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.xs,
-    maxWidth: '100%',
-    paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.sm,
-    borderRadius: RADII.pill,
-    backgroundColor: colors.fill,
-  },
-  selected: { backgroundColor: colors.primary },
-  label: { flexShrink: 1 },
-}));

@@ -7,6 +7,9 @@ import { Column } from './Layout';
 import { Touchable, type TouchableProps } from './Touchable';
 import { Typography } from './Typography';
 
+/** The `numberOfLines` value that disables truncation. */
+export const UNLIMITED_LINE_COUNT = 0;
+
 interface RowFrameProps extends Pick<TouchableProps, 'role' | 'aria-label' | 'aria-checked'> {
   leading?: ReactNode;
   /** A control with its own action. It sits beside the row's button, so screen readers reach both. */

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { object } from 'yup';
 import { JobFields } from '@/app/components/members/JobFields';
-import { buildRemovalConfirmation } from '@/app/hooks/useMemberActions';
 import { useWriteActions } from '@/app/hooks/useWriteActions';
 import type { RootStackScreenProps } from '@/app/navigation/types';
 import { RowGroup } from '@/src/components/Card';
@@ -18,6 +17,7 @@ import { updateEmployee } from '@/src/features/members/jobWrites';
 import { toUserSummary } from '@/src/features/profile/profile';
 import { useTranslation } from '@/src/i18n';
 import { useUpdateEmployeeMutation, type UpdateEmployeeApiArg } from '@/src/services/api/generated';
+import { useAppDispatch } from '@/src/store/hooks';
 import { pickChangedFields } from '@/src/utils/changedFields';
 
 export function EmployeeFormScreen({
@@ -25,7 +25,8 @@ export function EmployeeFormScreen({
   navigation,
 }: RootStackScreenProps<'EmployeeForm'>): ReactElement {
   const { t } = useTranslation();
-  const { requestConfirmation, showToast } = useFeedback();
+  const dispatch = useAppDispatch();
+  const { showToast } = useFeedback();
   const { saveAndClose } = useWriteActions();
   const { data: departments } = useDepartmentTree();
   const [updateEmployeeOnline] = useUpdateEmployeeMutation();
@@ -44,12 +45,9 @@ export function EmployeeFormScreen({
     (value) => value !== 'left' || employee.canChangeAccess,
   );
 
-  async function saveAccessChange(body: UpdateEmployeeApiArg['body']): Promise<void> {
-    const isRemoval = body.status === 'left';
-    if (isRemoval && !(await requestConfirmation(buildRemovalConfirmation(t, name)))) return;
-
+  async function reinstateEmployee(body: UpdateEmployeeApiArg['body']): Promise<void> {
     await updateEmployeeOnline({ orgId, userId, body }).unwrap();
-    showToast(t(isRemoval ? 'members.remove.done' : 'members.reinstate.done', { name }));
+    showToast(t('members.reinstate.done', { name }));
     navigation.goBack();
   }
 
@@ -62,15 +60,21 @@ export function EmployeeFormScreen({
       status,
     },
     validationSchema: object({ position: createTextSchema(t) }),
-    onSubmit(values) {
+    async onSubmit(values) {
       const body = pickChangedFields(employee, {
         ...values,
         position: values.position.trim() || null,
       });
-      if (body.status && [status, body.status].includes('left')) return saveAccessChange(body);
+      const { status: newStatus, ...otherChanges } = body;
+      if (status === 'left' && newStatus) return reinstateEmployee(body);
 
       const department = departments?.find(({ id }) => id === values.departmentId);
-      return saveAndClose(updateEmployee(employee, body, department));
+      if (newStatus !== 'left') return saveAndClose(updateEmployee(employee, body, department));
+
+      if (Object.keys(otherChanges).length > 0) {
+        await dispatch(updateEmployee(employee, otherChanges, department));
+      }
+      navigation.replace('Offboarding', { person });
     },
   });
 

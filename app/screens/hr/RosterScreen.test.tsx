@@ -1,7 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
-import { buildMember, buildPage, ORG, ORG_PATH, PEER } from '@/dev/testing/fixtures';
+import { buildMember, buildPage, ORG, ORG_PATH, PEER, USER } from '@/dev/testing/fixtures';
 import { createTestApp, fillField, pressButton } from '@/dev/testing/testApp';
 
+const MEMBER_PATH = `${ORG_PATH}/members/${PEER.id}`;
 const UPDATE_ROUTE = `PATCH ${ORG_PATH}/employees/${PEER.id}`;
 
 async function openEmployee() {
@@ -9,6 +10,9 @@ async function openEmployee() {
   const employee = buildMember(PEER, { hireDate: '2026-01-01', employmentType: 'full' });
   app.api.setResponse(`GET ${ORG_PATH}/employees`, buildPage([employee]));
   app.api.setResponse(UPDATE_ROUTE, employee);
+  app.api.setResponse(`GET ${MEMBER_PATH}/holdings`, {
+    holdings: [{ kind: 'equipment', count: 1, names: ['Laptop'] }],
+  });
   await app.launch(`${ORG_PATH}/employees`);
   await pressButton(/Leo Martin/);
   return app;
@@ -18,6 +22,10 @@ async function saveStatusLeft() {
   await pressButton('Status');
   await pressButton('Left', 'radio');
   await pressButton('Save');
+}
+
+async function confirmRemoval() {
+  await pressButton('Remove from organization');
   await pressButton('Remove');
 }
 
@@ -54,11 +62,34 @@ it('shows an offline edit in the list', async () => {
   expect(await screen.findByText('Designer')).toBeOnTheScreen();
 });
 
-it('needs a connection for status "left"', async () => {
-  const app = await openEmployee();
-  await app.setOnline(false);
+it('shows what the member holds for status "left"', async () => {
+  await openEmployee();
 
   await saveStatusLeft();
+
+  expect(await screen.findByText('Laptop')).toBeOnTheScreen();
+});
+
+it('removes the member with the chosen successor', async () => {
+  const app = await openEmployee();
+  await saveStatusLeft();
+  await pressButton(/Who takes over/);
+  await pressButton(new RegExp(USER.displayName));
+
+  await confirmRemoval();
+
+  expect(app.api.listRequests(`DELETE ${MEMBER_PATH}`)).toMatchObject([
+    { params: { successorId: USER.id } },
+  ]);
+});
+
+it('needs a connection for a removal', async () => {
+  const app = await openEmployee();
+  await saveStatusLeft();
+  await screen.findByText('Laptop');
+  await app.setOnline(false);
+
+  await confirmRemoval();
 
   expect(await screen.findByText(/Connection needed/)).toBeOnTheScreen();
 });

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { object } from 'yup';
 import { MarkdownField } from '@/app/components/markdown/MarkdownField';
+import { PhotoField } from '@/app/components/media/PhotoField';
 import type { RootStackScreenProps } from '@/app/navigation/types';
 import { FormScreen } from '@/src/components/form/FormScreen';
 import { SwitchField } from '@/src/components/form/SwitchField';
@@ -14,7 +15,6 @@ import { useCurrentOrg } from '@/src/features/orgs/currentOrg';
 import { useTranslation, type TranslationKey } from '@/src/i18n';
 import { useAppDispatch } from '@/src/store/hooks';
 import { pickChangedFields } from '@/src/utils/changedFields';
-import { CoverField } from './components/CoverField';
 
 function getSubmitLabelKey(wasPublished: boolean, isPublished: boolean): TranslationKey {
   if (wasPublished) return 'common.save';
@@ -70,7 +70,7 @@ export function ArticleFormScreen({
     >
       <TextField name="title" label={t('news.form.title')} />
       <MarkdownField name="bodyMarkdown" label={t('news.form.body')} />
-      <CoverField name="coverUrl" label={t('news.cover.label')} />
+      <PhotoField name="coverUrl" label={t('news.cover')} />
       {!wasPublished && (
         <SwitchField
           name="isPublished"

@@ -7,6 +7,7 @@ import { seedCircles } from './circles.js';
 import { seedDepartments } from './departments.js';
 import { seedEmployeeRecords } from './employeeRecords.js';
 import { seedEmployees } from './employees.js';
+import { seedEquipment } from './equipment.js';
 import { seedNotes } from './notes.js';
 import { seedOrgs } from './orgs.js';
 import { seedRecruitment } from './recruitment.js';
@@ -24,6 +25,7 @@ const SEEDERS = [
   seedNotes,
   seedEmployeeRecords,
   seedRecruitment,
+  seedEquipment,
 ];
 
 /** Fills a database that has no users. Records are made through the services, dated from today. */

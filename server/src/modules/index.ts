@@ -1,6 +1,7 @@
 import { accountModule } from './account/index.js';
 import { approvalsModule } from './approvals/index.js';
 import { articlesModule } from './articles/index.js';
+import { auditModule } from './audit/index.js';
 import { authModule } from './auth/index.js';
 import { chatModule } from './chat/index.js';
 import { circlesModule } from './circles/index.js';
@@ -8,6 +9,7 @@ import { departmentsModule } from './departments/index.js';
 import { devicesModule } from './devices/index.js';
 import { employeeRecordsModule } from './employeeRecords/index.js';
 import { employeesModule } from './employees/index.js';
+import { equipmentModule } from './equipment/index.js';
 import { mediaModule } from './media/index.js';
 import { membersModule } from './members/index.js';
 import { notesModule } from './notes/index.js';
@@ -23,6 +25,7 @@ export const serverModules: ServerModule[] = [
   accountModule,
   approvalsModule,
   articlesModule,
+  auditModule,
   authModule,
   chatModule,
   circlesModule,
@@ -30,6 +33,7 @@ export const serverModules: ServerModule[] = [
   devicesModule,
   employeeRecordsModule,
   employeesModule,
+  equipmentModule,
   mediaModule,
   membersModule,
   notesModule,

@@ -2,6 +2,7 @@ import type { MemberContext, ServerContext, UserContext } from '../context.js';
 import type { Route } from '../http/route.js';
 import type { QueuedJob, ScheduledJob } from '../jobs/job.js';
 import type { SocketEvent } from '../realtime/socketEvent.js';
+import type { Departure, Holding } from './members/holdings.js';
 
 /** Decides whether the caller can read at least one of the records that reference an upload. */
 export type MediaAccessRule = { resource: string } & (
@@ -25,11 +26,13 @@ export interface ServerModule {
   createSocketEvents?: (context: ServerContext) => SocketEvent[];
   /** Runs in the transaction that creates an org, as its creator. */
   onOrgCreated?: (context: MemberContext) => Promise<void>;
+  /** What `onMembershipEnded` would transfer to a successor. */
+  listHoldings?: (context: MemberContext, userId: string) => Promise<Holding[]>;
   /**
-   * Runs in the transaction that ends the membership of `userId`, just before its status changes.
-   * The caller is that user when they leave, and an admin when they are removed.
+   * Runs in the transaction that ends a membership, just before its status changes. The caller is
+   * that member when they leave, and an admin when they are removed.
    */
-  onMembershipEnded?: (context: MemberContext, userId: string) => Promise<void>;
+  onMembershipEnded?: (context: MemberContext, departure: Departure) => Promise<void>;
   /** Whether the module holds an amount in the org's currency, which then cannot change. */
   hasRecordedAmounts?: (context: MemberContext) => Promise<boolean>;
 }

@@ -6,6 +6,7 @@ export const addTagTypes = [
   "approval-templates",
   "approval-requests",
   "articles",
+  "audit-entries",
   "conversations",
   "messages",
   "read-marks",
@@ -15,6 +16,7 @@ export const addTagTypes = [
   "training-records",
   "performance-records",
   "employees",
+  "equipment",
   "notes",
   "notifications",
   "notification-settings",
@@ -258,6 +260,21 @@ const injectedRtkApi = api
           method: "DELETE",
         }),
         invalidatesTags: ["articles"],
+      }),
+      listAuditEntries: build.query<
+        ListAuditEntriesApiResponse,
+        ListAuditEntriesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/audit-entries`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            category: queryArg.category,
+            actorId: queryArg.actorId,
+          },
+        }),
+        providesTags: ["audit-entries"],
       }),
       getSignInMethods: build.query<
         GetSignInMethodsApiResponse,
@@ -795,6 +812,76 @@ const injectedRtkApi = api
         query: (queryArg) => ({ url: `/orgs/${queryArg.orgId}/headcount` }),
         providesTags: ["employees", "members"],
       }),
+      listEquipmentItems: build.query<
+        ListEquipmentItemsApiResponse,
+        ListEquipmentItemsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/equipment`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            searchText: queryArg.searchText,
+            status: queryArg.status,
+            holderId: queryArg.holderId,
+          },
+        }),
+        providesTags: ["equipment"],
+      }),
+      createEquipmentItem: build.mutation<
+        CreateEquipmentItemApiResponse,
+        CreateEquipmentItemApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/equipment`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["equipment"],
+      }),
+      getEquipmentItem: build.query<
+        GetEquipmentItemApiResponse,
+        GetEquipmentItemApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/equipment/${queryArg.itemId}`,
+        }),
+        providesTags: ["equipment"],
+      }),
+      updateEquipmentItem: build.mutation<
+        UpdateEquipmentItemApiResponse,
+        UpdateEquipmentItemApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/equipment/${queryArg.itemId}`,
+          method: "PATCH",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["equipment"],
+      }),
+      deleteEquipmentItem: build.mutation<
+        DeleteEquipmentItemApiResponse,
+        DeleteEquipmentItemApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/equipment/${queryArg.itemId}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["equipment"],
+      }),
+      listEquipmentEvents: build.query<
+        ListEquipmentEventsApiResponse,
+        ListEquipmentEventsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/equipment/${queryArg.itemId}/events`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["equipment"],
+      }),
       uploadFile: build.mutation<UploadFileApiResponse, UploadFileApiArg>({
         query: (queryArg) => ({
           url: `/files`,
@@ -849,10 +936,22 @@ const injectedRtkApi = api
           query: (queryArg) => ({
             url: `/orgs/${queryArg.orgId}/members/${queryArg.userId}`,
             method: "DELETE",
+            params: {
+              successorId: queryArg.successorId,
+            },
           }),
           invalidatesTags: ["members", "orgs"],
         },
       ),
+      listMemberHoldings: build.query<
+        ListMemberHoldingsApiResponse,
+        ListMemberHoldingsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/members/${queryArg.userId}/holdings`,
+        }),
+        providesTags: ["members"],
+      }),
       reinstateMember: build.mutation<
         ReinstateMemberApiResponse,
         ReinstateMemberApiArg
@@ -1482,6 +1581,17 @@ export type DeleteArticleApiArg = {
   orgId: string;
   articleId: string;
 };
+export type ListAuditEntriesApiResponse = /** status 200 Success */ {
+  items: AuditEntry[];
+  nextCursor: string | null;
+};
+export type ListAuditEntriesApiArg = {
+  orgId: string;
+  cursor?: string;
+  limit?: number;
+  category?: AuditCategory;
+  actorId?: string;
+};
 export type GetSignInMethodsApiResponse =
   /** status 200 Success */ SignInMethods;
 export type GetSignInMethodsApiArg = void;
@@ -1908,6 +2018,68 @@ export type GetHeadcountApiResponse = /** status 200 Success */ Headcount;
 export type GetHeadcountApiArg = {
   orgId: string;
 };
+export type ListEquipmentItemsApiResponse = /** status 200 Success */ {
+  items: EquipmentItem[];
+  nextCursor: string | null;
+  totalCount: number;
+};
+export type ListEquipmentItemsApiArg = {
+  orgId: string;
+  cursor?: string;
+  limit?: number;
+  searchText?: string;
+  status?: EquipmentStatus;
+  holderId?: string;
+};
+export type CreateEquipmentItemApiResponse =
+  /** status 201 Success */ EquipmentItem;
+export type CreateEquipmentItemApiArg = {
+  orgId: string;
+  body: {
+    name: string;
+    tagNumber?: string | null;
+    category?: string | null;
+    photoUrl?: string | null;
+    status?: EquipmentStatus;
+    holderId?: string | null;
+    id?: string;
+  };
+};
+export type GetEquipmentItemApiResponse =
+  /** status 200 Success */ EquipmentItem;
+export type GetEquipmentItemApiArg = {
+  orgId: string;
+  itemId: string;
+};
+export type UpdateEquipmentItemApiResponse =
+  /** status 200 Success */ EquipmentItem;
+export type UpdateEquipmentItemApiArg = {
+  orgId: string;
+  itemId: string;
+  body: {
+    name?: string;
+    tagNumber?: string | null;
+    category?: string | null;
+    photoUrl?: string | null;
+    status?: EquipmentStatus;
+    holderId?: string | null;
+  };
+};
+export type DeleteEquipmentItemApiResponse = unknown;
+export type DeleteEquipmentItemApiArg = {
+  orgId: string;
+  itemId: string;
+};
+export type ListEquipmentEventsApiResponse = /** status 200 Success */ {
+  items: EquipmentEvent[];
+  nextCursor: string | null;
+};
+export type ListEquipmentEventsApiArg = {
+  orgId: string;
+  itemId: string;
+  cursor?: string;
+  limit?: number;
+};
 export type UploadFileApiResponse = /** status 201 Success */ Attachment;
 export type UploadFileApiArg = {
   body: {
@@ -1961,6 +2133,15 @@ export type UpdateMemberApiArg = {
 };
 export type RemoveMemberApiResponse = unknown;
 export type RemoveMemberApiArg = {
+  orgId: string;
+  userId: string;
+  /** Defaults to the owner. */
+  successorId?: string;
+};
+export type ListMemberHoldingsApiResponse = /** status 200 Success */ {
+  holdings: Holding[];
+};
+export type ListMemberHoldingsApiArg = {
   orgId: string;
   userId: string;
 };
@@ -2492,6 +2673,28 @@ export type Article = {
   canEdit: boolean;
   bodyMarkdown: string;
 };
+export type AuditCategory =
+  | "organization"
+  | "membership"
+  | "approvals"
+  | "attendance"
+  | "payroll"
+  | "website"
+  | "export";
+export type LocalizedText = {
+  en: string;
+  zh: string;
+};
+export type AuditEntry = {
+  id: string;
+  actorId: string;
+  actor: UserSummary;
+  category: AuditCategory;
+  action: string;
+  recordId: string | null;
+  summary: LocalizedText;
+  createdAt: string;
+};
 export type SignInMethods = {
   email: boolean;
   phone: boolean;
@@ -2687,6 +2890,26 @@ export type Headcount = {
     intern: number;
   };
 };
+export type EquipmentStatus = "available" | "issued" | "repair" | "retired";
+export type EquipmentItem = {
+  id: string;
+  orgId: string;
+  name: string;
+  tagNumber: string | null;
+  category: string | null;
+  photoUrl: string | null;
+  status: EquipmentStatus;
+  holderId: string | null;
+  holder: UserSummary | null;
+  canEdit: boolean;
+};
+export type EquipmentEvent = {
+  id: string;
+  status: EquipmentStatus;
+  holder: UserSummary | null;
+  actor: UserSummary;
+  at: string;
+};
 export type Member = {
   id: string;
   displayName: string;
@@ -2707,6 +2930,20 @@ export type Member = {
   canEdit: boolean;
   /** The caller may set the role, remove or reinstate. */
   canChangeAccess: boolean;
+};
+export type Holding = {
+  kind:
+    | "tasks"
+    | "approvalSteps"
+    | "approvalTemplates"
+    | "customers"
+    | "departments"
+    | "groups"
+    | "events"
+    | "equipment";
+  count: number;
+  /** Some of the records. Empty for private ones. */
+  names: string[];
 };
 export type Note = {
   id: string;
@@ -2729,10 +2966,6 @@ export type NotificationCategory =
   | "wallet"
   | "schedule"
   | "organization";
-export type LocalizedText = {
-  en: string;
-  zh: string;
-};
 export type Notification = {
   orgId: string;
   category: NotificationCategory;
@@ -2859,6 +3092,7 @@ export const {
   useGetArticleQuery,
   useUpdateArticleMutation,
   useDeleteArticleMutation,
+  useListAuditEntriesQuery,
   useGetSignInMethodsQuery,
   useSendSignInCodeMutation,
   useVerifySignInCodeMutation,
@@ -2909,6 +3143,12 @@ export const {
   useGetEmployeeQuery,
   useUpdateEmployeeMutation,
   useGetHeadcountQuery,
+  useListEquipmentItemsQuery,
+  useCreateEquipmentItemMutation,
+  useGetEquipmentItemQuery,
+  useUpdateEquipmentItemMutation,
+  useDeleteEquipmentItemMutation,
+  useListEquipmentEventsQuery,
   useUploadFileMutation,
   useDownloadFileQuery,
   useDownloadThumbnailQuery,
@@ -2916,6 +3156,7 @@ export const {
   useGetMemberQuery,
   useUpdateMemberMutation,
   useRemoveMemberMutation,
+  useListMemberHoldingsQuery,
   useReinstateMemberMutation,
   useLeaveOrgMutation,
   useTransferOwnershipMutation,

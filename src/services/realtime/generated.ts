@@ -7,6 +7,8 @@ export interface components {
         /** @enum {string} */
         ApprovalFieldType: "text" | "number" | "date" | "money" | "choice" | "attachment";
         /** @enum {string} */
+        AuditCategory: "organization" | "membership" | "approvals" | "attendance" | "payroll" | "website" | "export";
+        /** @enum {string} */
         DevicePlatform: "ios" | "android" | "other";
         /** @enum {string} */
         ReactionType: "like" | "love" | "smile" | "sad" | "done" | "question";
@@ -14,6 +16,8 @@ export interface components {
         EmploymentType: "full" | "part" | "intern";
         /** @enum {string} */
         EmployeeStatus: "active" | "probation" | "left";
+        /** @enum {string} */
+        EquipmentStatus: "available" | "issued" | "repair" | "retired";
         /** @enum {string} */
         Role: "admin" | "editor" | "member";
         /** @enum {string} */
@@ -298,6 +302,23 @@ export interface components {
             canEdit: boolean;
             bodyMarkdown: string;
         };
+        AuditEntry: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            actorId: string;
+            actor: components["schemas"]["UserSummary"];
+            category: components["schemas"]["AuditCategory"];
+            action: string;
+            recordId: string | null;
+            summary: components["schemas"]["LocalizedText"];
+            /** Format: date-time */
+            createdAt: string;
+        };
+        LocalizedText: {
+            en: string;
+            zh: string;
+        };
         SignInMethods: {
             email: boolean;
             phone: boolean;
@@ -470,6 +491,29 @@ export interface components {
                 intern: number;
             };
         };
+        EquipmentItem: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            orgId: string;
+            name: string;
+            tagNumber: string | null;
+            category: string | null;
+            photoUrl: string | null;
+            status: components["schemas"]["EquipmentStatus"];
+            holderId: string | null;
+            holder: components["schemas"]["UserSummary"] | null;
+            canEdit: boolean;
+        };
+        EquipmentEvent: {
+            /** Format: uuid */
+            id: string;
+            status: components["schemas"]["EquipmentStatus"];
+            holder: components["schemas"]["UserSummary"] | null;
+            actor: components["schemas"]["UserSummary"];
+            /** Format: date-time */
+            at: string;
+        };
         Member: {
             /** Format: uuid */
             id: string;
@@ -497,6 +541,13 @@ export interface components {
             canEdit: boolean;
             /** @description The caller may set the role, remove or reinstate. */
             canChangeAccess: boolean;
+        };
+        Holding: {
+            /** @enum {string} */
+            kind: "tasks" | "approvalSteps" | "approvalTemplates" | "customers" | "departments" | "groups" | "events" | "equipment";
+            count: number;
+            /** @description Some of the records. Empty for private ones. */
+            names: string[];
         };
         Note: {
             /** Format: uuid */
@@ -526,10 +577,6 @@ export interface components {
             isRead: boolean;
             /** Format: date-time */
             createdAt: string;
-        };
-        LocalizedText: {
-            en: string;
-            zh: string;
         };
         NotificationSettings: {
             mutedCategories: components["schemas"]["NotificationCategory"][];

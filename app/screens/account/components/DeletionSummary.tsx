@@ -2,14 +2,12 @@ import type { ReactElement } from 'react';
 import { OrgLogo } from '@/app/screens/orgs/components/OrgLogo';
 import { RowGroup, SectionTitle } from '@/src/components/Card';
 import { IconTile } from '@/src/components/IconTile';
-import { ListRow } from '@/src/components/ListRow';
+import { ListRow, UNLIMITED_LINE_COUNT } from '@/src/components/ListRow';
 import { ScrollContent } from '@/src/components/screen/ScrollContent';
 import { Notice } from '@/src/components/states/Notice';
 import { usePendingLink } from '@/src/features/links/usePendingLink';
 import { useTranslation } from '@/src/i18n';
 import type { AccountDeletionPlan } from '@/src/services/api/generated';
-
-const UNLIMITED_LINE_COUNT = 0;
 
 export function DeletionSummary({ plan }: { plan: AccountDeletionPlan }): ReactElement {
   const { t } = useTranslation();

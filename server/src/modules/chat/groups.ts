@@ -14,7 +14,6 @@ import type { NoticeCard } from './messageSchemas.js';
 import {
   insertParticipants,
   listParticipantIds,
-  lockConversations,
   lockOwnConversation,
   selectActiveParticipants,
   type OwnConversation,
@@ -157,20 +156,4 @@ export async function removeGroupMember(
   await lockManagedGroup(context, groupId);
   await deleteParticipant(context, groupId, userId);
   await announceChange(context, groupId, { action: 'removed', userIds: [userId] });
-}
-
-/** Acts as `userId`, because the admin who removes a member may not be in their groups. */
-export async function leaveAllGroups(context: MemberContext, userId: string): Promise<void> {
-  const groups = await context.db
-    .selectFrom('participants')
-    .innerJoin('conversations', 'conversations.id', 'participants.conversationId')
-    .select('conversations.id')
-    .where('participants.orgId', '=', context.orgId)
-    .where('userId', '=', userId)
-    .where('kind', '=', 'group')
-    .execute();
-
-  const groupIds = groups.map((group) => group.id);
-  await lockConversations(context, groupIds);
-  for (const groupId of groupIds) await removeGroupMember({ ...context, userId }, groupId, userId);
 }

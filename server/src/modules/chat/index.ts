@@ -1,6 +1,6 @@
 import type { ServerModule } from '../serverModule.js';
 import { conversationRoutes } from './conversationRoutes.js';
-import { leaveAllGroups } from './groups.js';
+import { leaveAllGroups, listGroupHoldings } from './holdings.js';
 import { messageProcessEvents } from './messageDelivery.js';
 import { pushMessagesJob } from './messageNotifications.js';
 import { canReadAnyMessage } from './messageQueries.js';
@@ -13,5 +13,6 @@ export const chatModule: ServerModule = {
   mediaAccessRules: [{ resource: 'messages', scope: 'org', canReadAny: canReadAnyMessage }],
   processEvents: messageProcessEvents,
   createSocketEvents: createChatSocketEvents,
+  listHoldings: listGroupHoldings,
   onMembershipEnded: leaveAllGroups,
 };

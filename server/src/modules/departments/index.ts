@@ -1,8 +1,9 @@
 import type { ServerModule } from '../serverModule.js';
+import { listDepartmentHoldings, transferDepartments } from './holdings.js';
 import { departmentRoutes } from './routes.js';
-import { clearDepartmentHead } from './service.js';
 
 export const departmentsModule: ServerModule = {
   routes: departmentRoutes,
-  onMembershipEnded: clearDepartmentHead,
+  listHoldings: listDepartmentHoldings,
+  onMembershipEnded: transferDepartments,
 };

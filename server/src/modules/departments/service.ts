@@ -175,12 +175,3 @@ export async function deleteDepartment(callerContext: MemberContext, id: string)
     zh: `删除了部门“${name}”`,
   });
 }
-
-export async function clearDepartmentHead(context: MemberContext, userId: string): Promise<void> {
-  await context.db
-    .updateTable('departments')
-    .set({ headId: null })
-    .where('orgId', '=', context.orgId)
-    .where('headId', '=', userId)
-    .execute();
-}

@@ -8,7 +8,9 @@ import {
   transferOwnership,
   updateMember,
 } from './administration.js';
+import { holdingSchema, listHoldings } from './holdings.js';
 import { memberChangesSchema, memberParamsSchema, memberSchema } from './schemas.js';
+import { getMember } from './service.js';
 
 export const memberAdministrationRoutes = [
   defineRoute({
@@ -29,8 +31,25 @@ export const memberAdministrationRoutes = [
     access: 'admin',
     tags: ['members', 'orgs'],
     params: memberParamsSchema,
+    query: z.object({
+      successorId: idSchema.optional().meta({ description: 'Defaults to the owner.' }),
+    }),
     response: { status: 204 },
-    handler: (context, { params }) => removeMember(context, params.userId),
+    handler: (context, { params, query }) =>
+      removeMember(context, params.userId, query.successorId),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/orgs/{orgId}/members/{userId}/holdings',
+    operationId: 'listMemberHoldings',
+    access: 'admin',
+    tags: ['members'],
+    params: memberParamsSchema,
+    response: { status: 200, schema: z.object({ holdings: z.array(holdingSchema) }) },
+    async handler(context, { params }) {
+      const { userId } = await getMember(context, params.userId);
+      return { holdings: await listHoldings(context, userId) };
+    },
   }),
   defineRoute({
     method: 'post',

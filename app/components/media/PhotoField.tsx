@@ -10,19 +10,19 @@ import { RADII } from '@/src/constants/theme';
 import { useTranslation } from '@/src/i18n';
 
 /** A form field whose value is the url of a photo, or null. */
-export function CoverField({ name, label }: FieldProps): ReactElement {
+export function PhotoField({ name, label }: FieldProps): ReactElement {
   const { t } = useTranslation();
   const showMediaPicker = useMediaPicker();
   const { value: url, error, setValue } = useFormField<string | null>(name);
 
-  function pickCover(): void {
+  function pickPhoto(): void {
     showMediaPicker({
       maxCount: 1,
       isPhotoOnly: true,
       onPick: ([photo]) => setValue(photo?.url ?? url),
       extraActions: [
         url !== null && {
-          label: t('news.cover.remove'),
+          label: t('media.photoField.remove'),
           icon: 'trash',
           color: 'red',
           onPress: () => setValue(null),
@@ -34,19 +34,19 @@ export function CoverField({ name, label }: FieldProps): ReactElement {
   return (
     <FieldFrame label={label} error={error}>
       {url ? (
-        <Touchable aria-label={t('news.cover.change')} onPress={pickCover}>
-          <MediaImage url={url} style={styles.cover} />
+        <Touchable aria-label={t('media.photoField.change')} onPress={pickPhoto}>
+          <MediaImage url={url} style={styles.photo} />
         </Touchable>
       ) : (
         <Button
           variant="surface"
           icon="image-outline"
-          label={t('news.cover.add')}
-          onPress={pickCover}
+          label={t('media.photoField.add')}
+          onPress={pickPhoto}
         />
       )}
     </FieldFrame>
   );
 }
 
-const styles = StyleSheet.create({ cover: { aspectRatio: 9 / 4, borderRadius: RADII.control } });
+const styles = StyleSheet.create({ photo: { aspectRatio: 9 / 4, borderRadius: RADII.control } });
