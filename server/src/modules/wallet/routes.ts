@@ -1,0 +1,137 @@
+import { z } from 'zod';
+import { defineRoute } from '../../http/route.js';
+import { createPageSchema, orgParamsSchema, pageQuerySchema } from '../../http/schemas.js';
+import {
+  cancelCollection,
+  createCollection,
+  getCollection,
+  listOpenCollections,
+  remindPayers,
+} from './collections.js';
+import { getLedgerEntry, listLedgerEntries } from './queries.js';
+import {
+  collectionDetailSchema,
+  collectionParamsSchema,
+  collectionSchema,
+  ledgerEntryParamsSchema,
+  ledgerEntrySchema,
+  ledgerQuerySchema,
+  monthlyTotalSchema,
+  monthlyTotalsQuerySchema,
+  newCollectionSchema,
+  newTransferSchema,
+  transferChangesSchema,
+  walletSchema,
+} from './schemas.js';
+import { getWallet, listMonthlyTotals } from './totals.js';
+import { createTransfer, setTransferState } from './transfers.js';
+
+const walletRoute = { access: 'member' as const, tags: ['wallet'] };
+
+export const walletRoutes = [
+  defineRoute({
+    ...walletRoute,
+    method: 'get',
+    path: '/orgs/{orgId}/wallet',
+    operationId: 'getWallet',
+    params: orgParamsSchema,
+    response: { status: 200, schema: walletSchema },
+    handler: (context) => getWallet(context),
+  }),
+  defineRoute({
+    ...walletRoute,
+    method: 'get',
+    path: '/orgs/{orgId}/wallet/monthly-totals',
+    operationId: 'getMonthlyTotals',
+    params: orgParamsSchema,
+    query: monthlyTotalsQuerySchema,
+    response: { status: 200, schema: z.object({ months: z.array(monthlyTotalSchema) }) },
+    handler: async (context, { query }) => ({ months: await listMonthlyTotals(context, query) }),
+  }),
+  defineRoute({
+    ...walletRoute,
+    method: 'get',
+    path: '/orgs/{orgId}/ledger-entries',
+    operationId: 'listLedgerEntries',
+    params: orgParamsSchema,
+    query: ledgerQuerySchema,
+    response: { status: 200, schema: createPageSchema(ledgerEntrySchema) },
+    handler: (context, { query }) => listLedgerEntries(context, query),
+  }),
+  defineRoute({
+    ...walletRoute,
+    method: 'post',
+    path: '/orgs/{orgId}/ledger-entries',
+    operationId: 'createTransfer',
+    params: orgParamsSchema,
+    body: newTransferSchema,
+    response: { status: 201, schema: ledgerEntrySchema },
+    handler: (context, { body }) => createTransfer(context, body),
+  }),
+  defineRoute({
+    ...walletRoute,
+    method: 'get',
+    path: '/orgs/{orgId}/ledger-entries/{entryId}',
+    operationId: 'getLedgerEntry',
+    params: ledgerEntryParamsSchema,
+    response: { status: 200, schema: ledgerEntrySchema },
+    handler: (context, { params }) => getLedgerEntry(context, params.entryId),
+  }),
+  defineRoute({
+    ...walletRoute,
+    method: 'patch',
+    path: '/orgs/{orgId}/ledger-entries/{entryId}',
+    operationId: 'setTransferState',
+    params: ledgerEntryParamsSchema,
+    body: transferChangesSchema,
+    response: { status: 200, schema: ledgerEntrySchema },
+    handler: (context, { params, body }) => setTransferState(context, params.entryId, body.state),
+  }),
+  defineRoute({
+    ...walletRoute,
+    method: 'get',
+    path: '/orgs/{orgId}/collections',
+    operationId: 'listOpenCollections',
+    params: orgParamsSchema,
+    query: pageQuerySchema,
+    response: { status: 200, schema: createPageSchema(collectionSchema) },
+    handler: (context, { query }) => listOpenCollections(context, query),
+  }),
+  defineRoute({
+    ...walletRoute,
+    method: 'post',
+    path: '/orgs/{orgId}/collections',
+    operationId: 'createCollection',
+    params: orgParamsSchema,
+    body: newCollectionSchema,
+    response: { status: 201, schema: collectionDetailSchema },
+    handler: (context, { body }) => createCollection(context, body),
+  }),
+  defineRoute({
+    ...walletRoute,
+    method: 'get',
+    path: '/orgs/{orgId}/collections/{collectionId}',
+    operationId: 'getCollection',
+    params: collectionParamsSchema,
+    response: { status: 200, schema: collectionDetailSchema },
+    handler: (context, { params }) => getCollection(context, params.collectionId),
+  }),
+  defineRoute({
+    ...walletRoute,
+    method: 'post',
+    path: '/orgs/{orgId}/collections/{collectionId}/reminders',
+    operationId: 'remindPayers',
+    params: collectionParamsSchema,
+    response: { status: 204 },
+    handler: (context, { params }) => remindPayers(context, params.collectionId),
+  }),
+  defineRoute({
+    ...walletRoute,
+    method: 'post',
+    path: '/orgs/{orgId}/collections/{collectionId}/cancellation',
+    operationId: 'cancelCollection',
+    params: collectionParamsSchema,
+    response: { status: 204 },
+    handler: (context, { params }) => cancelCollection(context, params.collectionId),
+  }),
+];
