@@ -4,7 +4,7 @@ import type { SessionServices } from '../sessionServices';
 import { isRefusal, toApiError, type ApiError } from './apiError';
 import { sendHttpRequest, type HttpRequest } from './httpRequest';
 
-interface ExtraOptions {
+export interface ExtraOptions {
   /** Keeps the endpoint's responses off the phone's storage. Set it with `enhanceEndpoints`. */
   isCacheDisabled?: boolean;
 }
@@ -41,13 +41,14 @@ async function readThroughCache(
   }
 }
 
+/** A request may carry `ExtraOptions` itself, as `listPages` does for the endpoint that it wraps. */
 export const executeBaseQuery: BaseQueryFn<
-  HttpRequest,
+  HttpRequest & ExtraOptions,
   unknown,
   ApiError,
   ExtraOptions,
   ResponseMeta
-> = async (request, queryApi, { isCacheDisabled } = {}) => {
+> = async (request, queryApi, { isCacheDisabled = request.isCacheDisabled } = {}) => {
   const services = queryApi.extra as SessionServices;
   const isRead = queryApi.type === 'query';
   try {

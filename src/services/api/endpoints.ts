@@ -1,4 +1,5 @@
 import type { AxiosInstance } from 'axios';
+import type { ExtraOptions } from './baseQuery';
 import { addTagTypes, api } from './generated';
 import { sendHttpRequest, type HttpRequest } from './httpRequest';
 
@@ -14,6 +15,7 @@ interface EndpointDefinition {
   query: (args: unknown) => HttpRequest;
   providesTags?: ApiTag[];
   invalidatesTags?: ApiTag[];
+  extraOptions?: ExtraOptions;
 }
 
 const definitions = new Map<string, EndpointDefinition>();
@@ -41,6 +43,10 @@ export function buildRequest(endpointName: string, args: unknown): HttpRequest {
 export function getEndpointTags(endpointName: string): ApiTag[] {
   const { providesTags, invalidatesTags } = getDefinition(endpointName);
   return providesTags ?? invalidatesTags ?? [];
+}
+
+export function getEndpointOptions(endpointName: string): ExtraOptions | undefined {
+  return getDefinition(endpointName).extraOptions;
 }
 
 export function isApiTag(name: string): name is ApiTag {

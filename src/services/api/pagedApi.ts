@@ -1,4 +1,4 @@
-import { buildRequest, getEndpointTags } from './endpoints';
+import { buildRequest, getEndpointOptions, getEndpointTags } from './endpoints';
 import { api } from './generated';
 
 export interface Page<Item = unknown> {
@@ -14,8 +14,10 @@ export const { useListPagesInfiniteQuery } = api.injectEndpoints({
         initialPageParam: '',
         getNextPageParam: (lastPage) => lastPage.nextCursor,
       },
-      query: ({ queryArg, pageParam }) =>
-        buildRequest(queryArg.endpointName, { ...queryArg.args, cursor: pageParam || undefined }),
+      query: ({ queryArg: { endpointName, args }, pageParam }) => ({
+        ...buildRequest(endpointName, { ...args, cursor: pageParam || undefined }),
+        ...getEndpointOptions(endpointName),
+      }),
       providesTags: (_result, _error, { endpointName }) => getEndpointTags(endpointName),
     }),
   }),
