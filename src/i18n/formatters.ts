@@ -36,6 +36,7 @@ export function createFormatters(
 ): Formatters {
   // Constructing a format is slow on Hermes, and list rows use the same few repeatedly.
   const dateFormats = new Map<string, Intl.DateTimeFormat>();
+  const moneyFormats = new Map<string, Intl.NumberFormat>();
   const numberFormat = new Intl.NumberFormat(locale);
 
   function formatWithOptions(value: DateInput, options: Intl.DateTimeFormatOptions): string {
@@ -68,7 +69,10 @@ export function createFormatters(
   }
 
   function formatMoney(amountCents: number, currencyCode: string): string {
-    const format = new Intl.NumberFormat(locale, { style: 'currency', currency: currencyCode });
+    const format =
+      moneyFormats.get(currencyCode) ??
+      new Intl.NumberFormat(locale, { style: 'currency', currency: currencyCode });
+    moneyFormats.set(currencyCode, format);
     return format.format(amountCents / 10 ** (format.resolvedOptions().maximumFractionDigits ?? 2));
   }
 
