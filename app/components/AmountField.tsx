@@ -4,10 +4,15 @@ import { string, type StringSchema } from 'yup';
 import type { FieldProps } from '@/src/components/form/FieldFrame';
 import { TextField } from '@/src/components/form/TextField';
 import { Typography } from '@/src/components/Typography';
-import { SPACING } from '@/src/constants/theme';
+import { SPACING, TEXT_STYLES } from '@/src/constants/theme';
 import { useCurrentOrg } from '@/src/features/orgs/currentOrg';
 import { useTranslation } from '@/src/i18n';
-import { formatAmountInput, parseAmount } from '@/src/utils/money';
+import {
+  formatAmountInput,
+  getFractionDigitCount,
+  MAX_AMOUNT_CENTS,
+  parseAmount,
+} from '@/src/utils/money';
 
 const EXAMPLE_CENTS = 1250;
 
@@ -42,6 +47,10 @@ export function useAmountRules(): AmountRules {
           return createError({
             message: t('amount.tooSmall', { min: formatMoney(minCents, currencyCode) }),
           });
+        if (amountCents > MAX_AMOUNT_CENTS)
+          return createError({
+            message: t('amount.tooLarge', { max: formatMoney(MAX_AMOUNT_CENTS, currencyCode) }),
+          });
         return true;
       });
   }
@@ -53,16 +62,22 @@ export function useAmountRules(): AmountRules {
   };
 }
 
+interface AmountFieldProps extends FieldProps {
+  autoFocus?: boolean;
+  /** For the amount that a form is about. */
+  isLarge?: boolean;
+}
+
 /** A money input in the org's currency. Its form value is the typed text. */
-export function AmountField(props: FieldProps & { autoFocus?: boolean }): ReactElement {
+export function AmountField({ isLarge, ...props }: AmountFieldProps): ReactElement {
   const { currencyCode } = useCurrentOrg();
   const { formatCents } = useAmountRules();
   return (
     <TextField
       {...props}
-      inputMode="decimal"
+      inputMode={getFractionDigitCount(currencyCode) > 0 ? 'decimal' : 'numeric'}
       placeholder={formatCents(0)}
-      style={styles.input}
+      style={[styles.input, isLarge && styles.largeInput]}
       trailing={
         <Typography
           variant="secondary"
@@ -79,5 +94,9 @@ export function AmountField(props: FieldProps & { autoFocus?: boolean }): ReactE
 
 const styles = StyleSheet.create({
   input: { fontVariant: ['tabular-nums'] },
+  largeInput: {
+    fontSize: TEXT_STYLES.display.fontSize,
+    fontFamily: TEXT_STYLES.display.fontFamily,
+  },
   currency: { paddingEnd: SPACING.lg },
 });

@@ -1,3 +1,5 @@
+export const MAX_AMOUNT_CENTS = 99_999_999_999;
+
 /** The number of decimals of a currency's minor unit: 2 for USD, 0 for JPY, 3 for KWD. */
 export function getFractionDigitCount(currencyCode: string): number {
   const format = new Intl.NumberFormat('en', { style: 'currency', currency: currencyCode });

@@ -1,0 +1,104 @@
+import { useState, type ReactElement } from 'react';
+import { ConnectionNotice } from '@/app/components/money/ConnectionNotice';
+import { MonthStepper } from '@/app/components/money/MonthStepper';
+import type { RootStackScreenProps } from '@/app/navigation/types';
+import { Screen } from '@/src/components/screen/Screen';
+import { SearchField } from '@/src/components/SearchField';
+import { EmptyState } from '@/src/components/states/EmptyState';
+import { NoResults } from '@/src/components/states/NoResults';
+import { QueryList } from '@/src/components/states/QueryList';
+import { Tag } from '@/src/components/Tag';
+import { useCurrentOrg } from '@/src/features/orgs/currentOrg';
+import { payrollApi } from '@/src/features/payroll/payrollApi';
+import { useDebouncedValue } from '@/src/hooks/useDebouncedValue';
+import { usePagedQuery } from '@/src/hooks/usePagedQuery';
+import { useTranslation } from '@/src/i18n';
+import type { PayrollMonth } from '@/src/services/api/generated';
+import { getCurrentMonth } from '@/src/utils/months';
+import { CopyButton, PublishButton } from './components/MonthButtons';
+import { PaySummary } from './components/PaySummary';
+import { SlipRow } from './components/SlipRow';
+
+function renderFooter({
+  month,
+  slipCount,
+  draftCount,
+  previousMonth,
+}: PayrollMonth): ReactElement | null {
+  if (draftCount > 0) return <PublishButton month={month} draftCount={draftCount} />;
+  if (slipCount > 0 || !previousMonth) return null;
+  return <CopyButton month={month} previousMonth={previousMonth} />;
+}
+
+export function PayrollScreen({
+  navigation,
+  route,
+}: RootStackScreenProps<'Payroll'>): ReactElement {
+  const { t } = useTranslation();
+  const { id: orgId } = useCurrentOrg();
+  const [month, setMonth] = useState(route.params.month ?? getCurrentMonth());
+  const [typedText, setTypedText] = useState('');
+  const searchText = useDebouncedValue(typedText.trim()) || undefined;
+  const { currentData: summary, refetch: refetchSummary } = payrollApi.useGetPayrollMonthQuery({
+    orgId,
+    month,
+  });
+  const slipQuery = usePagedQuery(payrollApi.endpoints.listPayrollSlips, {
+    orgId,
+    month,
+    searchText,
+  });
+  const hasSlips = summary !== undefined && summary.slipCount > 0;
+
+  const createAction = {
+    label: t('payroll.newSlip'),
+    onPress: () => navigation.navigate('SalarySlipForm', { month }),
+  };
+  const statusTag = summary?.draftCount ? (
+    <Tag tone="warning" label={t('payroll.draftCount', { count: summary.draftCount })} />
+  ) : (
+    <Tag tone="success" label={t('payroll.published')} />
+  );
+  const emptyState =
+    hasSlips && searchText ? (
+      <NoResults searchText={searchText} />
+    ) : (
+      <EmptyState
+        icon="receipt"
+        title={t('payroll.empty.title')}
+        hint={t('payroll.empty.hint')}
+        action={createAction}
+      />
+    );
+
+  return (
+    <Screen
+      title={t('payroll.title')}
+      headerContent={<MonthStepper month={month} onChange={setMonth} />}
+      actions={[{ ...createAction, icon: 'add' }]}
+      footer={summary && renderFooter(summary)}
+    >
+      <QueryList
+        query={{
+          ...slipQuery,
+          refetch: () => Promise.all([slipQuery.refetch(), refetchSummary()]),
+        }}
+        header={
+          <>
+            <ConnectionNotice />
+            {hasSlips && <PaySummary amounts={summary} tag={statusTag} />}
+            {hasSlips && (
+              <SearchField
+                value={typedText}
+                onChange={setTypedText}
+                placeholder={t('members.searchByName')}
+              />
+            )}
+          </>
+        }
+        renderItem={({ item }) => <SlipRow slip={item} />}
+        emptyState={emptyState}
+      />
+    </Screen>
+  );
+}

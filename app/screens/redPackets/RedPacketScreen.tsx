@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { ConnectionNotice } from '@/app/components/money/ConnectionNotice';
+import type { RootStackScreenProps } from '@/app/navigation/types';
+import { Screen } from '@/src/components/screen/Screen';
+import { ScrollContent } from '@/src/components/screen/ScrollContent';
+import { QueryView } from '@/src/components/states/QueryView';
+import { useCurrentOrg } from '@/src/features/orgs/currentOrg';
+import { useCurrentUser } from '@/src/features/profile/profile';
+import { useTranslation } from '@/src/i18n';
+import { useGetRedPacketQuery } from '@/src/services/api/generated';
+import { ClaimList } from './components/ClaimList';
+import { PacketCover } from './components/PacketCover';
+import { usePacketOpening } from './usePacketOpening';
+
+export function RedPacketScreen({ route }: RootStackScreenProps<'RedPacket'>): ReactElement {
+  const { t } = useTranslation();
+  const user = useCurrentUser();
+  const packetKey = { orgId: useCurrentOrg().id, redPacketId: route.params.redPacketId };
+  const query = useGetRedPacketQuery(packetKey);
+  const opening = usePacketOpening(packetKey);
+  const isUnopened = query.data?.status === 'claimable' || opening.isOpening;
+
+  return (
+    <Screen title={t('redPackets.title')}>
+      <QueryView query={query}>
+        {(packet) => (
+          <ScrollContent onRefresh={query.refetch}>
+            {isUnopened && <ConnectionNotice />}
+            <PacketCover packet={packet} opening={opening} />
+            {(!isUnopened || packet.senderId === user.id) && <ClaimList packet={packet} />}
+          </ScrollContent>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
