@@ -84,7 +84,7 @@ test('a published slip reaches its owner’s wallet, without decimals in JPY', a
   await pressButton(page, 'Publish 1 slip');
   await pressButton(page.getByRole('dialog'), 'Publish 1 slip');
 
-  await expect(locateText(ownerPage, 'Includes ¥255,000 salary')).toBeVisible();
+  await expect(locateText(ownerPage, 'Salary to date: ¥255,000')).toBeVisible();
   await pressButton(ownerPage, 'Salary slips');
   await pressRow(ownerPage, '¥300,000');
   await expect(locateText(ownerPage, '¥45,000')).toBeVisible();

@@ -18,7 +18,7 @@ test('wallet', async ({ launchApp, saveScreenshot, t }) => {
   await saveScreenshot(page, 'wallet-collection');
   await pressButton(page, t('common.back'));
   await locateText(page, t('wallet.waiting')).hover();
-  await page.mouse.wheel(0, 460);
+  await page.mouse.wheel(0, 420);
   await saveScreenshot(page, 'wallet-ledger');
   await pressButton(page, t('wallet.cashFlow.title'));
   await saveScreenshot(page, 'wallet-cash-flow');

@@ -96,7 +96,6 @@ function SlipForm({ month, slip }: { month: string; slip?: SalarySlip }): ReactE
       {!slip && <MemberField isSingle name="owners" label={t('payroll.form.person')} />}
       <ItemizedAmountField name="gross" label={t('payroll.gross')} />
       <ItemizedAmountField name="deductions" label={t('payroll.deductions')} />
-      {netCents < 0 && <Notice tone="danger" text={t('payroll.errors.deductions_exceed_gross')} />}
       <PaySummary amounts={{ grossCents, deductionsCents, netCents }} />
     </FormScreen>
   );

@@ -18,16 +18,17 @@ export function RedPacketScreen({ route }: RootStackScreenProps<'RedPacket'>): R
   const packetKey = { orgId: useCurrentOrg().id, redPacketId: route.params.redPacketId };
   const query = useGetRedPacketQuery(packetKey);
   const opening = usePacketOpening(packetKey);
-  const isUnopened = query.data?.status === 'claimable' || opening.isOpening;
+  const isClaimable = query.data?.status === 'claimable';
+  const showsClaims = !opening.isOpening && (!isClaimable || query.data?.senderId === user.id);
 
   return (
     <Screen title={t('redPackets.title')}>
       <QueryView query={query}>
         {(packet) => (
           <ScrollContent onRefresh={query.refetch}>
-            {isUnopened && <ConnectionNotice />}
+            {isClaimable && <ConnectionNotice />}
             <PacketCover packet={packet} opening={opening} />
-            {(!isUnopened || packet.senderId === user.id) && <ClaimList packet={packet} />}
+            {showsClaims && <ClaimList packet={packet} />}
           </ScrollContent>
         )}
       </QueryView>

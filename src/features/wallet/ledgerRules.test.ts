@@ -10,7 +10,7 @@ it.each([
   [{ kind: 'pay', direction: 'out', state: 'declined' }, 'Payment to Leo'],
   [{ kind: 'collect', direction: 'out', state: 'pending' }, 'Request from Leo'],
   [{ kind: 'collect', direction: 'out', state: 'confirmed' }, 'Paid Leo'],
-  [{ kind: 'packet_claimed' }, 'Red packet from Leo'],
+  [{ kind: 'packet_claimed' }, 'Leo’s red packet'],
   [{ kind: 'salary', salaryMonth: '2026-12' }, 'December salary'],
   [{ kind: 'salary', salaryMonth: '2026-12', isAdjustment: true }, 'December salary correction'],
 ])('describes %j as "%s"', (fields, expectedTitle) => {

@@ -1,31 +1,51 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useRootNavigation } from '@/app/navigation/useRootNavigation';
 import { Column } from '@/src/components/Layout';
-import { ListRow } from '@/src/components/ListRow';
+import { RowFrame } from '@/src/components/ListRow';
+import { Typography } from '@/src/components/Typography';
 import { describeEntry } from '@/src/features/wallet/ledgerRules';
 import { useTranslation } from '@/src/i18n';
 import type { LedgerEntry } from '@/src/services/api/generated';
 import { EntryAmount, EntryIcon, EntryStateTag } from './EntryParts';
 
-export function LedgerRow({ entry }: { entry: LedgerEntry }): ReactElement {
+interface EntryRowProps {
+  entry: LedgerEntry;
+  leading: ReactNode;
+  /** Shown at the end of the row. */
+  children: ReactNode;
+}
+
+/** A row that opens `entry`. Its title wraps, because the words after a name say who pays whom. */
+export function EntryRow({ entry, leading, children }: EntryRowProps): ReactElement {
   const navigation = useRootNavigation();
   const localization = useTranslation();
 
   return (
-    <ListRow
-      leading={<EntryIcon entry={entry} />}
-      title={describeEntry(entry, localization)}
-      subtitle={[localization.formatDay(entry.at), entry.memo].filter(Boolean).join(' · ')}
-      trailing={
-        <Column style={styles.trailing}>
-          <EntryAmount entry={entry} />
-          {entry.state !== 'confirmed' && <EntryStateTag state={entry.state} />}
-        </Column>
-      }
+    <RowFrame
+      leading={leading}
       onPress={() => navigation.navigate('LedgerEntry', { entryId: entry.id })}
-    />
+    >
+      <Column isFlexible>
+        <Typography weight="semibold" numberOfLines={3}>
+          {describeEntry(entry, localization)}
+        </Typography>
+        <Typography variant="secondary" color="secondaryText" numberOfLines={1}>
+          {[localization.formatDay(entry.at), entry.memo].filter(Boolean).join(' · ')}
+        </Typography>
+      </Column>
+      <Column style={styles.trailing}>{children}</Column>
+    </RowFrame>
   );
 }
 
-const styles = StyleSheet.create({ trailing: { alignItems: 'flex-end' } });
+export function LedgerRow({ entry }: { entry: LedgerEntry }): ReactElement {
+  return (
+    <EntryRow entry={entry} leading={<EntryIcon entry={entry} />}>
+      <EntryAmount entry={entry} />
+      {entry.state !== 'confirmed' && <EntryStateTag state={entry.state} />}
+    </EntryRow>
+  );
+}
+
+const styles = StyleSheet.create({ trailing: { maxWidth: '65%', alignItems: 'flex-end' } });

@@ -51,13 +51,19 @@ export function WalletActions(): ReactElement {
     color: 'indigo',
     onPress: () => navigate('OwnSalarySlips'),
   };
+  const chartShortcut: ShortcutItem = {
+    label: t('wallet.cashFlow.shortcut'),
+    icon: 'stats-chart',
+    color: 'teal',
+    onPress: () => navigate('CashFlow'),
+  };
 
   return (
     <>
       <Typography variant="caption" color="secondaryText" isCentered>
         {t('wallet.disclaimer')}
       </Typography>
-      <ShortcutGrid items={hasHrFeatures(org) ? [...shortcuts, slipShortcut] : shortcuts} />
+      <ShortcutGrid items={[...shortcuts, hasHrFeatures(org) ? slipShortcut : chartShortcut]} />
       <RowGroup>
         <ListRow
           icon="gift-outline"

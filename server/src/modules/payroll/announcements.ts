@@ -29,13 +29,13 @@ function describeMonth(month: string): LocalizedText {
   return { en: date.toFormat('LLLL yyyy'), zh: `${date.year}年${date.month}月` };
 }
 
-async function describeOwners(context: MemberContext, ownerIds: string[]): Promise<LocalizedText> {
+async function describeSlips(context: MemberContext, ownerIds: string[]): Promise<LocalizedText> {
   const [firstId] = ownerIds;
   if (!firstId || ownerIds.length > 1) {
-    return { en: `${ownerIds.length} people`, zh: `${ownerIds.length}人` };
+    return { en: `${ownerIds.length} salary slips`, zh: `${ownerIds.length}份工资条` };
   }
   const { displayName } = await getMember(context, firstId);
-  return { en: displayName, zh: displayName };
+  return { en: `the salary slip of ${displayName}`, zh: `${displayName}的工资条` };
 }
 
 /** Writes one audit entry for `slips`, and sends the events and notifications. None has an amount. */
@@ -49,7 +49,7 @@ export async function announceSlipChanges(
 
   const { orgId } = context;
   const ownerIds = slips.map((slip) => slip.userId);
-  const owners = await describeOwners(context, ownerIds);
+  const subject = await describeSlips(context, ownerIds);
   const monthName = describeMonth(month);
   const verb = ACTION_VERBS[action];
   await writeAuditEntry(context, {
@@ -57,8 +57,8 @@ export async function announceSlipChanges(
     action: `slips_${action}`,
     recordId: slips.length === 1 ? slips[0]?.id : undefined,
     summary: {
-      en: `${verb.en} the ${monthName.en} salary slip of ${owners.en}`,
-      zh: `${verb.zh}了${owners.zh}的${monthName.zh}工资条`,
+      en: `${verb.en} ${subject.en} for ${monthName.en}`,
+      zh: `${verb.zh}了${subject.zh}（${monthName.zh}）`,
     },
   });
   const change = { orgId, resource: 'salary-slips', id: orgId };
