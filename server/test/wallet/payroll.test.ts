@@ -215,6 +215,17 @@ describe('publication', () => {
     expect((await member.get(`${monthPath}/own-slip`)).body.id).toBe(slip.id);
   });
 
+  it('includes the slip and its entry, but no draft, in the personal data export', async () => {
+    const fixture = await createOrgWithPublishedSlip();
+    await createSlip(fixture, fixture.member, { month: '2027-01' });
+
+    const { body } = await fixture.member.get('/me/export');
+
+    expect(body.organizations).toMatchObject([
+      { salarySlips: [{ month: '2026-12' }], ledgerEntries: [{ amountCents: 420_000 }] },
+    ]);
+  });
+
   it('hides the slip from other members', async () => {
     const { org, otherMember, slip } = await createOrgWithPublishedSlip();
 

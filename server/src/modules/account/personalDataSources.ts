@@ -77,6 +77,22 @@ export function listOrgSources({ db, orgId, userId }: MemberContext): DataSource
         .select(['postId', 'text', 'createdAt'])
         .where((row) => row.and({ orgId, authorId: userId })),
     ),
+    ledgerEntries: readRows(
+      db
+        .selectFrom('ledgerEntries')
+        .select(['kind', 'direction', 'amountCents', 'counterpartyId', 'memo', 'at', 'state'])
+        .where((row) => row.and({ orgId, userId })),
+      ['at', 'position'],
+    ),
+    salarySlips: readRows(
+      db
+        .selectFrom('salarySlips')
+        .select(['month', 'grossCents', 'deductionsCents', 'netCents'])
+        .select(['grossItems', 'deductionItems'])
+        .where((row) => row.and({ orgId, userId }))
+        .where('publishedAt', 'is not', null),
+      ['month'],
+    ),
     trainingRecords: readRows(
       db
         .selectFrom('trainingRecords')
