@@ -8,7 +8,7 @@ import type { LedgerEntry } from '@/src/services/api/generated';
 
 /** Rows that open the person and the record that an entry belongs to. */
 export function EntryLinks({ entry }: { entry: LedgerEntry }): ReactElement {
-  const { navigate } = useRootNavigation();
+  const navigation = useRootNavigation();
   const { t } = useTranslation();
   const { counterparty, collectionId, redPacketId, salaryMonth } = entry;
 
@@ -19,7 +19,7 @@ export function EntryLinks({ entry }: { entry: LedgerEntry }): ReactElement {
           hasChevron
           leading={<Avatar person={counterparty} size={28} />}
           title={counterparty.displayName}
-          onPress={() => navigate('MemberProfile', { userId: counterparty.id })}
+          onPress={() => navigation.navigate('MemberProfile', { userId: counterparty.id })}
         />
       )}
       {collectionId && (
@@ -27,7 +27,7 @@ export function EntryLinks({ entry }: { entry: LedgerEntry }): ReactElement {
           hasChevron
           icon="people-outline"
           title={t('wallet.collection.title')}
-          onPress={() => navigate('Collection', { collectionId }, { pop: true })}
+          onPress={() => navigation.navigate('Collection', { collectionId }, { pop: true })}
         />
       )}
       {redPacketId && (
@@ -35,7 +35,7 @@ export function EntryLinks({ entry }: { entry: LedgerEntry }): ReactElement {
           hasChevron
           icon="gift-outline"
           title={t('redPackets.title')}
-          onPress={() => navigate('RedPacket', { redPacketId })}
+          onPress={() => navigation.navigate('RedPacket', { redPacketId })}
         />
       )}
       {salaryMonth && (
@@ -43,7 +43,7 @@ export function EntryLinks({ entry }: { entry: LedgerEntry }): ReactElement {
           hasChevron
           icon="receipt-outline"
           title={t('payroll.slip')}
-          onPress={() => navigate('OwnSalarySlip', { month: salaryMonth })}
+          onPress={() => navigation.navigate('OwnSalarySlip', { month: salaryMonth })}
         />
       )}
     </RowGroup>

@@ -15,7 +15,7 @@ const COLLECTION_PAGE_SIZE = 3;
 
 /** The shortcuts, then rows for the packets to claim and for each open collection. */
 export function WalletActions(): ReactElement {
-  const { navigate } = useRootNavigation();
+  const navigation = useRootNavigation();
   const { t } = useTranslation();
   const org = useCurrentOrg();
   const packetQuery = usePagedQuery(api.endpoints.listClaimablePackets, { orgId: org.id });
@@ -30,32 +30,32 @@ export function WalletActions(): ReactElement {
       label: t('wallet.collect.title'),
       icon: 'arrow-down',
       color: 'green',
-      onPress: () => navigate('Collect'),
+      onPress: () => navigation.navigate('Collect'),
     },
     {
       label: t('wallet.pay.title'),
       icon: 'arrow-up',
       color: 'blue',
-      onPress: () => navigate('Pay'),
+      onPress: () => navigation.navigate('Pay'),
     },
     {
       label: t('redPackets.title'),
       icon: 'gift',
       color: 'red',
-      onPress: () => navigate('RedPacketForm'),
+      onPress: () => navigation.navigate('RedPacketForm'),
     },
   ];
   const slipShortcut: ShortcutItem = {
     label: t('payroll.own.title'),
     icon: 'receipt',
     color: 'indigo',
-    onPress: () => navigate('OwnSalarySlips'),
+    onPress: () => navigation.navigate('OwnSalarySlips'),
   };
   const chartShortcut: ShortcutItem = {
     label: t('wallet.cashFlow.shortcut'),
     icon: 'stats-chart',
     color: 'teal',
-    onPress: () => navigate('CashFlow'),
+    onPress: () => navigation.navigate('CashFlow'),
   };
 
   return (
@@ -74,7 +74,7 @@ export function WalletActions(): ReactElement {
             )
           }
           hasChevron
-          onPress={() => navigate('ClaimablePackets')}
+          onPress={() => navigation.navigate('ClaimablePackets')}
         />
         {collectionQuery.data?.map(({ id, memo, paidCount, payerCount }) => (
           <ListRow
@@ -83,7 +83,7 @@ export function WalletActions(): ReactElement {
             title={memo || t('wallet.collection.title')}
             value={t('wallet.collection.progress', { paidCount, payerCount })}
             hasChevron
-            onPress={() => navigate('Collection', { collectionId: id })}
+            onPress={() => navigation.navigate('Collection', { collectionId: id })}
           />
         ))}
         {collectionQuery.fetchNextPage && (
