@@ -29,6 +29,7 @@ export function OwnSalarySlipsScreen({
             leading={<IconTile icon="receipt" tone="success" />}
             title={formatWithOptions(month, { month: 'long' })}
             subtitle={t('payroll.own.gross', { amount: formatAmount(grossCents) })}
+            subtitleLineCount={2}
             trailing={
               <Typography weight="semibold" isTabular>
                 {formatAmount(netCents)}
