@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { MemberContext } from '../../context.js';
 import { matchesAnyId } from '../../db/expressions.js';
 import { BadRequestError, ConflictError, ForbiddenError } from '../../http/errors.js';
+import type { Departure } from '../members/holdings.js';
 import { requireActiveMembers } from '../members/service.js';
 import { notifyCaller, notifyCounterparties } from './notifications.js';
 import { getLedgerEntry, selectOwnEntries } from './queries.js';
@@ -130,7 +131,7 @@ export async function setTransferState(
 /** Cancels every pending transfer of `userId`, whichever party initiated it. */
 export async function cancelPendingTransfers(
   callerContext: MemberContext,
-  userId: string,
+  { userId }: Departure,
 ): Promise<void> {
   const context = { ...callerContext, userId };
   const entries = await selectOwnEntries(context).where('state', '=', 'pending').execute();
