@@ -17,9 +17,12 @@ import { notesFeature } from './screens/notes';
 import { notificationsFeature } from './screens/notifications';
 import { orgsFeature } from './screens/orgs';
 import { outboxFeature } from './screens/outbox';
+import { payrollFeature } from './screens/payroll';
 import { recruitmentFeature } from './screens/recruitment';
+import { redPacketsFeature } from './screens/redPackets';
 import { settingsFeature } from './screens/settings';
 import { tasksFeature } from './screens/tasks';
+import { walletFeature } from './screens/wallet';
 
 export const APP_FEATURES: AppFeature[] = [
   accountFeature,
@@ -40,7 +43,10 @@ export const APP_FEATURES: AppFeature[] = [
   notificationsFeature,
   orgsFeature,
   outboxFeature,
+  payrollFeature,
   recruitmentFeature,
+  redPacketsFeature,
   settingsFeature,
   tasksFeature,
+  walletFeature,
 ];

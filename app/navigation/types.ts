@@ -22,9 +22,12 @@ import type { NotesParamList } from '../screens/notes';
 import type { NotificationsParamList } from '../screens/notifications';
 import type { OrgsParamList } from '../screens/orgs';
 import type { OutboxParamList } from '../screens/outbox';
+import type { PayrollParamList } from '../screens/payroll';
 import type { RecruitmentParamList } from '../screens/recruitment';
+import type { RedPacketsParamList } from '../screens/redPackets';
 import type { SettingsParamList } from '../screens/settings';
 import type { TasksParamList } from '../screens/tasks';
+import type { WalletParamList } from '../screens/wallet';
 import type { TabName } from './PillTabBar';
 
 type ShellParamList = {
@@ -56,9 +59,12 @@ export type RootStackParamList = ShellParamList &
   NotificationsParamList &
   OrgsParamList &
   OutboxParamList &
+  PayrollParamList &
   RecruitmentParamList &
+  RedPacketsParamList &
   SettingsParamList &
-  TasksParamList;
+  TasksParamList &
+  WalletParamList;
 
 export type ScreenName = keyof RootStackParamList;
 export type RootStackScreenProps<Name extends ScreenName> = NativeStackScreenProps<

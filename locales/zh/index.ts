@@ -20,10 +20,13 @@ import notifications from './notifications.json';
 import offboarding from './offboarding.json';
 import orgs from './orgs.json';
 import outbox from './outbox.json';
+import payroll from './payroll.json';
 import records from './records.json';
 import recruitment from './recruitment.json';
+import redPackets from './redPackets.json';
 import settings from './settings.json';
 import tasks from './tasks.json';
+import wallet from './wallet.json';
 
 export const zh = {
   account,
@@ -48,8 +51,11 @@ export const zh = {
   offboarding,
   orgs,
   outbox,
+  payroll,
   records,
   recruitment,
+  redPackets,
   settings,
   tasks,
+  wallet,
 };

@@ -10,8 +10,11 @@ import { seedEmployees } from './employees.js';
 import { seedEquipment } from './equipment.js';
 import { seedNotes } from './notes.js';
 import { seedOrgs } from './orgs.js';
+import { seedPayroll } from './payroll.js';
 import { seedRecruitment } from './recruitment.js';
+import { seedRedPackets } from './redPackets.js';
 import { seedTasks } from './tasks.js';
+import { seedWallet } from './wallet.js';
 
 const SEEDERS = [
   seedOrgs,
@@ -26,6 +29,9 @@ const SEEDERS = [
   seedEmployeeRecords,
   seedRecruitment,
   seedEquipment,
+  seedPayroll,
+  seedRedPackets,
+  seedWallet,
 ];
 
 /** Fills a database that has no users. Records are made through the services, dated from today. */

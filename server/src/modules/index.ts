@@ -15,11 +15,14 @@ import { membersModule } from './members/index.js';
 import { notesModule } from './notes/index.js';
 import { notificationsModule } from './notifications/index.js';
 import { orgsModule } from './orgs/index.js';
+import { payrollModule } from './payroll/index.js';
 import { recruitmentModule } from './recruitment/index.js';
+import { redPacketsModule } from './redPackets/index.js';
 import type { ServerModule } from './serverModule.js';
 import { systemModule } from './system/index.js';
 import { tasksModule } from './tasks/index.js';
 import { usersModule } from './users/index.js';
+import { walletModule } from './wallet/index.js';
 
 export const serverModules: ServerModule[] = [
   accountModule,
@@ -39,8 +42,11 @@ export const serverModules: ServerModule[] = [
   notesModule,
   notificationsModule,
   orgsModule,
+  payrollModule,
   recruitmentModule,
+  redPacketsModule,
   systemModule,
   tasksModule,
   usersModule,
+  walletModule,
 ];

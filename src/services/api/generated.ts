@@ -21,7 +21,10 @@ export const addTagTypes = [
   "notifications",
   "notification-settings",
   "own-orgs",
+  "salary-slips",
+  "wallet",
   "recruitment",
+  "red-packets",
   "tasks",
   "task-comments",
 ] as const;
@@ -1174,6 +1177,115 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["orgs"],
       }),
+      listOwnSalarySlips: build.query<
+        ListOwnSalarySlipsApiResponse,
+        ListOwnSalarySlipsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/salary-slips`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["salary-slips"],
+      }),
+      createSalarySlip: build.mutation<
+        CreateSalarySlipApiResponse,
+        CreateSalarySlipApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/salary-slips`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["salary-slips"],
+      }),
+      getSalarySlip: build.query<GetSalarySlipApiResponse, GetSalarySlipApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/orgs/${queryArg.orgId}/salary-slips/${queryArg.slipId}`,
+          }),
+          providesTags: ["salary-slips"],
+        },
+      ),
+      updateSalarySlip: build.mutation<
+        UpdateSalarySlipApiResponse,
+        UpdateSalarySlipApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/salary-slips/${queryArg.slipId}`,
+          method: "PATCH",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["salary-slips", "wallet"],
+      }),
+      deleteSalarySlip: build.mutation<
+        DeleteSalarySlipApiResponse,
+        DeleteSalarySlipApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/salary-slips/${queryArg.slipId}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["salary-slips"],
+      }),
+      getPayroll: build.query<GetPayrollApiResponse, GetPayrollApiArg>({
+        query: (queryArg) => ({ url: `/orgs/${queryArg.orgId}/payroll` }),
+        providesTags: ["salary-slips"],
+      }),
+      getPayrollMonth: build.query<
+        GetPayrollMonthApiResponse,
+        GetPayrollMonthApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/payroll-months/${queryArg.month}`,
+        }),
+        providesTags: ["salary-slips"],
+      }),
+      listPayrollSlips: build.query<
+        ListPayrollSlipsApiResponse,
+        ListPayrollSlipsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/payroll-months/${queryArg.month}/slips`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            searchText: queryArg.searchText,
+          },
+        }),
+        providesTags: ["salary-slips"],
+      }),
+      getOwnSalarySlip: build.query<
+        GetOwnSalarySlipApiResponse,
+        GetOwnSalarySlipApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/payroll-months/${queryArg.month}/own-slip`,
+        }),
+        providesTags: ["salary-slips"],
+      }),
+      copyPayrollMonth: build.mutation<
+        CopyPayrollMonthApiResponse,
+        CopyPayrollMonthApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/payroll-months/${queryArg.month}/copy`,
+          method: "POST",
+        }),
+        invalidatesTags: ["salary-slips"],
+      }),
+      publishPayrollMonth: build.mutation<
+        PublishPayrollMonthApiResponse,
+        PublishPayrollMonthApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/payroll-months/${queryArg.month}/publication`,
+          method: "POST",
+        }),
+        invalidatesTags: ["salary-slips", "wallet"],
+      }),
       listJobOpenings: build.query<
         ListJobOpeningsApiResponse,
         ListJobOpeningsApiArg
@@ -1282,6 +1394,46 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["recruitment"],
       }),
+      listClaimablePackets: build.query<
+        ListClaimablePacketsApiResponse,
+        ListClaimablePacketsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/red-packets`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["red-packets"],
+      }),
+      createRedPacket: build.mutation<
+        CreateRedPacketApiResponse,
+        CreateRedPacketApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/red-packets`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["red-packets", "wallet"],
+      }),
+      getRedPacket: build.query<GetRedPacketApiResponse, GetRedPacketApiArg>({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/red-packets/${queryArg.redPacketId}`,
+        }),
+        providesTags: ["red-packets"],
+      }),
+      claimRedPacket: build.mutation<
+        ClaimRedPacketApiResponse,
+        ClaimRedPacketApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/red-packets/${queryArg.redPacketId}/claims`,
+          method: "POST",
+        }),
+        invalidatesTags: ["red-packets", "wallet"],
+      }),
       getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
         query: () => ({ url: `/health` }),
         providesTags: [],
@@ -1371,6 +1523,124 @@ const injectedRtkApi = api
           method: "DELETE",
         }),
         invalidatesTags: ["task-comments"],
+      }),
+      getWallet: build.query<GetWalletApiResponse, GetWalletApiArg>({
+        query: (queryArg) => ({ url: `/orgs/${queryArg.orgId}/wallet` }),
+        providesTags: ["wallet"],
+      }),
+      getMonthlyTotals: build.query<
+        GetMonthlyTotalsApiResponse,
+        GetMonthlyTotalsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/wallet/monthly-totals`,
+          params: {
+            lastMonth: queryArg.lastMonth,
+            timeZone: queryArg.timeZone,
+          },
+        }),
+        providesTags: ["wallet"],
+      }),
+      listLedgerEntries: build.query<
+        ListLedgerEntriesApiResponse,
+        ListLedgerEntriesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/ledger-entries`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            scope: queryArg.scope,
+            category: queryArg.category,
+            direction: queryArg.direction,
+            state: queryArg.state,
+            month: queryArg.month,
+            timeZone: queryArg.timeZone,
+          },
+        }),
+        providesTags: ["wallet"],
+      }),
+      createTransfer: build.mutation<
+        CreateTransferApiResponse,
+        CreateTransferApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/ledger-entries`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["wallet"],
+      }),
+      getLedgerEntry: build.query<
+        GetLedgerEntryApiResponse,
+        GetLedgerEntryApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/ledger-entries/${queryArg.entryId}`,
+        }),
+        providesTags: ["wallet"],
+      }),
+      setTransferState: build.mutation<
+        SetTransferStateApiResponse,
+        SetTransferStateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/ledger-entries/${queryArg.entryId}`,
+          method: "PATCH",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["wallet"],
+      }),
+      listOpenCollections: build.query<
+        ListOpenCollectionsApiResponse,
+        ListOpenCollectionsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/collections`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["wallet"],
+      }),
+      createCollection: build.mutation<
+        CreateCollectionApiResponse,
+        CreateCollectionApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/collections`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["wallet"],
+      }),
+      getCollection: build.query<GetCollectionApiResponse, GetCollectionApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/orgs/${queryArg.orgId}/collections/${queryArg.collectionId}`,
+          }),
+          providesTags: ["wallet"],
+        },
+      ),
+      remindPayers: build.mutation<RemindPayersApiResponse, RemindPayersApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/orgs/${queryArg.orgId}/collections/${queryArg.collectionId}/reminders`,
+            method: "POST",
+          }),
+          invalidatesTags: ["wallet"],
+        },
+      ),
+      cancelCollection: build.mutation<
+        CancelCollectionApiResponse,
+        CancelCollectionApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/collections/${queryArg.collectionId}/cancellation`,
+          method: "POST",
+        }),
+        invalidatesTags: ["wallet"],
       }),
     }),
     overrideExisting: false,
@@ -2336,6 +2606,92 @@ export type ReplaceInviteCodeApiResponse = /** status 200 Success */ Org;
 export type ReplaceInviteCodeApiArg = {
   orgId: string;
 };
+export type ListOwnSalarySlipsApiResponse = /** status 200 Success */ {
+  items: SalarySlip[];
+  nextCursor: string | null;
+};
+export type ListOwnSalarySlipsApiArg = {
+  orgId: string;
+  cursor?: string;
+  limit?: number;
+};
+export type CreateSalarySlipApiResponse = /** status 201 Success */ SalarySlip;
+export type CreateSalarySlipApiArg = {
+  orgId: string;
+  body: {
+    grossCents: number;
+    deductionsCents?: number;
+    /** Empty, or sums to `grossCents`. */
+    grossItems?: SalaryItem[];
+    /** Empty, or sums to `deductionsCents`. */
+    deductionItems?: SalaryItem[];
+    id?: string;
+    userId: string;
+    month: string;
+  };
+};
+export type GetSalarySlipApiResponse = /** status 200 Success */ SalarySlip;
+export type GetSalarySlipApiArg = {
+  orgId: string;
+  slipId: string;
+};
+export type UpdateSalarySlipApiResponse = /** status 200 Success */ SalarySlip;
+export type UpdateSalarySlipApiArg = {
+  orgId: string;
+  slipId: string;
+  body: {
+    grossCents?: number;
+    deductionsCents?: number;
+    /** Empty, or sums to `grossCents`. */
+    grossItems?: SalaryItem[];
+    /** Empty, or sums to `deductionsCents`. */
+    deductionItems?: SalaryItem[];
+  };
+};
+export type DeleteSalarySlipApiResponse = unknown;
+export type DeleteSalarySlipApiArg = {
+  orgId: string;
+  slipId: string;
+};
+export type GetPayrollApiResponse = /** status 200 Success */ {
+  latestMonth: PayrollMonth | null;
+};
+export type GetPayrollApiArg = {
+  orgId: string;
+};
+export type GetPayrollMonthApiResponse = /** status 200 Success */ PayrollMonth;
+export type GetPayrollMonthApiArg = {
+  orgId: string;
+  month: string;
+};
+export type ListPayrollSlipsApiResponse = /** status 200 Success */ {
+  items: SalarySlip[];
+  nextCursor: string | null;
+};
+export type ListPayrollSlipsApiArg = {
+  orgId: string;
+  month: string;
+  cursor?: string;
+  limit?: number;
+  searchText?: string;
+};
+export type GetOwnSalarySlipApiResponse = /** status 200 Success */ SalarySlip;
+export type GetOwnSalarySlipApiArg = {
+  orgId: string;
+  month: string;
+};
+export type CopyPayrollMonthApiResponse =
+  /** status 200 Success */ PayrollMonth;
+export type CopyPayrollMonthApiArg = {
+  orgId: string;
+  month: string;
+};
+export type PublishPayrollMonthApiResponse =
+  /** status 200 Success */ PayrollMonth;
+export type PublishPayrollMonthApiArg = {
+  orgId: string;
+  month: string;
+};
 export type ListJobOpeningsApiResponse = /** status 200 Success */ {
   items: JobOpening[];
   nextCursor: string | null;
@@ -2425,6 +2781,41 @@ export type DeleteCandidateApiResponse = unknown;
 export type DeleteCandidateApiArg = {
   orgId: string;
   candidateId: string;
+};
+export type ListClaimablePacketsApiResponse = /** status 200 Success */ {
+  items: RedPacket[];
+  nextCursor: string | null;
+  totalCount: number;
+};
+export type ListClaimablePacketsApiArg = {
+  orgId: string;
+  cursor?: string;
+  limit?: number;
+};
+export type CreateRedPacketApiResponse =
+  /** status 201 Success */ RedPacketDetail;
+export type CreateRedPacketApiArg = {
+  orgId: string;
+  body: {
+    id?: string;
+    conversationId: string;
+    totalCents: number;
+    count: number;
+    mode: RedPacketMode;
+    greeting?: string;
+  };
+};
+export type GetRedPacketApiResponse = /** status 200 Success */ RedPacketDetail;
+export type GetRedPacketApiArg = {
+  orgId: string;
+  redPacketId: string;
+};
+export type ClaimRedPacketApiResponse = /** status 201 Success */ {
+  amountCents: number;
+};
+export type ClaimRedPacketApiArg = {
+  orgId: string;
+  redPacketId: string;
 };
 export type GetHealthApiResponse = /** status 200 Success */ {
   status: string;
@@ -2520,6 +2911,100 @@ export type DeleteTaskCommentApiArg = {
   orgId: string;
   taskId: string;
   commentId: string;
+};
+export type GetWalletApiResponse = /** status 200 Success */ Wallet;
+export type GetWalletApiArg = {
+  orgId: string;
+};
+export type GetMonthlyTotalsApiResponse = /** status 200 Success */ {
+  months: MonthlyTotal[];
+};
+export type GetMonthlyTotalsApiArg = {
+  orgId: string;
+  lastMonth: string;
+  /** Defaults to the org’s. */
+  timeZone?: string;
+};
+export type ListLedgerEntriesApiResponse = /** status 200 Success */ {
+  items: LedgerEntry[];
+  nextCursor: string | null;
+};
+export type ListLedgerEntriesApiArg = {
+  orgId: string;
+  cursor?: string;
+  limit?: number;
+  /** `waiting` lists the entries that the caller can confirm or decline. */
+  scope?: "all" | "waiting";
+  category?: "transfer" | "packet" | "salary";
+  direction?: LedgerDirection;
+  state?: LedgerEntryState;
+  month?: string;
+  /** For `month`. Defaults to the org’s. */
+  timeZone?: string;
+};
+export type CreateTransferApiResponse = /** status 201 Success */ LedgerEntry;
+export type CreateTransferApiArg = {
+  orgId: string;
+  body: {
+    id?: string;
+    kind: "pay" | "collect";
+    counterpartyId: string;
+    amountCents: number;
+    memo?: string;
+  };
+};
+export type GetLedgerEntryApiResponse = /** status 200 Success */ LedgerEntry;
+export type GetLedgerEntryApiArg = {
+  orgId: string;
+  entryId: string;
+};
+export type SetTransferStateApiResponse = /** status 200 Success */ LedgerEntry;
+export type SetTransferStateApiArg = {
+  orgId: string;
+  entryId: string;
+  body: {
+    state: "confirmed" | "declined" | "cancelled";
+  };
+};
+export type ListOpenCollectionsApiResponse = /** status 200 Success */ {
+  items: Collection[];
+  nextCursor: string | null;
+};
+export type ListOpenCollectionsApiArg = {
+  orgId: string;
+  cursor?: string;
+  limit?: number;
+};
+export type CreateCollectionApiResponse =
+  /** status 201 Success */ CollectionDetail;
+export type CreateCollectionApiArg = {
+  orgId: string;
+  body: {
+    id?: string;
+    payerIds: string[];
+    amountCents: number;
+    /** Whether each payer owes `amountCents`, or an even share of it. */
+    mode?: "each" | "split";
+    /** With mode `split`, the caller bears a share too. */
+    includesCollector?: boolean;
+    memo?: string;
+  };
+};
+export type GetCollectionApiResponse =
+  /** status 200 Success */ CollectionDetail;
+export type GetCollectionApiArg = {
+  orgId: string;
+  collectionId: string;
+};
+export type RemindPayersApiResponse = unknown;
+export type RemindPayersApiArg = {
+  orgId: string;
+  collectionId: string;
+};
+export type CancelCollectionApiResponse = unknown;
+export type CancelCollectionApiArg = {
+  orgId: string;
+  collectionId: string;
 };
 export type Language = "en" | "zh";
 export type User = {
@@ -3010,6 +3495,40 @@ export type LocaleOptions = {
   currencies: NamedCode[];
   regions: NamedCode[];
 };
+export type SalaryItemOutput = {
+  label: string;
+  amountCents: number;
+};
+export type SalarySlip = {
+  grossCents: number;
+  deductionsCents: number;
+  /** Empty, or sums to `grossCents`. */
+  grossItems: SalaryItemOutput[];
+  /** Empty, or sums to `deductionsCents`. */
+  deductionItems: SalaryItemOutput[];
+  id: string;
+  orgId: string;
+  userId: string;
+  user: UserSummary;
+  month: string;
+  netCents: number;
+  publishedAt: string | null;
+  correctedAt: string | null;
+};
+export type SalaryItem = {
+  label: string;
+  amountCents: number;
+};
+export type PayrollMonth = {
+  month: string;
+  slipCount: number;
+  draftCount: number;
+  grossCents: number;
+  deductionsCents: number;
+  netCents: number;
+  /** The latest earlier month that has slips, which a copy reads. */
+  previousMonth: string | null;
+};
 export type JobOpening = {
   id: string;
   orgId: string;
@@ -3035,6 +3554,50 @@ export type Candidate = {
   notes: string;
   stageChangedAt: string;
   createdAt: string;
+};
+export type RedPacketMode = "random" | "even";
+export type RedPacket = {
+  id: string;
+  orgId: string;
+  conversationId: string;
+  conversationTitle: string | null;
+  senderId: string;
+  sender: UserSummary;
+  totalCents: number;
+  count: number;
+  claimedCount: number;
+  mode: RedPacketMode;
+  greeting: string;
+  /** For the caller: `claimed` means that they have a share. */
+  status: "claimable" | "claimed" | "exhausted" | "expired";
+  createdAt: string;
+  expiresAt: string;
+};
+export type RedPacketClaim = {
+  user: UserSummary;
+  amountCents: number;
+  at: string;
+  /** Among the claims so far, unless all are equal. */
+  isLargest: boolean;
+};
+export type RedPacketDetail = {
+  id: string;
+  orgId: string;
+  conversationId: string;
+  conversationTitle: string | null;
+  senderId: string;
+  sender: UserSummary;
+  totalCents: number;
+  count: number;
+  claimedCount: number;
+  mode: RedPacketMode;
+  greeting: string;
+  /** For the caller: `claimed` means that they have a share. */
+  status: "claimable" | "claimed" | "exhausted" | "expired";
+  createdAt: string;
+  expiresAt: string;
+  claims: RedPacketClaim[];
+  refundedCents: number;
 };
 export type TaskStatus = "open" | "done" | "cancelled";
 export type Task = {
@@ -3067,6 +3630,73 @@ export type TaskComment = {
   text: string;
   createdAt: string;
   canEdit: boolean;
+};
+export type Wallet = {
+  balanceCents: number;
+  /** The part of the balance that is salary. */
+  salaryCents: number;
+};
+export type MonthlyTotal = {
+  month: string;
+  inflowCents: number;
+  outflowCents: number;
+  salaryCents: number;
+};
+export type LedgerDirection = "in" | "out";
+export type LedgerEntryState =
+  "pending" | "confirmed" | "declined" | "cancelled";
+export type LedgerEntry = {
+  id: string;
+  orgId: string;
+  userId: string;
+  kind:
+    | "collect"
+    | "pay"
+    | "packet_sent"
+    | "packet_claimed"
+    | "packet_refund"
+    | "salary";
+  direction: LedgerDirection;
+  amountCents: number;
+  counterpartyId: string | null;
+  counterparty: UserSummary | null;
+  memo: string;
+  at: string;
+  state: LedgerEntryState;
+  closedAt: string | null;
+  /** On both entries of a payment or request: the initiator’s entry id. */
+  transferId: string | null;
+  collectionId: string | null;
+  redPacketId: string | null;
+  salaryMonth: string | null;
+  isAdjustment: boolean;
+  canDecide: boolean;
+  canCancel: boolean;
+};
+export type Collection = {
+  id: string;
+  orgId: string;
+  memo: string;
+  requestedCents: number;
+  paidCents: number;
+  payerCount: number;
+  paidCount: number;
+  pendingCount: number;
+  createdAt: string;
+  remindedAt: string | null;
+};
+export type CollectionDetail = {
+  id: string;
+  orgId: string;
+  memo: string;
+  requestedCents: number;
+  paidCents: number;
+  payerCount: number;
+  paidCount: number;
+  pendingCount: number;
+  createdAt: string;
+  remindedAt: string | null;
+  entries: LedgerEntry[];
 };
 export const {
   useSetIdentifierMutation,
@@ -3182,6 +3812,17 @@ export const {
   useDeleteOrgMutation,
   useGetLocaleOptionsQuery,
   useReplaceInviteCodeMutation,
+  useListOwnSalarySlipsQuery,
+  useCreateSalarySlipMutation,
+  useGetSalarySlipQuery,
+  useUpdateSalarySlipMutation,
+  useDeleteSalarySlipMutation,
+  useGetPayrollQuery,
+  useGetPayrollMonthQuery,
+  useListPayrollSlipsQuery,
+  useGetOwnSalarySlipQuery,
+  useCopyPayrollMonthMutation,
+  usePublishPayrollMonthMutation,
   useListJobOpeningsQuery,
   useCreateJobOpeningMutation,
   useGetJobOpeningQuery,
@@ -3192,6 +3833,10 @@ export const {
   useGetCandidateQuery,
   useUpdateCandidateMutation,
   useDeleteCandidateMutation,
+  useListClaimablePacketsQuery,
+  useCreateRedPacketMutation,
+  useGetRedPacketQuery,
+  useClaimRedPacketMutation,
   useGetHealthQuery,
   useListTasksQuery,
   useCreateTaskMutation,
@@ -3202,4 +3847,15 @@ export const {
   useCreateTaskCommentMutation,
   useUpdateTaskCommentMutation,
   useDeleteTaskCommentMutation,
+  useGetWalletQuery,
+  useGetMonthlyTotalsQuery,
+  useListLedgerEntriesQuery,
+  useCreateTransferMutation,
+  useGetLedgerEntryQuery,
+  useSetTransferStateMutation,
+  useListOpenCollectionsQuery,
+  useCreateCollectionMutation,
+  useGetCollectionQuery,
+  useRemindPayersMutation,
+  useCancelCollectionMutation,
 } = injectedRtkApi;

@@ -24,10 +24,20 @@ export interface components {
         NotificationCategory: "messages" | "tasks" | "approvals" | "news" | "circles" | "attendance" | "wallet" | "schedule" | "organization";
         /** @enum {string} */
         OrgType: "company" | "association" | "school" | "family";
+        SalaryItem: {
+            label: string;
+            amountCents: number;
+        };
         /** @enum {string} */
         CandidateStage: "applied" | "screening" | "interview" | "offer" | "hired" | "rejected";
         /** @enum {string} */
+        RedPacketMode: "random" | "even";
+        /** @enum {string} */
         TaskStatus: "open" | "done" | "cancelled";
+        /** @enum {string} */
+        LedgerDirection: "in" | "out";
+        /** @enum {string} */
+        LedgerEntryState: "pending" | "confirmed" | "declined" | "cancelled";
         MessageAcknowledgement: {
             /** Format: uuid */
             id: string;
@@ -613,6 +623,35 @@ export interface components {
             code: string;
             name: string;
         };
+        SalarySlip: {
+            grossCents: number;
+            deductionsCents: number;
+            /** @description Empty, or sums to `grossCents`. */
+            grossItems: components["schemas"]["SalaryItemOutput"][];
+            /** @description Empty, or sums to `deductionsCents`. */
+            deductionItems: components["schemas"]["SalaryItemOutput"][];
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            orgId: string;
+            /** Format: uuid */
+            userId: string;
+            user: components["schemas"]["UserSummary"];
+            month: string;
+            netCents: number;
+            publishedAt: string | null;
+            correctedAt: string | null;
+        };
+        PayrollMonth: {
+            month: string;
+            slipCount: number;
+            draftCount: number;
+            grossCents: number;
+            deductionsCents: number;
+            netCents: number;
+            /** @description The latest earlier month that has slips, which a copy reads. */
+            previousMonth: string | null;
+        };
         JobOpening: {
             /** Format: uuid */
             id: string;
@@ -644,6 +683,68 @@ export interface components {
             stageChangedAt: string;
             /** Format: date-time */
             createdAt: string;
+        };
+        RedPacket: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            orgId: string;
+            /** Format: uuid */
+            conversationId: string;
+            conversationTitle: string | null;
+            /** Format: uuid */
+            senderId: string;
+            sender: components["schemas"]["UserSummary"];
+            totalCents: number;
+            count: number;
+            claimedCount: number;
+            mode: components["schemas"]["RedPacketMode"];
+            greeting: string;
+            /**
+             * @description For the caller: `claimed` means that they have a share.
+             * @enum {string}
+             */
+            status: "claimable" | "claimed" | "exhausted" | "expired";
+            /** Format: date-time */
+            createdAt: string;
+            /** Format: date-time */
+            expiresAt: string;
+        };
+        RedPacketDetail: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            orgId: string;
+            /** Format: uuid */
+            conversationId: string;
+            conversationTitle: string | null;
+            /** Format: uuid */
+            senderId: string;
+            sender: components["schemas"]["UserSummary"];
+            totalCents: number;
+            count: number;
+            claimedCount: number;
+            mode: components["schemas"]["RedPacketMode"];
+            greeting: string;
+            /**
+             * @description For the caller: `claimed` means that they have a share.
+             * @enum {string}
+             */
+            status: "claimable" | "claimed" | "exhausted" | "expired";
+            /** Format: date-time */
+            createdAt: string;
+            /** Format: date-time */
+            expiresAt: string;
+            claims: components["schemas"]["RedPacketClaim"][];
+            refundedCents: number;
+        };
+        RedPacketClaim: {
+            user: components["schemas"]["UserSummary"];
+            amountCents: number;
+            /** Format: date-time */
+            at: string;
+            /** @description Among the claims so far, unless all are equal. */
+            isLargest: boolean;
         };
         Task: {
             /** Format: uuid */
@@ -686,6 +787,79 @@ export interface components {
             /** Format: date-time */
             createdAt: string;
             canEdit: boolean;
+        };
+        Wallet: {
+            balanceCents: number;
+            /** @description The part of the balance that is salary. */
+            salaryCents: number;
+        };
+        MonthlyTotal: {
+            month: string;
+            inflowCents: number;
+            outflowCents: number;
+            salaryCents: number;
+        };
+        LedgerEntry: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            orgId: string;
+            /** Format: uuid */
+            userId: string;
+            /** @enum {string} */
+            kind: "collect" | "pay" | "packet_sent" | "packet_claimed" | "packet_refund" | "salary";
+            direction: components["schemas"]["LedgerDirection"];
+            amountCents: number;
+            counterpartyId: string | null;
+            counterparty: components["schemas"]["UserSummary"] | null;
+            memo: string;
+            /** Format: date-time */
+            at: string;
+            state: components["schemas"]["LedgerEntryState"];
+            closedAt: string | null;
+            /** @description On both entries of a payment or request: the initiator’s entry id. */
+            transferId: string | null;
+            collectionId: string | null;
+            redPacketId: string | null;
+            salaryMonth: string | null;
+            isAdjustment: boolean;
+            canDecide: boolean;
+            canCancel: boolean;
+        };
+        Collection: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            orgId: string;
+            memo: string;
+            requestedCents: number;
+            paidCents: number;
+            payerCount: number;
+            paidCount: number;
+            pendingCount: number;
+            /** Format: date-time */
+            createdAt: string;
+            remindedAt: string | null;
+        };
+        CollectionDetail: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            orgId: string;
+            memo: string;
+            requestedCents: number;
+            paidCents: number;
+            payerCount: number;
+            paidCount: number;
+            pendingCount: number;
+            /** Format: date-time */
+            createdAt: string;
+            remindedAt: string | null;
+            entries: components["schemas"]["LedgerEntry"][];
+        };
+        SalaryItemOutput: {
+            label: string;
+            amountCents: number;
         };
         SendMessageRequest: {
             clientId: string;
