@@ -15,6 +15,7 @@ import { browserNetworkMonitor } from './preview/networkMonitor';
 import { PhoneFrame } from './preview/PhoneFrame';
 import { browserPushTokenProvider } from './preview/pushTokenProvider';
 import { getPreviewSetting } from './preview/settings';
+import { BrowserWebView } from './preview/WebView';
 
 const device: DeviceServices = {
   deviceName: 'Browser preview',
@@ -35,6 +36,7 @@ const device: DeviceServices = {
   createRealtimeClient: createSocketIoClient,
   DatePicker: BrowserDatePicker,
   RadiusMap: SchematicMap,
+  WebView: BrowserWebView,
   SafeAreaProvider: PhoneFrame,
 };
 const defaultServerUrl = getPreviewSetting('server') ?? 'http://localhost:4000';

@@ -67,6 +67,7 @@ export function createFakeDevice() {
     },
     setSnapshotHidden: jest.fn(async () => {}),
     RadiusMap: View,
+    WebView: (props) => <View aria-label={props.label} {...props} />,
     // Pick a date with `fireEvent(screen.getByTestId('date-picker'), 'confirm', date)`.
     DatePicker: (props) => props.isVisible && <View testID="date-picker" {...props} />,
     SafeAreaProvider: (props) => <SafeAreaProvider initialMetrics={PHONE_METRICS} {...props} />,

@@ -1,4 +1,5 @@
 import type http from 'node:http';
+import onHeaders from 'on-headers';
 import { parseConfig } from '../src/config.js';
 import { createServer } from '../src/createServer.js';
 import { connectDatabase } from '../src/db/connection.js';
@@ -27,6 +28,15 @@ function allowPreviewOrigin(request: http.IncomingMessage, response: http.Server
   response.setHeader('Access-Control-Max-Age', '600');
 }
 
+/** The browser preview shows in an iframe what a phone shows in a web view, as a top-level page. */
+function allowFraming(_request: http.IncomingMessage, response: http.ServerResponse): void {
+  onHeaders(response, () => {
+    const policy = String(response.getHeader('Content-Security-Policy') ?? '');
+    response.setHeader('Content-Security-Policy', policy.replace(/frame-ancestors[^;]*;?/, ''));
+    response.removeHeader('X-Frame-Options');
+  });
+}
+
 /** Runs the server with fake gateways and demo data until SIGINT or SIGTERM. */
 export async function runDevServer(databaseUrl: string, mediaDirectory: string): Promise<void> {
   const config = parseConfig({
@@ -43,6 +53,7 @@ export async function runDevServer(databaseUrl: string, mediaDirectory: string):
   const gateways = createFakeGateways(console.log);
   const server = createServer({ config, db, logger, clock, generateSignInCode, ...gateways });
   server.httpServer.prependListener('request', allowPreviewOrigin);
+  server.httpServer.prependListener('request', allowFraming);
 
   await seedDemoData(server.context);
   await server.startJobRunner();

@@ -15,6 +15,7 @@ import { nativePushTokenProvider } from './pushTokenProvider';
 import { selectRadiusMap } from './RadiusMap';
 import { setSnapshotHidden } from './snapshotPrivacy';
 import type { DeviceServices } from './types';
+import { NativeWebView } from './WebView';
 
 export function createNativeServices(): DeviceServices {
   return {
@@ -33,6 +34,7 @@ export function createNativeServices(): DeviceServices {
     createRealtimeClient: createSocketIoClient,
     DatePicker: NativeDatePicker,
     RadiusMap: selectRadiusMap(),
+    WebView: NativeWebView,
     SafeAreaProvider,
   };
 }

@@ -112,6 +112,17 @@ export interface RadiusMapProps {
   position: Coordinates | null;
 }
 
+/** The view fills its parent and never navigates away from `source`. */
+export interface WebViewProps {
+  source: { uri: string } | { html: string };
+  label: string;
+  allowsScripts?: boolean;
+  onLinkPress: (url: string) => void;
+  /** Receives what the page passes to `ReactNativeWebView.postMessage`. */
+  onMessage?: (message: string) => void;
+  onError?: () => void;
+}
+
 export interface DatePickerProps {
   isVisible: boolean;
   mode: 'date' | 'time' | 'datetime';
@@ -138,5 +149,6 @@ export interface DeviceServices {
   createRealtimeClient(serverUrl: string, token: string): RealtimeClient;
   DatePicker: ComponentType<DatePickerProps>;
   RadiusMap: ComponentType<RadiusMapProps>;
+  WebView: ComponentType<WebViewProps>;
   SafeAreaProvider: ComponentType<{ children: ReactNode }>;
 }
