@@ -5,7 +5,7 @@ import os from 'node:os';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 import type { Kysely } from 'kysely';
-import { createTemporaryDatabase } from '../dev/databases.js';
+import { createTemporaryDatabase } from './databases.js';
 import { systemClock } from '../src/clock.js';
 import { connectDatabase } from '../src/db/connection.js';
 import type { DB } from '../src/db/generated.js';
@@ -14,11 +14,20 @@ import { createSessionToken } from '../src/modules/auth/sessions.js';
 
 export interface ProductionServer {
   url: string;
-  processId: number;
   db: Kysely<DB>;
+  getProcessId(): number;
+  /** Sends SIGKILL and starts another process on the same port. */
+  killAndRestart(): Promise<void>;
 }
 
-export interface BenchmarkUser {
+interface ServerProcess {
+  id: number;
+  port: string;
+  /** Rejects if the process had already exited. */
+  kill(): Promise<void>;
+}
+
+export interface SignedInUser {
   id: string;
   token: string;
 }
@@ -31,53 +40,75 @@ async function readListeningPort(output: NodeJS.ReadableStream): Promise<string>
   throw new Error('The server exited before it listened');
 }
 
-/** Runs `measure` against the built server, on loopback, with a temporary database. */
+async function startProcess(env: NodeJS.ProcessEnv): Promise<ServerProcess> {
+  const child = spawn(process.execPath, ['dist/main.js'], {
+    stdio: ['ignore', 'pipe', 'inherit'],
+    env,
+  });
+  const exit = once(child, 'exit');
+  const port = await readListeningPort(child.stdout);
+  child.stdout.resume();
+
+  return {
+    port,
+    id: Number(child.pid),
+    async kill() {
+      if (!child.kill('SIGKILL')) throw new Error(`The server had exited with ${child.exitCode}`);
+      await exit;
+    },
+  };
+}
+
+/** Runs `operation` against the built server, on loopback, with a temporary database. */
 export async function runWithProductionServer<Result>(
-  measure: (server: ProductionServer) => Promise<Result>,
+  operation: (server: ProductionServer) => Promise<Result>,
 ): Promise<Result> {
   const database = await createTemporaryDatabase();
   const mediaDirectory = await mkdtemp(path.join(os.tmpdir(), 'teamhall-media-'));
   const db = await connectDatabase(database.url, createLogger('silent'));
-  const child = spawn(process.execPath, ['dist/main.js'], {
-    stdio: ['ignore', 'pipe', 'inherit'],
-    env: {
-      DATABASE_URL: database.url,
-      PORT: '0',
-      PUBLIC_URL: 'http://127.0.0.1',
-      MEDIA_DIRECTORY: mediaDirectory,
-      SMTP_URL: 'smtp://127.0.0.1',
-      MAIL_FROM: 'teamhall@example.com',
-      MESSAGE_RATE_LIMIT_PER_MINUTE: '1000000',
-    },
-  });
-  const exit = once(child, 'exit');
+  const environment = {
+    DATABASE_URL: database.url,
+    PORT: '0',
+    PUBLIC_URL: 'http://127.0.0.1',
+    MEDIA_DIRECTORY: mediaDirectory,
+    SMTP_URL: 'smtp://127.0.0.1',
+    MAIL_FROM: 'teamhall@example.com',
+    MESSAGE_RATE_LIMIT_PER_MINUTE: '1000000',
+  };
+  let serverProcess = await startProcess(environment);
+  const { port } = serverProcess;
 
   try {
-    const port = await readListeningPort(child.stdout);
-    child.stdout.resume();
-    return await measure({ url: `http://127.0.0.1:${port}`, processId: Number(child.pid), db });
+    return await operation({
+      url: `http://127.0.0.1:${port}`,
+      db,
+      getProcessId: () => serverProcess.id,
+      async killAndRestart() {
+        await serverProcess.kill();
+        serverProcess = await startProcess({ ...environment, PORT: port });
+      },
+    });
   } finally {
-    child.kill();
-    await exit;
+    await serverProcess.kill();
     await db.destroy();
     await database.drop();
     await rm(mediaDirectory, { recursive: true });
   }
 }
 
-export async function createUser({ db }: ProductionServer, name: string): Promise<BenchmarkUser> {
+export async function createUser({ db }: ProductionServer, name: string): Promise<SignedInUser> {
   const { id } = await db
     .insertInto('users')
     .values({ displayName: name, createdAt: new Date() })
     .returning('id')
     .executeTakeFirstOrThrow();
-  const device = { userId: id, name: 'Benchmark', platform: 'other' } as const;
+  const device = { userId: id, name: 'Load client', platform: 'other' } as const;
   return { id, token: await createSessionToken({ db, clock: systemClock }, device) };
 }
 
 export async function postJson(
   server: ProductionServer,
-  user: BenchmarkUser,
+  user: SignedInUser,
   urlPath: string,
   body: object,
 ): Promise<unknown> {
