@@ -23,9 +23,17 @@ interface DateFieldProps extends FieldProps {
   mode: Mode;
   placeholder?: string;
   isOptional?: boolean;
+  /** Replaces storing the picked value, for a field that changes others with it. */
+  onPick?: (value: string) => void;
 }
 
-export function DateField({ name, mode, isOptional, ...boxProps }: DateFieldProps): ReactElement {
+export function DateField({
+  name,
+  mode,
+  isOptional,
+  onPick,
+  ...boxProps
+}: DateFieldProps): ReactElement {
   const { DatePicker } = useServices().device;
   const { formatTime, formatDate, formatDateTime } = useTranslation();
   const { value, error, setValue } = useFormField<string | null>(name);
@@ -50,7 +58,7 @@ export function DateField({ name, mode, isOptional, ...boxProps }: DateFieldProp
         onCancel={() => setIsOpen(false)}
         onConfirm={(pickedDate) => {
           setIsOpen(false);
-          setValue(serializePickerValue(pickedDate, mode));
+          (onPick ?? setValue)(serializePickerValue(pickedDate, mode));
         }}
       />
     </>
