@@ -8,6 +8,8 @@ export interface Formatters {
   formatWithOptions: (value: DateInput, options: Intl.DateTimeFormatOptions) => string;
   /** "9:38" */
   formatTime: (value: DateInput) => string;
+  /** "9:00", or "9 AM" on a 12-hour clock. */
+  formatHour: (value: DateInput) => string;
   /** "Jan 12", with the year when it is not the current one. */
   formatDate: (value: DateInput) => string;
   /** "Today", "Yesterday", "Tomorrow" or the date. */
@@ -86,6 +88,10 @@ export function createFormatters(
   return {
     formatWithOptions,
     formatTime,
+    formatHour: (value) =>
+      uses24HourClock
+        ? formatTime(value)
+        : formatWithOptions(value, { hour: 'numeric', hour12: true }),
     formatDate,
     formatDay,
     formatDateTime: (value) =>
