@@ -4,6 +4,7 @@ const TRANSFORMED_PACKAGES = [
   'expo',
   '@expo',
   '@react-navigation',
+  '@notifee',
   '@sentry',
   '@shopify',
   '@reduxjs',
