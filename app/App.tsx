@@ -66,7 +66,7 @@ function SessionHost({ device, defaultServerUrl }: AppProps): ReactElement | nul
 }
 
 export function App(props: AppProps): ReactElement {
-  const { crashReporter, pushTokenProvider, SafeAreaProvider } = props.device;
+  const { crashReporter, SafeAreaProvider } = props.device;
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>
@@ -77,7 +77,7 @@ export function App(props: AppProps): ReactElement {
             renderFallback={(resetBoundary) => <CrashScreen onRestart={resetBoundary} />}
           >
             <AppFeaturesContext value={APP_FEATURES}>
-              <PendingLinkProvider pushTokenProvider={pushTokenProvider}>
+              <PendingLinkProvider device={props.device}>
                 <SessionHost {...props} />
               </PendingLinkProvider>
             </AppFeaturesContext>

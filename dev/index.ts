@@ -14,6 +14,7 @@ import { browserMediaPicker } from './preview/mediaPicker';
 import { browserNetworkMonitor } from './preview/networkMonitor';
 import { PhoneFrame } from './preview/PhoneFrame';
 import { browserPushTokenProvider } from './preview/pushTokenProvider';
+import { browserReminderScheduler } from './preview/reminderScheduler';
 import { getPreviewSetting } from './preview/settings';
 import { BrowserWebView } from './preview/WebView';
 
@@ -26,6 +27,7 @@ const device: DeviceServices = {
   mediaPicker: browserMediaPicker,
   fileStore: browserFileStore,
   pushTokenProvider: browserPushTokenProvider,
+  reminderScheduler: browserReminderScheduler,
   locationProvider: browserLocationProvider,
   biometricAuthenticator: {
     isAvailable: async () => true,

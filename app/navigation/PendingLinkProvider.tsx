@@ -9,16 +9,16 @@ import {
 } from 'react';
 import { parseLink, type AppLink } from '@/src/features/links/links';
 import { PendingLinkContext } from '@/src/features/links/usePendingLink';
-import type { PushTokenProvider } from '@/src/services/device/types';
+import type { DeviceServices } from '@/src/services/device/types';
 
 interface PendingLinkProviderProps {
-  pushTokenProvider: PushTokenProvider;
+  device: DeviceServices;
   children: ReactNode;
 }
 
-/** Collects deep links and tapped pushes, including the one that started the app. */
+/** Collects deep links and tapped pushes and reminders, including the one that started the app. */
 export function PendingLinkProvider({
-  pushTokenProvider,
+  device: { pushTokenProvider, reminderScheduler },
   children,
 }: PendingLinkProviderProps): ReactElement {
   const [pendingLink, setPendingLink] = useState<AppLink | null>(null);
@@ -29,6 +29,7 @@ export function PendingLinkProvider({
   const clearPendingLink = useCallback(() => setPendingLink(null), []);
 
   useEffect(() => pushTokenProvider.subscribeToTaps(openLink), [pushTokenProvider, openLink]);
+  useEffect(() => reminderScheduler.subscribeToTaps(openLink), [reminderScheduler, openLink]);
   useEffect(() => {
     void Linking.getInitialURL().then((url) => url && openLink(url));
     const subscription = Linking.addEventListener('url', ({ url }) => openLink(url));

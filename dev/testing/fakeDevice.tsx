@@ -35,6 +35,23 @@ export function createFakeFileStore() {
   };
 }
 
+function createFakeReminderScheduler() {
+  let pendingReminders = [];
+  return {
+    listReminders: () => pendingReminders,
+    async setReminders(reminders, { keepsUnlisted }) {
+      const unlistedReminders = pendingReminders.filter(
+        ({ id }) => !reminders.some((reminder) => reminder.id === id),
+      );
+      pendingReminders = keepsUnlisted ? [...unlistedReminders, ...reminders] : reminders;
+    },
+    async clearReminders() {
+      pendingReminders = [];
+    },
+    subscribeToTaps: jest.fn(() => () => {}),
+  };
+}
+
 /** The device services other than the network ones. */
 export function createFakeDevice() {
   const credentials = new Map();
@@ -56,6 +73,7 @@ export function createFakeDevice() {
       setBadgeCount: jest.fn(async () => {}),
       dismissAll: jest.fn(async () => {}),
     },
+    reminderScheduler: createFakeReminderScheduler(),
     locationProvider: {
       getAccess: jest.fn(async () => 'granted'),
       requestAccess: jest.fn(async () => 'granted'),

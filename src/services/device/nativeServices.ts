@@ -13,20 +13,23 @@ import { nativeMediaPicker } from './mediaPicker';
 import { createNetworkMonitor } from './networkMonitor';
 import { nativePushTokenProvider } from './pushTokenProvider';
 import { selectRadiusMap } from './RadiusMap';
+import { createNativeReminderScheduler } from './reminderScheduler';
 import { setSnapshotHidden } from './snapshotPrivacy';
 import type { DeviceServices } from './types';
 import { NativeWebView } from './WebView';
 
 export function createNativeServices(): DeviceServices {
+  const crashReporter = createSentryCrashReporter(process.env.EXPO_PUBLIC_SENTRY_DSN);
   return {
     deviceName: modelName ?? '',
     platform: Platform.OS === 'ios' ? 'ios' : 'android',
     credentialStore: secureCredentialStore,
-    crashReporter: createSentryCrashReporter(process.env.EXPO_PUBLIC_SENTRY_DSN),
+    crashReporter,
     networkMonitor: createNetworkMonitor(),
     mediaPicker: nativeMediaPicker,
     fileStore: nativeFileStore,
     pushTokenProvider: nativePushTokenProvider,
+    reminderScheduler: createNativeReminderScheduler(crashReporter.reportError),
     locationProvider: nativeLocationProvider,
     biometricAuthenticator: nativeBiometricAuthenticator,
     setSnapshotHidden,

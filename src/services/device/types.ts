@@ -76,6 +76,31 @@ export interface PushTokenProvider {
   dismissAll(): Promise<void>;
 }
 
+export interface Reminder {
+  /** Differs for each `timestampMs` of a record. */
+  id: string;
+  timestampMs: number;
+  title: string;
+  body: string;
+  link: string;
+}
+
+export interface ReminderOptions {
+  channelName: string;
+  /** Cancels nothing, for a list that is known to be incomplete. */
+  keepsUnlisted: boolean;
+}
+
+/** Local notifications. They need the permission that `PushTokenProvider` asks for. */
+export interface ReminderScheduler {
+  /** Replaces the pending reminders by as many of `reminders`, earliest first, as the system keeps. */
+  setReminders(reminders: Reminder[], options: ReminderOptions): Promise<void>;
+  /** Removes pending and displayed reminders. */
+  clearReminders(): Promise<void>;
+  /** Reports the link of each tapped reminder, including the one that started the app. */
+  subscribeToTaps(listener: (link: string) => void): Unsubscribe;
+}
+
 export interface BiometricAuthenticator {
   isAvailable(): Promise<boolean>;
   /** Resolves to false when the user cancels or is not recognized. */
@@ -141,6 +166,7 @@ export interface DeviceServices {
   mediaPicker: MediaPicker;
   fileStore: FileStore;
   pushTokenProvider: PushTokenProvider;
+  reminderScheduler: ReminderScheduler;
   locationProvider: LocationProvider;
   biometricAuthenticator: BiometricAuthenticator;
   /** Hides the app's content from the app switcher's snapshot. */

@@ -1,0 +1,94 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { Icon } from '@/src/components/Icon';
+import { Row } from '@/src/components/Layout';
+import { Touchable } from '@/src/components/Touchable';
+import { Typography } from '@/src/components/Typography';
+import { RADII, SPACING, TONES } from '@/src/constants/theme';
+import {
+  appendLocation,
+  describeEventTime,
+  formatTimeRange,
+} from '@/src/features/events/eventText';
+import type { PendingEvent } from '@/src/features/events/pendingEvents';
+import { useThemeColors } from '@/src/hooks/useTheme';
+import { useTranslation } from '@/src/i18n';
+import { findEventStatus } from '../eventStatus';
+import { useOpenEvent } from '../useOpenEvent';
+
+interface EventBlockProps {
+  event: PendingEvent;
+  /** For the narrow columns of a week, which show only the title. */
+  isCompact: boolean;
+  /** How many lines of text fit. */
+  lineCount: number;
+  style: ViewStyle;
+}
+
+export function EventBlock({ event, isCompact, lineCount, style }: EventBlockProps): ReactElement {
+  const localization = useTranslation();
+  const colors = useThemeColors();
+  const openEvent = useOpenEvent();
+  const status = findEventStatus(event);
+  const statusText = status && localization.t(status.labelKey);
+  const { foreground, background } = TONES[status?.tone ?? (event.recurrence ? 'success' : 'info')];
+  const description = appendLocation(describeEventTime(localization, event), event);
+
+  return (
+    <Touchable
+      aria-label={[event.title, description, statusText].filter(Boolean).join(' · ')}
+      onPress={() => openEvent(event)}
+      style={[styles.target, style]}
+    >
+      <View
+        style={[
+          styles.block,
+          isCompact && styles.compactBlock,
+          { backgroundColor: colors[background], borderStartColor: colors[foreground] },
+        ]}
+      >
+        <Row gap="xs">
+          <Typography
+            variant={isCompact ? 'caption' : 'secondary'}
+            weight={isCompact ? 'medium' : 'semibold'}
+            color={foreground}
+            numberOfLines={isCompact ? lineCount : 1}
+            style={[
+              styles.title,
+              isCompact && styles.compactTitle,
+              event.ownResponse === 'declined' && styles.declinedTitle,
+            ]}
+          >
+            {event.title}
+          </Typography>
+          {status && !isCompact && <Icon name={status.icon} size={15} color={foreground} />}
+        </Row>
+        {!isCompact && lineCount > 1 && (
+          <Typography variant="caption" color={foreground} numberOfLines={lineCount - 1}>
+            {[appendLocation(formatTimeRange(localization, event), event), statusText]
+              .filter(Boolean)
+              .join('\n')}
+          </Typography>
+        )}
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { padding: 1 },
+  block: {
+    flexGrow: 1,
+    flexShrink: 1,
+    paddingStart: 10,
+    paddingEnd: SPACING.xs,
+    paddingVertical: SPACING.xs,
+    borderStartWidth: 3,
+    borderRadius: RADII.tag,
+    overflow: 'hidden',
+  },
+  compactBlock: { paddingStart: 2, paddingEnd: 0, borderStartWidth: 2, borderRadius: 4 },
+  title: { flexShrink: 1 },
+  compactTitle: { fontSize: 10 },
+  declinedTitle: { textDecorationLine: 'line-through' },
+});

@@ -1,0 +1,5 @@
+import { useNotificationSettings } from '../settings/notificationSettings';
+
+export function useAreRemindersMuted(): boolean {
+  return useNotificationSettings().data?.mutedCategories.includes('schedule') ?? false;
+}
