@@ -57,7 +57,7 @@ test('check 8: booking 10:30–11:30 beside 10:00–11:00 is refused with a conf
 
   await bookRoom(page, 'Interview', '10:30');
 
-  await expect(page.getByRole('dialog')).toContainText(/Room A is booked .+, 10:00\sAM–11:00\sAM/);
+  await expect(page.getByRole('dialog')).toContainText(/Room A is booked .+, 10:00–11:00/);
   await pressRow(page, 'Next free slot in Room A');
   await pressButton(page, 'Create event');
   await expect(locateText(page, 'Interview')).toBeVisible();

@@ -171,4 +171,11 @@ export async function seedEvents(context: ServerContext): Promise<void> {
   }
   for (const demoEvent of DEMO_EVENTS)
     await seedEvent(context, demoEvent, roomIds.get(demoEvent.room));
+
+  // The invitations and answers are a week old.
+  await context.db
+    .updateTable('notifications')
+    .set({ isRead: true })
+    .where('category', '=', 'schedule')
+    .execute();
 }

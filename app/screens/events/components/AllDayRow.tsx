@@ -8,6 +8,8 @@ import { useTranslation } from '@/src/i18n';
 import { EventBlock } from './EventBlock';
 import { GutterLabel } from './GutterLabel';
 
+const MIN_BAR_HEIGHT = 30;
+
 /** One bar per event, across the dates that it covers. */
 export function AllDayRow({
   dates,
@@ -36,6 +38,7 @@ export function AllDayRow({
               isCompact={dates.length > 1}
               lineCount={1}
               style={{
+                minHeight: MIN_BAR_HEIGHT,
                 marginStart: `${coverage.indexOf(true) * columnPercent}%`,
                 width: `${coverage.filter(Boolean).length * columnPercent}%`,
               }}

@@ -89,6 +89,6 @@ const styles = StyleSheet.create({
   },
   compactBlock: { paddingStart: 2, paddingEnd: 0, borderStartWidth: 2, borderRadius: 4 },
   title: { flexShrink: 1 },
-  compactTitle: { fontSize: 10 },
+  compactTitle: { fontSize: 10, lineHeight: 13 },
   declinedTitle: { textDecorationLine: 'line-through' },
 });
