@@ -4,8 +4,8 @@ import { matchesAnyId } from '../../db/expressions.js';
 import { ForbiddenError } from '../../http/errors.js';
 import { announceResponse } from './notifications.js';
 import { getEvent, listScopedOccurrences } from './queries.js';
-import type { CalendarEvent, EventScope, ResponseChange } from './schemas.js';
 import { lockSchedule } from './scheduleLock.js';
+import type { CalendarEvent, EventScope, ResponseChange } from './schemas.js';
 
 /** Sets the participants to the caller, who owns the events, and `attendeeIds`. Responses are kept. */
 export async function replaceParticipants(

@@ -16,8 +16,8 @@ import {
 } from './occurrences.js';
 import { replaceParticipants, resetResponses } from './participants.js';
 import { getEvent, listScopedOccurrences, type Occurrence } from './queries.js';
-import type { CalendarEvent, EventChanges, EventScope, EventTime, NewEvent } from './schemas.js';
 import { lockSchedule } from './scheduleLock.js';
+import type { CalendarEvent, EventChanges, EventScope, EventTime, NewEvent } from './schemas.js';
 
 interface EventSelection {
   event: CalendarEvent;
