@@ -38,7 +38,7 @@ test('event form', async ({ launchApp, saveScreenshot, t }) => {
   await saveScreenshot(page, 'schedule-form');
   await pressButton(page, t('rooms.room'));
   await saveScreenshot(page, 'schedule-room-picker');
-  await pressRow(page.getByRole('dialog'), t('common.choose'));
+  await pressRow(page.getByRole('dialog'), t('rooms.choose'));
   await page.getByText(t('reminders.denied')).scrollIntoViewIfNeeded();
   await saveScreenshot(page, 'schedule-reminder-denied');
   await pressButton(page, t('events.form.create'));

@@ -17,7 +17,7 @@ interface MinuteRange {
   endMinute: number;
 }
 
-export interface EventBlockLayout<Item> extends MinuteRange {
+interface EventBlockLayout<Item> extends MinuteRange {
   event: Item;
   columnIndex: number;
   columnCount: number;

@@ -17,7 +17,7 @@ import { applyEventWrites, isEventUnsent, type PendingEvent } from './pendingEve
 
 const MAX_TIMESTAMP = '9999-12-31T00:00:00.000Z';
 
-export interface WeekEvents extends Omit<QueryState<unknown>, 'data'> {
+interface WeekEvents extends Omit<QueryState<unknown>, 'data'> {
   /** Until the week has loaded, only what the outbox holds. */
   events: PendingEvent[];
   isLoaded: boolean;

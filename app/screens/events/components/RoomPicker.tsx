@@ -80,7 +80,7 @@ export function RoomPicker({ values, editedEventId, onChange }: RoomPickerProps)
               {room.busyTimes.some((busyTime) =>
                 isOverlapping(busyTime, getLocalRange(values)),
               ) && <Tag tone="danger" label={t('rooms.busy')} />}
-              <Button isCompact label={t('common.choose')} onPress={() => chooseRoom(room)} />
+              <Button isCompact label={t('rooms.choose')} onPress={() => chooseRoom(room)} />
             </>
           }
         />
