@@ -9,6 +9,7 @@ import { circlesFeature } from './screens/circles';
 import { departmentsFeature } from './screens/departments';
 import { employeeRecordsFeature } from './screens/employeeRecords';
 import { equipmentFeature } from './screens/equipment';
+import { eventsFeature } from './screens/events';
 import { hrFeature } from './screens/hr';
 import { mediaFeature } from './screens/media';
 import { membersFeature } from './screens/members';
@@ -20,6 +21,7 @@ import { outboxFeature } from './screens/outbox';
 import { payrollFeature } from './screens/payroll';
 import { recruitmentFeature } from './screens/recruitment';
 import { redPacketsFeature } from './screens/redPackets';
+import { roomsFeature } from './screens/rooms';
 import { settingsFeature } from './screens/settings';
 import { tasksFeature } from './screens/tasks';
 import { walletFeature } from './screens/wallet';
@@ -35,6 +37,7 @@ export const APP_FEATURES: AppFeature[] = [
   departmentsFeature,
   employeeRecordsFeature,
   equipmentFeature,
+  eventsFeature,
   hrFeature,
   mediaFeature,
   membersFeature,
@@ -46,6 +49,7 @@ export const APP_FEATURES: AppFeature[] = [
   payrollFeature,
   recruitmentFeature,
   redPacketsFeature,
+  roomsFeature,
   settingsFeature,
   tasksFeature,
   walletFeature,

@@ -14,6 +14,7 @@ import type { CirclesParamList } from '../screens/circles';
 import type { DepartmentsParamList } from '../screens/departments';
 import type { EmployeeRecordsParamList } from '../screens/employeeRecords';
 import type { EquipmentParamList } from '../screens/equipment';
+import type { EventsParamList } from '../screens/events';
 import type { HrParamList } from '../screens/hr';
 import type { MediaParamList } from '../screens/media';
 import type { MembersParamList } from '../screens/members';
@@ -25,6 +26,7 @@ import type { OutboxParamList } from '../screens/outbox';
 import type { PayrollParamList } from '../screens/payroll';
 import type { RecruitmentParamList } from '../screens/recruitment';
 import type { RedPacketsParamList } from '../screens/redPackets';
+import type { RoomsParamList } from '../screens/rooms';
 import type { SettingsParamList } from '../screens/settings';
 import type { TasksParamList } from '../screens/tasks';
 import type { WalletParamList } from '../screens/wallet';
@@ -51,6 +53,7 @@ export type RootStackParamList = ShellParamList &
   DepartmentsParamList &
   EmployeeRecordsParamList &
   EquipmentParamList &
+  EventsParamList &
   HrParamList &
   MediaParamList &
   MembersParamList &
@@ -62,6 +65,7 @@ export type RootStackParamList = ShellParamList &
   PayrollParamList &
   RecruitmentParamList &
   RedPacketsParamList &
+  RoomsParamList &
   SettingsParamList &
   TasksParamList &
   WalletParamList;

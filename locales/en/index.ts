@@ -10,6 +10,7 @@ import circles from './circles.json';
 import common from './common.json';
 import departments from './departments.json';
 import equipment from './equipment.json';
+import events from './events.json';
 import hr from './hr.json';
 import markdown from './markdown.json';
 import media from './media.json';
@@ -24,6 +25,8 @@ import payroll from './payroll.json';
 import records from './records.json';
 import recruitment from './recruitment.json';
 import redPackets from './redPackets.json';
+import reminders from './reminders.json';
+import rooms from './rooms.json';
 import settings from './settings.json';
 import tasks from './tasks.json';
 import wallet from './wallet.json';
@@ -41,6 +44,7 @@ export const en = {
   common,
   departments,
   equipment,
+  events,
   hr,
   markdown,
   media,
@@ -55,6 +59,8 @@ export const en = {
   records,
   recruitment,
   redPackets,
+  reminders,
+  rooms,
   settings,
   tasks,
   wallet,

@@ -8,6 +8,7 @@ import { seedDepartments } from './departments.js';
 import { seedEmployeeRecords } from './employeeRecords.js';
 import { seedEmployees } from './employees.js';
 import { seedEquipment } from './equipment.js';
+import { seedEvents } from './events.js';
 import { seedNotes } from './notes.js';
 import { seedOrgs } from './orgs.js';
 import { seedPayroll } from './payroll.js';
@@ -29,6 +30,7 @@ const SEEDERS = [
   seedEmployeeRecords,
   seedRecruitment,
   seedEquipment,
+  seedEvents,
   seedPayroll,
   seedRedPackets,
   seedWallet,

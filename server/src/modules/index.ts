@@ -10,6 +10,7 @@ import { devicesModule } from './devices/index.js';
 import { employeeRecordsModule } from './employeeRecords/index.js';
 import { employeesModule } from './employees/index.js';
 import { equipmentModule } from './equipment/index.js';
+import { eventsModule } from './events/index.js';
 import { mediaModule } from './media/index.js';
 import { membersModule } from './members/index.js';
 import { notesModule } from './notes/index.js';
@@ -18,6 +19,8 @@ import { orgsModule } from './orgs/index.js';
 import { payrollModule } from './payroll/index.js';
 import { recruitmentModule } from './recruitment/index.js';
 import { redPacketsModule } from './redPackets/index.js';
+import { remindersModule } from './reminders/index.js';
+import { roomsModule } from './rooms/index.js';
 import type { ServerModule } from './serverModule.js';
 import { systemModule } from './system/index.js';
 import { tasksModule } from './tasks/index.js';
@@ -37,6 +40,7 @@ export const serverModules: ServerModule[] = [
   employeeRecordsModule,
   employeesModule,
   equipmentModule,
+  eventsModule,
   mediaModule,
   membersModule,
   notesModule,
@@ -45,6 +49,8 @@ export const serverModules: ServerModule[] = [
   payrollModule,
   recruitmentModule,
   redPacketsModule,
+  remindersModule,
+  roomsModule,
   systemModule,
   tasksModule,
   usersModule,

@@ -17,6 +17,10 @@ export const addTagTypes = [
   "performance-records",
   "employees",
   "equipment",
+  "events",
+  "rooms",
+  "room-bookings",
+  "busy-members",
   "notes",
   "notifications",
   "notification-settings",
@@ -885,6 +889,120 @@ const injectedRtkApi = api
         }),
         providesTags: ["equipment"],
       }),
+      listEvents: build.query<ListEventsApiResponse, ListEventsApiArg>({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/events`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            from: queryArg["from"],
+            to: queryArg.to,
+          },
+        }),
+        providesTags: ["events", "rooms"],
+      }),
+      createEvent: build.mutation<CreateEventApiResponse, CreateEventApiArg>({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/events`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["events", "room-bookings"],
+      }),
+      getEvent: build.query<GetEventApiResponse, GetEventApiArg>({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/events/${queryArg.eventId}`,
+        }),
+        providesTags: ["events", "rooms"],
+      }),
+      updateEvent: build.mutation<UpdateEventApiResponse, UpdateEventApiArg>({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/events/${queryArg.eventId}`,
+          method: "PATCH",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["events", "room-bookings"],
+      }),
+      deleteEvent: build.mutation<DeleteEventApiResponse, DeleteEventApiArg>({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/events/${queryArg.eventId}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["events", "room-bookings"],
+      }),
+      respondToEvent: build.mutation<
+        RespondToEventApiResponse,
+        RespondToEventApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/events/${queryArg.eventId}/response`,
+          method: "PUT",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["events"],
+      }),
+      exportEvent: build.query<ExportEventApiResponse, ExportEventApiArg>({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/events/${queryArg.eventId}/ics`,
+        }),
+        providesTags: ["events"],
+      }),
+      updateFollowingEvents: build.mutation<
+        UpdateFollowingEventsApiResponse,
+        UpdateFollowingEventsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/events/${queryArg.eventId}/following`,
+          method: "PATCH",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["events", "room-bookings"],
+      }),
+      deleteFollowingEvents: build.mutation<
+        DeleteFollowingEventsApiResponse,
+        DeleteFollowingEventsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/events/${queryArg.eventId}/following`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["events", "room-bookings"],
+      }),
+      respondToFollowingEvents: build.mutation<
+        RespondToFollowingEventsApiResponse,
+        RespondToFollowingEventsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/events/${queryArg.eventId}/following/response`,
+          method: "PUT",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["events"],
+      }),
+      exportFollowingEvents: build.query<
+        ExportFollowingEventsApiResponse,
+        ExportFollowingEventsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/events/${queryArg.eventId}/following/ics`,
+        }),
+        providesTags: ["events"],
+      }),
+      listBusyMembers: build.query<
+        ListBusyMembersApiResponse,
+        ListBusyMembersApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/busy-members`,
+          params: {
+            userIds: queryArg.userIds,
+            from: queryArg["from"],
+            to: queryArg.to,
+            excludedEventId: queryArg.excludedEventId,
+          },
+        }),
+        providesTags: ["busy-members"],
+      }),
       uploadFile: build.mutation<UploadFileApiResponse, UploadFileApiArg>({
         query: (queryArg) => ({
           url: `/files`,
@@ -1433,6 +1551,66 @@ const injectedRtkApi = api
           method: "POST",
         }),
         invalidatesTags: ["red-packets", "wallet"],
+      }),
+      listReminders: build.query<ListRemindersApiResponse, ListRemindersApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/me/reminders`,
+            params: {
+              cursor: queryArg.cursor,
+              limit: queryArg.limit,
+            },
+          }),
+          providesTags: ["events", "rooms"],
+        },
+      ),
+      listRooms: build.query<ListRoomsApiResponse, ListRoomsApiArg>({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/rooms`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["rooms"],
+      }),
+      createRoom: build.mutation<CreateRoomApiResponse, CreateRoomApiArg>({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/rooms`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["rooms"],
+      }),
+      updateRoom: build.mutation<UpdateRoomApiResponse, UpdateRoomApiArg>({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/rooms/${queryArg.roomId}`,
+          method: "PATCH",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["rooms"],
+      }),
+      deleteRoom: build.mutation<DeleteRoomApiResponse, DeleteRoomApiArg>({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/rooms/${queryArg.roomId}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["rooms"],
+      }),
+      listRoomBookings: build.query<
+        ListRoomBookingsApiResponse,
+        ListRoomBookingsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/room-bookings`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            from: queryArg["from"],
+            to: queryArg.to,
+          },
+        }),
+        providesTags: ["room-bookings"],
       }),
       getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
         query: () => ({ url: `/health` }),
@@ -2350,6 +2528,150 @@ export type ListEquipmentEventsApiArg = {
   cursor?: string;
   limit?: number;
 };
+export type ListEventsApiResponse = /** status 200 Success */ {
+  items: CalendarEvent[];
+  nextCursor: string | null;
+};
+export type ListEventsApiArg = {
+  orgId: string;
+  cursor?: string;
+  limit?: number;
+  /** All-day events are compared with its local date and time. */
+  from?: string;
+  /** All-day events are compared with its local date and time. */
+  to?: string;
+};
+export type CreateEventApiResponse = /** status 201 Success */ CalendarEvent;
+export type CreateEventApiArg = {
+  orgId: string;
+  body: {
+    title: string;
+    startAt?: string;
+    endAt?: string;
+    allDay?: {
+      startDate: string;
+      endDate: string;
+    } | null;
+    attendeeIds?: string[];
+    roomId?: string | null;
+    location?: string | null;
+    remindMinutes?: number | null;
+    recurrence?: {
+      /** The id of a later occurrence is the UUIDv5 of its index in this namespace. */
+      seriesId?: string;
+      frequency: RecurrenceFrequency;
+      /** The last date on which an occurrence may start. */
+      until: string;
+    } | null;
+    id?: string;
+    /** The zone in which the event repeats. Defaults to that of the org. */
+    timeZone?: string;
+  };
+};
+export type GetEventApiResponse = /** status 200 Success */ CalendarEvent;
+export type GetEventApiArg = {
+  orgId: string;
+  eventId: string;
+};
+export type UpdateEventApiResponse = /** status 200 Success */ CalendarEvent;
+export type UpdateEventApiArg = {
+  orgId: string;
+  eventId: string;
+  body: {
+    title?: string;
+    startAt?: string;
+    endAt?: string;
+    allDay?: {
+      startDate: string;
+      endDate: string;
+    } | null;
+    attendeeIds?: string[];
+    roomId?: string | null;
+    location?: string | null;
+    remindMinutes?: number | null;
+    recurrence?: {
+      /** The id of a later occurrence is the UUIDv5 of its index in this namespace. */
+      seriesId?: string;
+      frequency: RecurrenceFrequency;
+      /** The last date on which an occurrence may start. */
+      until: string;
+    } | null;
+  };
+};
+export type DeleteEventApiResponse = unknown;
+export type DeleteEventApiArg = {
+  orgId: string;
+  eventId: string;
+};
+export type RespondToEventApiResponse = /** status 200 Success */ CalendarEvent;
+export type RespondToEventApiArg = {
+  orgId: string;
+  eventId: string;
+  body: {
+    response: "accepted" | "declined";
+  };
+};
+export type ExportEventApiResponse = /** status 200 Success */ string;
+export type ExportEventApiArg = {
+  orgId: string;
+  eventId: string;
+};
+export type UpdateFollowingEventsApiResponse =
+  /** status 200 Success */ CalendarEvent;
+export type UpdateFollowingEventsApiArg = {
+  orgId: string;
+  eventId: string;
+  body: {
+    title?: string;
+    startAt?: string;
+    endAt?: string;
+    allDay?: {
+      startDate: string;
+      endDate: string;
+    } | null;
+    attendeeIds?: string[];
+    roomId?: string | null;
+    location?: string | null;
+    remindMinutes?: number | null;
+    recurrence?: {
+      /** The id of a later occurrence is the UUIDv5 of its index in this namespace. */
+      seriesId?: string;
+      frequency: RecurrenceFrequency;
+      /** The last date on which an occurrence may start. */
+      until: string;
+    } | null;
+  };
+};
+export type DeleteFollowingEventsApiResponse = unknown;
+export type DeleteFollowingEventsApiArg = {
+  orgId: string;
+  eventId: string;
+};
+export type RespondToFollowingEventsApiResponse =
+  /** status 200 Success */ CalendarEvent;
+export type RespondToFollowingEventsApiArg = {
+  orgId: string;
+  eventId: string;
+  body: {
+    response: "accepted" | "declined";
+  };
+};
+export type ExportFollowingEventsApiResponse = /** status 200 Success */ string;
+export type ExportFollowingEventsApiArg = {
+  orgId: string;
+  eventId: string;
+};
+export type ListBusyMembersApiResponse = /** status 200 Success */ {
+  userIds: string[];
+};
+export type ListBusyMembersApiArg = {
+  orgId: string;
+  userIds: string;
+  from: string;
+  to: string;
+  /** An event that the caller owns. */
+  excludedEventId?: string;
+};
 export type UploadFileApiResponse = /** status 201 Success */ Attachment;
 export type UploadFileApiArg = {
   body: {
@@ -2816,6 +3138,57 @@ export type ClaimRedPacketApiResponse = /** status 201 Success */ {
 export type ClaimRedPacketApiArg = {
   orgId: string;
   redPacketId: string;
+};
+export type ListRemindersApiResponse = /** status 200 Success */ {
+  items: EventSummary[];
+  nextCursor: string | null;
+};
+export type ListRemindersApiArg = {
+  cursor?: string;
+  limit?: number;
+};
+export type ListRoomsApiResponse = /** status 200 Success */ {
+  items: Room[];
+  nextCursor: string | null;
+};
+export type ListRoomsApiArg = {
+  orgId: string;
+  cursor?: string;
+  limit?: number;
+};
+export type CreateRoomApiResponse = /** status 201 Success */ Room;
+export type CreateRoomApiArg = {
+  orgId: string;
+  body: {
+    name: string;
+    capacity: number;
+    id?: string;
+  };
+};
+export type UpdateRoomApiResponse = /** status 200 Success */ Room;
+export type UpdateRoomApiArg = {
+  orgId: string;
+  roomId: string;
+  body: {
+    name?: string;
+    capacity?: number;
+  };
+};
+export type DeleteRoomApiResponse = unknown;
+export type DeleteRoomApiArg = {
+  orgId: string;
+  roomId: string;
+};
+export type ListRoomBookingsApiResponse = /** status 200 Success */ {
+  items: RoomBooking[];
+  nextCursor: string | null;
+};
+export type ListRoomBookingsApiArg = {
+  orgId: string;
+  cursor?: string;
+  limit?: number;
+  from: string;
+  to: string;
 };
 export type GetHealthApiResponse = /** status 200 Success */ {
   status: string;
@@ -3395,6 +3768,42 @@ export type EquipmentEvent = {
   actor: UserSummary;
   at: string;
 };
+export type RecurrenceFrequency = "daily" | "weekly" | "monthly";
+export type EventResponse = "pending" | "accepted" | "declined";
+export type CalendarEvent = {
+  id: string;
+  orgId: string;
+  title: string;
+  startAt: string;
+  endAt: string;
+  allDay: {
+    startDate: string;
+    endDate: string;
+  } | null;
+  roomName: string | null;
+  location: string | null;
+  remindMinutes: number | null;
+  recurrence: {
+    /** The id of a later occurrence is the UUIDv5 of its index in this namespace. */
+    seriesId: string;
+    frequency: RecurrenceFrequency;
+    /** The last date on which an occurrence may start. */
+    until: string;
+  } | null;
+  occurrenceIndex: number;
+  ownResponse: EventResponse;
+  ownerId: string;
+  owner: UserSummary;
+  timeZone: string;
+  roomId: string | null;
+  /** Never includes the owner. */
+  attendeeIds: string[];
+  attendees: {
+    user: UserSummary;
+    response: EventResponse;
+  }[];
+  canEdit: boolean;
+};
 export type Member = {
   id: string;
   displayName: string;
@@ -3599,6 +4008,42 @@ export type RedPacketDetail = {
   claims: RedPacketClaim[];
   refundedCents: number;
 };
+export type EventSummary = {
+  id: string;
+  orgId: string;
+  title: string;
+  startAt: string;
+  endAt: string;
+  allDay: {
+    startDate: string;
+    endDate: string;
+  } | null;
+  roomName: string | null;
+  location: string | null;
+  remindMinutes: number | null;
+  recurrence: {
+    /** The id of a later occurrence is the UUIDv5 of its index in this namespace. */
+    seriesId: string;
+    frequency: RecurrenceFrequency;
+    /** The last date on which an occurrence may start. */
+    until: string;
+  } | null;
+  occurrenceIndex: number;
+  ownResponse: EventResponse;
+};
+export type Room = {
+  id: string;
+  orgId: string;
+  name: string;
+  capacity: number;
+};
+export type RoomBooking = {
+  roomId: string;
+  startAt: string;
+  endAt: string;
+  /** Null unless the caller can read the event. */
+  eventId: string | null;
+};
 export type TaskStatus = "open" | "done" | "cancelled";
 export type Task = {
   id: string;
@@ -3779,6 +4224,18 @@ export const {
   useUpdateEquipmentItemMutation,
   useDeleteEquipmentItemMutation,
   useListEquipmentEventsQuery,
+  useListEventsQuery,
+  useCreateEventMutation,
+  useGetEventQuery,
+  useUpdateEventMutation,
+  useDeleteEventMutation,
+  useRespondToEventMutation,
+  useExportEventQuery,
+  useUpdateFollowingEventsMutation,
+  useDeleteFollowingEventsMutation,
+  useRespondToFollowingEventsMutation,
+  useExportFollowingEventsQuery,
+  useListBusyMembersQuery,
   useUploadFileMutation,
   useDownloadFileQuery,
   useDownloadThumbnailQuery,
@@ -3837,6 +4294,12 @@ export const {
   useCreateRedPacketMutation,
   useGetRedPacketQuery,
   useClaimRedPacketMutation,
+  useListRemindersQuery,
+  useListRoomsQuery,
+  useCreateRoomMutation,
+  useUpdateRoomMutation,
+  useDeleteRoomMutation,
+  useListRoomBookingsQuery,
   useGetHealthQuery,
   useListTasksQuery,
   useCreateTaskMutation,

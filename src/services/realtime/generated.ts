@@ -19,6 +19,8 @@ export interface components {
         /** @enum {string} */
         EquipmentStatus: "available" | "issued" | "repair" | "retired";
         /** @enum {string} */
+        RecurrenceFrequency: "daily" | "weekly" | "monthly";
+        /** @enum {string} */
         Role: "admin" | "editor" | "member";
         /** @enum {string} */
         NotificationCategory: "messages" | "tasks" | "approvals" | "news" | "circles" | "attendance" | "wallet" | "schedule" | "organization";
@@ -524,6 +526,55 @@ export interface components {
             /** Format: date-time */
             at: string;
         };
+        CalendarEvent: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            orgId: string;
+            title: string;
+            /** Format: date-time */
+            startAt: string;
+            /** Format: date-time */
+            endAt: string;
+            allDay: {
+                /** Format: date */
+                startDate: string;
+                /** Format: date */
+                endDate: string;
+            } | null;
+            roomName: string | null;
+            location: string | null;
+            remindMinutes: number | null;
+            recurrence: {
+                /**
+                 * Format: uuid
+                 * @description The id of a later occurrence is the UUIDv5 of its index in this namespace.
+                 */
+                seriesId: string;
+                frequency: components["schemas"]["RecurrenceFrequency"];
+                /**
+                 * Format: date
+                 * @description The last date on which an occurrence may start.
+                 */
+                until: string;
+            } | null;
+            occurrenceIndex: number;
+            ownResponse: components["schemas"]["EventResponse"];
+            /** Format: uuid */
+            ownerId: string;
+            owner: components["schemas"]["UserSummary"];
+            timeZone: string;
+            roomId: string | null;
+            /** @description Never includes the owner. */
+            attendeeIds: string[];
+            attendees: {
+                user: components["schemas"]["UserSummary"];
+                response: components["schemas"]["EventResponse"];
+            }[];
+            canEdit: boolean;
+        };
+        /** @enum {string} */
+        EventResponse: "pending" | "accepted" | "declined";
         Member: {
             /** Format: uuid */
             id: string;
@@ -745,6 +796,59 @@ export interface components {
             at: string;
             /** @description Among the claims so far, unless all are equal. */
             isLargest: boolean;
+        };
+        EventSummary: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            orgId: string;
+            title: string;
+            /** Format: date-time */
+            startAt: string;
+            /** Format: date-time */
+            endAt: string;
+            allDay: {
+                /** Format: date */
+                startDate: string;
+                /** Format: date */
+                endDate: string;
+            } | null;
+            roomName: string | null;
+            location: string | null;
+            remindMinutes: number | null;
+            recurrence: {
+                /**
+                 * Format: uuid
+                 * @description The id of a later occurrence is the UUIDv5 of its index in this namespace.
+                 */
+                seriesId: string;
+                frequency: components["schemas"]["RecurrenceFrequency"];
+                /**
+                 * Format: date
+                 * @description The last date on which an occurrence may start.
+                 */
+                until: string;
+            } | null;
+            occurrenceIndex: number;
+            ownResponse: components["schemas"]["EventResponse"];
+        };
+        Room: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            orgId: string;
+            name: string;
+            capacity: number;
+        };
+        RoomBooking: {
+            /** Format: uuid */
+            roomId: string;
+            /** Format: date-time */
+            startAt: string;
+            /** Format: date-time */
+            endAt: string;
+            /** @description Null unless the caller can read the event. */
+            eventId: string | null;
         };
         Task: {
             /** Format: uuid */
