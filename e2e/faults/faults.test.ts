@@ -44,6 +44,14 @@ describe.each(SEEDS)('after the faults of seed %i', (seed) => {
     expect(listSortedTexts(posts)).toEqual(run.postTexts.toSorted());
   });
 
+  it('has applied every payment exactly once, to both sides', async () => {
+    const wallets = await Promise.all(
+      run.phones.map(({ user }) => user.client.get(`/orgs/${run.group.orgId}/wallet`)),
+    );
+
+    expect(wallets.map(({ data }) => data.balanceCents)).toEqual(run.balancesCents);
+  });
+
   it('has the messages of a fresh fetch on every phone', async () => {
     for (const phone of run.phones) {
       const messages = await fetchMessages(phone);

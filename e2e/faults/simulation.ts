@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { setTimeout as waitForTimeout } from 'node:timers/promises';
 import { waitFor } from '@testing-library/react-native';
 import { create as createAxiosInstance } from 'axios';
@@ -7,16 +8,19 @@ import { createPost } from '@/src/features/circles/postWrites';
 import { selectIsOnline } from '@/src/features/connection/connectionSlice';
 import { selectOutboxEntries } from '@/src/features/outbox/outboxSlice';
 import { retryEntry } from '@/src/features/outbox/outboxStorage';
+import { api } from '@/src/services/api/generated';
 import { startSimulatedPhone } from './simulatedPhone';
 
 export const SETTLING_OPTIONS = { timeout: 60_000, interval: 200 };
 const PHONE_COUNT = 3;
+const PAYMENT_CENTS = 100;
 const MAX_STEP_DELAY_MS = 40;
 
 /** Each run has this many steps of each action, in an order that its seed decides. */
 const STEP_COUNTS = {
   sendMessage: 30,
   createPost: 10,
+  payNextUser: 4,
   dropConnections: 3,
   dropNextResponse: 5,
   signalNetwork: 15,
@@ -24,6 +28,27 @@ const STEP_COUNTS = {
   terminateDatabaseConnections: 1,
   killServer: 1,
 };
+
+/** Wallet actions bypass the outbox, so this repeats one as a user does after an error. */
+function retryMutation(phone, endpoint, args) {
+  return waitFor(async () => {
+    const { data, error } = await phone.store.dispatch(endpoint.initiate(args));
+    if (!data && error.code !== 'already_exists') throw new Error(JSON.stringify(error));
+  }, SETTLING_OPTIONS);
+}
+
+async function payAndConfirm(orgId, payer, payee) {
+  const id = randomUUID();
+  await retryMutation(payer, api.endpoints.createTransfer, {
+    orgId,
+    body: { id, kind: 'pay', counterpartyId: payee.user.id, amountCents: PAYMENT_CENTS },
+  });
+  await retryMutation(payee, api.endpoints.setTransferState, {
+    orgId,
+    entryId: id,
+    body: { state: 'confirmed' },
+  });
+}
 
 const ACTIONS = {
   async sendMessage(run, phone, text) {
@@ -34,6 +59,13 @@ const ACTIONS = {
     // Not awaited: an online write resolves with its answer, and the next fault should precede that.
     phone.store.dispatch(createPost(run.group.orgId, { text, imageUrls: [] }));
     run.postTexts.push(text);
+  },
+  payNextUser({ group, phones, payments, balancesCents }, payer) {
+    const payerIndex = phones.indexOf(payer);
+    const payeeIndex = (payerIndex + 1) % PHONE_COUNT;
+    payments.push(payAndConfirm(group.orgId, payer, phones[payeeIndex]));
+    balancesCents[payerIndex] -= PAYMENT_CENTS;
+    balancesCents[payeeIndex] += PAYMENT_CENTS;
   },
   dropConnections: (_run, phone) => phone.proxy.dropConnections(),
   dropNextResponse: (_run, phone) => phone.proxy.dropNextResponse(),
@@ -87,7 +119,15 @@ export async function runSimulation(server, seed) {
   const phones = await Promise.all(
     users.map((user) => startSimulatedPhone(server.url, user, group)),
   );
-  const run = { server, group, phones, messageTexts: [], postTexts: [] };
+  const run = {
+    server,
+    group,
+    phones,
+    messageTexts: [],
+    postTexts: [],
+    payments: [],
+    balancesCents: phones.map(() => 0),
+  };
 
   for (const [index, { action, phoneIndex, delayMs }] of generateSteps(seed).entries()) {
     await ACTIONS[action](run, phones[phoneIndex], `Step ${index}`);
@@ -95,5 +135,6 @@ export async function runSimulation(server, seed) {
   }
   for (const phone of phones) phone.signalNetwork();
   for (const phone of phones) await waitUntilSent(phone);
+  await Promise.all(run.payments);
   return run;
 }

@@ -1,8 +1,10 @@
 import { expect, it } from 'vitest';
 import { addDevice, connectSocket, createClient, createUser } from '../support/clients.js';
+import { postRecord } from '../support/hr.js';
 import { uploadPhoto } from '../support/media.js';
 import { createOrgWithMembers } from '../support/orgs.js';
 import { setUpTestServer } from '../support/testServer.js';
+import { createConfirmedPayment, createTransfer, listBalances } from '../support/wallet.js';
 
 const CODE = '123456';
 const server = setUpTestServer({ generateSignInCode: () => CODE });
@@ -120,6 +122,25 @@ it('shows a remaining record under "Deleted user"', async () => {
   expect((await admin.get(`${org.path}/circle-posts`)).body.items).toMatchObject([
     { text: 'Goodbye', author: { displayName: 'Deleted user' } },
   ]);
+});
+
+it("changes nobody else's balance", async () => {
+  const { org, admin, member, otherMember } = await createOrgWithMembers(server);
+  await createConfirmedPayment(org, member, admin, 500);
+  await createTransfer(org, otherMember, member);
+
+  await deleteAccount(member);
+
+  expect(await listBalances(org, [admin, otherMember])).toEqual([500, 0]);
+});
+
+it("gives the user's holdings to the owner", async () => {
+  const { org, admin, member } = await createOrgWithMembers(server);
+  const item = await postRecord({ org, admin }, 'equipment', { name: 'Key', holderId: member.id });
+
+  await deleteAccount(member);
+
+  expect((await admin.get(item.path)).body.holderId).toBe(admin.id);
 });
 
 it('refuses to reinstate the membership of a deleted account', async () => {

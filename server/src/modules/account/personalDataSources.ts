@@ -93,6 +93,12 @@ export function listOrgSources({ db, orgId, userId }: MemberContext): DataSource
         .where('publishedAt', 'is not', null),
       ['month'],
     ),
+    events: readRows(
+      db
+        .selectFrom('events')
+        .select(['title', 'location', 'startAt', 'endAt'])
+        .where((row) => row.and({ orgId, ownerId: userId })),
+    ),
     trainingRecords: readRows(
       db
         .selectFrom('trainingRecords')
