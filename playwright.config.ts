@@ -34,6 +34,12 @@ export default defineConfig({
       testDir: 'e2e/screenshots',
       use: { deviceScaleFactor: 1.5, ...use },
     })),
+    {
+      name: 'screenshots-states',
+      testDir: 'e2e/states',
+      fullyParallel: true,
+      dependencies: ['screenshots-light'],
+    },
   ],
   webServer: [
     {

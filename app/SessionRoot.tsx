@@ -11,6 +11,7 @@ import { ServicesContext } from '@/src/hooks/useServices';
 import { ColorSchemeContext, useThemeColors } from '@/src/hooks/useTheme';
 import { LocalizationProvider } from '@/src/i18n';
 import { useAppSelector } from '@/src/store/hooks';
+import { navigationRef } from './navigation/navigationRef';
 import { RootNavigator } from './navigation/RootNavigator';
 import { LockGate } from './screens/appLock/LockGate';
 
@@ -38,6 +39,7 @@ function ThemedNavigation(): ReactElement {
     // An open sheet may read the current org, so nothing below may outlive the user's last org.
     <NavigationContainer
       key={String(hasOrg)}
+      ref={navigationRef}
       theme={{ ...baseTheme, colors: { ...baseTheme.colors, background } }}
     >
       <FeedbackProvider>

@@ -3,6 +3,7 @@ import { create as createAxiosInstance } from 'axios';
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import { App } from '@/app/App';
+import { navigationRef } from '@/app/navigation/navigationRef';
 import { SchematicMap } from '@/src/services/device/SchematicMap';
 import type { DeviceServices } from '@/src/services/device/types';
 import { createSocketIoClient } from '@/src/services/realtime/socketIoClient';
@@ -42,5 +43,8 @@ const device: DeviceServices = {
   SafeAreaProvider: PhoneFrame,
 };
 const defaultServerUrl = getPreviewSetting('server') ?? 'http://localhost:4000';
+
+// The screenshot run reads and sets the current screen through this.
+Object.assign(window, { navigationRef });
 
 registerRootComponent(() => createElement(App, { device, defaultServerUrl }));

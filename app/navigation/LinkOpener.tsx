@@ -8,8 +8,8 @@ import { formatServerAddress } from '@/src/features/session/serverAddress';
 import { useServices } from '@/src/hooks/useServices';
 import { useTranslation } from '@/src/i18n';
 import { useAppDispatch, useAppSelector } from '@/src/store/hooks';
+import { navigationRef } from './navigationRef';
 import type { ScreenDefinitions } from './types';
-import { useRootNavigation } from './useRootNavigation';
 
 function findRoute(
   screens: ScreenDefinitions,
@@ -23,7 +23,6 @@ function findRoute(
 
 /** Opens the pending link, after switching to its org. */
 export function LinkOpener({ screens }: { screens: ScreenDefinitions }): null {
-  const navigation = useRootNavigation();
   const dispatch = useAppDispatch();
   const { t } = useTranslation();
   const { showToast } = useFeedback();
@@ -37,7 +36,9 @@ export function LinkOpener({ screens }: { screens: ScreenDefinitions }): null {
     if (link.type === 'invite') {
       clearPendingLink();
       if (link.serverUrl === serverUrl) {
-        return navigation.dispatch(StackActions.push('JoinOrg', { inviteCode: link.inviteCode }));
+        return navigationRef.dispatch(
+          StackActions.push('JoinOrg', { inviteCode: link.inviteCode }),
+        );
       }
       return showToast(
         t('orgs.join.otherServer', { server: formatServerAddress(link.serverUrl) }),
@@ -50,7 +51,7 @@ export function LinkOpener({ screens }: { screens: ScreenDefinitions }): null {
 
     clearPendingLink();
     const route = isOwnOrg ? findRoute(screens, link.path) : undefined;
-    if (route) navigation.dispatch(StackActions.push(route.name, route.params));
+    if (route) navigationRef.dispatch(StackActions.push(route.name, route.params));
     else showToast(t('common.errors.not_found'), 'danger');
   });
 

@@ -10,7 +10,7 @@ export const test = baseTest.extend({
     const contexts = [];
     const pageErrors = [];
 
-    await provideFixture(async (user, settings = {}) => {
+    await provideFixture(async (user, settings = {}, configureContext?) => {
       const context = await browser.newContext();
       contexts.push(context);
       const credentials = user ? { userId: user.id, token: user.token } : null;
@@ -20,6 +20,8 @@ export const test = baseTest.extend({
         },
         JSON.stringify({ serverUrl: SERVER_URL, credentials }),
       );
+
+      await configureContext?.(context);
 
       const page = await context.newPage();
       page.on('pageerror', (error) => pageErrors.push(error.stack));

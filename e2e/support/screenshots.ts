@@ -2,13 +2,44 @@ import { expect } from '@playwright/test';
 import { createTranslator } from '../../src/i18n/translator';
 import { CONTROL_URL } from './addresses';
 import { pressButton, pressRow, selectTab, test as appTest } from './app';
+import { saveRecording } from './recordings';
 
 const TRANSITION_MS = 500;
+const sessionsByPage = new WeakMap();
+
+function readNavigationState() {
+  const { navigationRef } = window;
+  return {
+    route: navigationRef.getCurrentRoute(),
+    routeNames: navigationRef.getRootState().routeNames,
+  };
+}
 
 /** Adds `t`, in the variant's language, and `saveScreenshot(page, name)`. */
 export const test = appTest.extend({
   async t({ locale }, provideFixture) {
     await provideFixture(createTranslator(locale.startsWith('zh') ? 'zh' : 'en').t);
+  },
+
+  async launchApp({ launchApp }, provideFixture) {
+    await provideFixture(async (user, settings, configureContext) => {
+      const responses = {};
+      async function recordResponse(response) {
+        const request = response.request();
+        if (request.method() !== 'GET' || request.resourceType() !== 'xhr' || !response.ok())
+          return;
+        // The body is gone when the page has closed or reloaded meanwhile.
+        const body = await response.json().catch(() => undefined);
+        if (body) responses[new URL(response.url()).pathname] = body;
+      }
+
+      const page = await launchApp(user, settings, (context) => {
+        context.on('response', recordResponse);
+        return configureContext?.(context);
+      });
+      sessionsByPage.set(page, { user, responses });
+      return page;
+    });
   },
 
   async saveScreenshot({ t }, provideFixture, testInfo) {
@@ -20,6 +51,9 @@ export const test = appTest.extend({
         : expect(skeletons).toHaveCount(0));
       await page.waitForTimeout(TRANSITION_MS);
       await page.screenshot({ path: `screenshots/${variant}/${name}.png` });
+      if (variant !== 'light') return;
+      const navigationState = await page.evaluate(readNavigationState);
+      saveRecording(name, { ...sessionsByPage.get(page), ...navigationState });
     });
   },
 });

@@ -1,0 +1,17 @@
+import { act } from '@testing-library/react-native';
+import { navigationRef } from '@/app/navigation/navigationRef';
+import { advanceTime, createTestApp } from '@/dev/testing/testApp';
+import { readScreenRecordings } from '../support/recordings';
+
+// The test setup fails a test that logs a warning or an error.
+it.each(readScreenRecordings())('renders $route.name', async ({ route, responses }) => {
+  const app = createTestApp();
+  for (const [path, body] of Object.entries(responses)) app.api.setResponse(`GET ${path}`, body);
+  app.api.setResponse('PATCH /me', responses['/me']);
+  await app.launch();
+
+  await act(async () => navigationRef.navigate(route.name, route.params));
+  await advanceTime(1000);
+
+  expect(navigationRef.getCurrentRoute().name).toBe(route.name);
+});
