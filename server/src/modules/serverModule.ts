@@ -2,6 +2,7 @@ import type { MemberContext, ServerContext, UserContext } from '../context.js';
 import type { Route } from '../http/route.js';
 import type { QueuedJob, ScheduledJob } from '../jobs/job.js';
 import type { SocketEvent } from '../realtime/socketEvent.js';
+import type { BuiltInTemplate } from './approvals/builtInTemplates.js';
 import type { Departure, Holding } from './members/holdings.js';
 
 /** Decides whether the caller can read at least one of the records that reference an upload. */
@@ -23,9 +24,12 @@ export interface ServerModule {
   scheduledJobs?: ScheduledJob[];
   mediaAccessRules?: MediaAccessRule[];
   processEvents?: ProcessEvent[];
+  approvalTemplates?: BuiltInTemplate[];
   createSocketEvents?: (context: ServerContext) => SocketEvent[];
   /** Runs in the transaction that creates an org, as its creator. */
   onOrgCreated?: (context: MemberContext) => Promise<void>;
+  /** Runs under the org lock, before a change to the org's settings, memberships or departments. */
+  beforeOrgChange?: (context: MemberContext) => Promise<void>;
   /** What `onMembershipEnded` would transfer to a successor. */
   listHoldings?: (context: MemberContext, userId: string) => Promise<Holding[]>;
   /**

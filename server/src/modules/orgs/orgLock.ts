@@ -13,7 +13,9 @@ export async function lockOrg(context: MemberContext): Promise<MemberContext> {
     .where('id', '=', context.orgId)
     .forNoKeyUpdate()
     .execute();
-  return requireMemberContext(context, context.orgId);
+  const lockedContext = await requireMemberContext(context, context.orgId);
+  for (const module of context.modules) await module.beforeOrgChange?.(lockedContext);
+  return lockedContext;
 }
 
 export async function lockOrgAsAdmin(context: MemberContext): Promise<MemberContext> {
