@@ -1,5 +1,6 @@
 create type approval_state as enum ('pending', 'approved', 'rejected', 'withdrawn');
 create type approval_action_type as enum ('approve', 'reject', 'withdraw', 'reassign', 'escalate');
+create type approval_template_kind as enum ('leave', 'correction');
 
 create table approval_templates (
   id uuid primary key default gen_random_uuid(),
@@ -7,11 +8,15 @@ create table approval_templates (
   org_id uuid not null references orgs on delete cascade,
   name text not null,
   fields jsonb not null,
-  approver_chain uuid[] not null check (cardinality(approver_chain) > 0),
+  -- Each step is a user id or 'department_head'.
+  approver_chain text[] not null check (cardinality(approver_chain) > 0),
+  -- Null unless the template is built in.
+  kind approval_template_kind,
   is_archived boolean not null default false,
   -- Set by the first submission.
   is_used boolean not null default false,
-  unique (org_id, id)
+  unique (org_id, id),
+  unique (org_id, kind)
 );
 create index on approval_templates (org_id, is_archived, position);
 
@@ -20,8 +25,9 @@ create table approval_requests (
   org_id uuid not null,
   template_id uuid not null,
   requester_id uuid not null,
-  -- template_name, fields and approver_chain are copied from the template at submission.
+  -- These four columns are copied from the template at submission.
   template_name text not null,
+  template_kind approval_template_kind,
   fields jsonb not null,
   approver_chain uuid[] not null,
   field_values jsonb not null,
@@ -63,6 +69,3 @@ create table approval_actions (
 );
 create index on approval_actions (request_id, id);
 create index on approval_actions (org_id, user_id, at, id);
-
--- Finds the steps of former members without reading every pending request.
-create index memberships_former_index on memberships (org_id, user_id) where status = 'left';

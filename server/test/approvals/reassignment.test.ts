@@ -7,7 +7,7 @@ import {
   postDecision,
   submitRequest,
 } from '../support/affairs.js';
-import { addMember, createOrgWithMembers, updateMembership } from '../support/orgs.js';
+import { addMember, createOrgWithMembers } from '../support/orgs.js';
 import { setUpTestServer } from '../support/testServer.js';
 
 const server = setUpTestServer();
@@ -17,7 +17,7 @@ function postReassignment(admin, request, approver) {
 }
 
 function endMembership(org, user) {
-  return updateMembership(server, org, user, { status: 'left' });
+  return user.delete(`${org.path}/membership`).expect(204);
 }
 
 describe('a chain that names only the requester', () => {
@@ -102,11 +102,10 @@ describe('reassignment by an admin', () => {
 });
 
 describe('an approver who has left', () => {
-  it('is replaced once by the owner on parallel reads, without an approval', async () => {
-    const { org, admin, requester, firstApprover, request } = await createOrgWithRequest(server);
-    await endMembership(org, firstApprover);
+  it('is replaced by the owner, without an approval', async () => {
+    const { org, admin, firstApprover, request } = await createOrgWithRequest(server);
 
-    await Promise.all([admin, requester].map((user) => user.get(request.path)));
+    await endMembership(org, firstApprover);
 
     expect((await admin.get(request.path)).body).toMatchObject({
       state: 'pending',
@@ -116,13 +115,33 @@ describe('an approver who has left', () => {
     });
   });
 
-  it('is replaced by the scheduled job when nobody reads the request', async () => {
+  it('has their replacement notified', async () => {
     const { org, admin, firstApprover } = await createOrgWithRequest(server);
+
     await endMembership(org, firstApprover);
 
-    await server.runScheduledJob('escalate_orphaned_steps');
-
     expect(await listNotificationTitles(admin)).toContain('Rae Requester needs your approval');
+  });
+
+  it('keeps no request that is submitted while they leave', async () => {
+    const { org, admin, requester, firstApprover, template } = await createOrgWithRequest(server);
+
+    await Promise.all([
+      ...Array.from({ length: 5 }, () => submitRequest(requester, template)),
+      endMembership(org, firstApprover),
+    ]);
+
+    expect((await admin.get(`${org.path}/approval-counts`)).body.waitingCount).toBe(6);
+  });
+
+  it('is not their own replacement when they are the only other admin', async () => {
+    const { org, admin } = await createOrgWithMembers(server);
+    const otherAdmin = await addMember(server, org, 'Dan Admin', 'admin');
+    const request = await submitRequest(admin, await createTemplate({ org, admin }, [otherAdmin]));
+
+    await endMembership(org, otherAdmin);
+
+    expect((await admin.get(request.path)).body.approverChain).toEqual([admin.id]);
   });
 
   it('is replaced when their later step becomes current', async () => {

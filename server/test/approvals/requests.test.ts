@@ -296,3 +296,17 @@ describe('notifications', () => {
     ]);
   });
 });
+
+it.each([
+  [{ amount: 0 }, 409],
+  [{}, 200],
+])(
+  'after a request with the values %j answers a currency change with %i',
+  async (values, expectedStatus) => {
+    const { org, admin, member } = await createOrgWithMembers(server);
+    const fields = [{ key: 'amount', label: 'Amount', type: 'money', isRequired: false }];
+    await submitRequest(member, await createTemplate({ org, admin }, [admin], fields), values);
+
+    expect((await admin.patch(org.path, { currencyCode: 'JPY' })).status).toBe(expectedStatus);
+  },
+);

@@ -50,12 +50,12 @@ export async function listNotificationTitles(user) {
   return body.items.map((notification) => notification.title.en).sort();
 }
 
-export async function listAuditActions(server, org) {
+export async function listAuditActions(server, org, category = 'approvals') {
   const entries = await server.db
     .selectFrom('auditEntries')
     .select('action')
     .where('orgId', '=', org.id)
-    .where('category', '=', 'approvals')
+    .where('category', '=', category)
     .orderBy('action')
     .execute();
   return entries.map((entry) => entry.action);

@@ -1,8 +1,10 @@
 import { sql, type Expression, type RawBuilder } from 'kysely';
-import type { MemberContext, ServerContext } from '../../context.js';
+import type { MemberContext } from '../../context.js';
+import { listHeadIdsAboveMember } from '../departments/service.js';
 import { filterActiveMemberIds } from '../members/activeMemberIds.js';
 import { selectUserSummary } from '../users/queries.js';
 import type { UserSummary } from '../users/schemas.js';
+import { DEPARTMENT_HEAD } from './templateSchemas.js';
 
 /** Selects one user per step of the `uuid[]` `chain`, in which a user may occur more than once. */
 export function selectApprovers(chain: Expression<unknown>): RawBuilder<UserSummary[]> {
@@ -12,13 +14,21 @@ export function selectApprovers(chain: Expression<unknown>): RawBuilder<UserSumm
   )`;
 }
 
+/**
+ * Takes a shared lock on the org. Call it before choosing an approver, who then cannot leave until
+ * the request is committed and visible to `escalateWaitingSteps`. It also holds the currency.
+ */
+export async function blockOrgChanges({ db, orgId }: MemberContext): Promise<void> {
+  await db.selectFrom('orgs').select('id').where('id', '=', orgId).forShare().execute();
+}
+
 /** The owner, or else the longest-serving admin. It is `requesterId` only if no other admin exists. */
-export async function findFallbackApproverId(
-  { db }: ServerContext,
-  orgId: string,
+export async function getFallbackApproverId(
+  { db, orgId }: MemberContext,
   requesterId: string,
-): Promise<string | undefined> {
-  const admin = await db
+  excludedId?: string,
+): Promise<string> {
+  let query = db
     .selectFrom('memberships')
     .innerJoin('orgs', 'orgs.id', 'memberships.orgId')
     .select('userId')
@@ -29,9 +39,13 @@ export async function findFallbackApproverId(
     .orderBy(sql`user_id = owner_id`, 'desc')
     .orderBy('joinedAt')
     .orderBy('userId')
-    .limit(1)
-    .executeTakeFirst();
-  return admin?.userId;
+    .limit(1);
+  if (excludedId) query = query.where('userId', '<>', excludedId);
+  return (await query.executeTakeFirstOrThrow()).userId;
+}
+
+export function listNamedApproverIds(templateChain: string[]): string[] {
+  return templateChain.filter((step) => step !== DEPARTMENT_HEAD);
 }
 
 /** Turns a template's chain into the chain of a request that the caller submits now. */
@@ -40,11 +54,20 @@ export async function resolveApproverChain(
   templateChain: string[],
 ): Promise<string[]> {
   const { orgId, userId: requesterId } = context;
-  const fallbackId =
-    (await findFallbackApproverId(context, orgId, requesterId)) ?? context.org.ownerId;
-  const activeIds = await filterActiveMemberIds(context, orgId, templateChain);
+  const fallbackId = await getFallbackApproverId(context, requesterId);
+  const activeIds = await filterActiveMemberIds(
+    context,
+    orgId,
+    listNamedApproverIds(templateChain),
+  );
+  const headIds = templateChain.includes(DEPARTMENT_HEAD)
+    ? await listHeadIdsAboveMember(context, requesterId)
+    : [];
 
-  const chain = templateChain.map((userId) => (activeIds.includes(userId) ? userId : fallbackId));
+  const chain = templateChain.map((step) => {
+    if (step === DEPARTMENT_HEAD) return headIds[0] ?? fallbackId;
+    return activeIds.includes(step) ? step : fallbackId;
+  });
   const hasOnlyRequester = chain.every((userId) => userId === requesterId);
   return hasOnlyRequester && fallbackId !== requesterId ? [...chain, fallbackId] : chain;
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { MemberContext } from '../../context.js';
 import { parseInput } from '../../http/errors.js';
-import { createTextSchema } from '../../http/schemas.js';
+import { createTextSchema, timeOfDaySchema } from '../../http/schemas.js';
 import { attachmentReferenceSchema, type Attachment } from '../media/schemas.js';
 import { addMediaReferences, resolveAttachment } from '../media/service.js';
 import type { ApprovalRequest, NewRequest } from './requestSchemas.js';
@@ -20,6 +20,8 @@ function createValueSchema({ type, options }: ApprovalField): z.ZodType<NonNulla
       return z.number();
     case 'date':
       return z.iso.date();
+    case 'time':
+      return timeOfDaySchema;
     case 'money':
       return z.int().min(0);
     case 'choice':

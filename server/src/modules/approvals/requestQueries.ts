@@ -35,7 +35,7 @@ export function selectReadableRequests({ db, orgId, userId, role }: MemberContex
   const query = db
     .selectFrom('approvalRequests')
     .select(['approvalRequests.id', 'approvalRequests.orgId', 'templateId', 'templateName'])
-    .select(['requesterId', 'approverChain', 'step', 'state', 'createdAt'])
+    .select(['templateKind', 'requesterId', 'approverChain', 'step', 'state', 'createdAt'])
     .select([
       sql<ApprovalRequest['fields']>`fields`.as('fields'),
       sql<ApprovalRequest['values']>`field_values`.as('values'),
@@ -84,6 +84,21 @@ export async function canReadAnyRequest(
   return (
     (await countRows(selectReadableRequests(context).where(matchesAnyId('id', requestIds)))) > 0
   );
+}
+
+export async function hasRequestWithAmount({ db, orgId }: MemberContext): Promise<boolean> {
+  const hasAmount = sql<boolean>`exists (
+    select from jsonb_array_elements(fields) as field
+    where field ->> 'type' = 'money' and field_values ? (field ->> 'key')
+  )`;
+  const request = await db
+    .selectFrom('approvalRequests')
+    .select('id')
+    .where('orgId', '=', orgId)
+    .where(hasAmount)
+    .limit(1)
+    .executeTakeFirst();
+  return request !== undefined;
 }
 
 function selectWaitingRequests(context: MemberContext): RequestQuery {

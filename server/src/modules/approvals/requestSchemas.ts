@@ -8,7 +8,7 @@ import {
 } from '../../http/schemas.js';
 import { attachmentReferenceSchema, attachmentSchema } from '../media/schemas.js';
 import { userSummarySchema } from '../users/schemas.js';
-import { approvalFieldSchema } from './templateSchemas.js';
+import { approvalFieldSchema, templateKindSchema } from './templateSchemas.js';
 
 const MAX_COMMENT_LENGTH = 2000;
 
@@ -31,6 +31,7 @@ export const approvalRequestSchema = z
     orgId: idSchema,
     templateId: idSchema,
     templateName: z.string(),
+    templateKind: templateKindSchema.nullable(),
     requesterId: idSchema,
     requester: userSummarySchema,
     requesterPosition: z.string().nullable(),
@@ -58,7 +59,10 @@ export const newRequestSchema = z.object({
       z.string(),
       z.union([z.string(), z.number(), z.array(attachmentReferenceSchema), z.null()]),
     )
-    .meta({ description: 'By field key. Money is in minor units and a date is `YYYY-MM-DD`.' }),
+    .meta({
+      description:
+        'By field key. Money is in minor units, a date is `YYYY-MM-DD` and a time is `HH:mm`.',
+    }),
 });
 export type NewRequest = z.output<typeof newRequestSchema>;
 

@@ -1,7 +1,8 @@
 import type { MemberContext } from '../../context.js';
 import type { OrgType } from '../../db/generated.js';
 import { languageSchema, type Language, type LocalizedText } from '../../language.js';
-import type { ApprovalField } from './templateSchemas.js';
+import { listBuiltInTemplates, localizeField } from './builtInTemplates.js';
+import { DEPARTMENT_HEAD, type ApprovalField } from './templateSchemas.js';
 import { insertTemplate } from './templates.js';
 
 interface StarterField {
@@ -73,7 +74,7 @@ function buildField(key: FieldKey, language: Language): ApprovalField {
   return { key, type, isRequired, label: label[language], options: options?.[language] ?? [] };
 }
 
-/** Adds the templates of the org's type, in the caller's language and with the caller as approver. */
+/** Adds the templates of the org's type and the built-in ones, in the caller's language. */
 export async function createStarterTemplates(context: MemberContext): Promise<void> {
   const creator = await context.db
     .selectFrom('users')
@@ -87,6 +88,15 @@ export async function createStarterTemplates(context: MemberContext): Promise<vo
       name: name[language],
       fields: fieldKeys.map((key) => buildField(key, language)),
       approverChain: [context.userId],
+    });
+  }
+  for (const { kind, name, fields, isHrFeature } of listBuiltInTemplates(context)) {
+    if (isHrFeature && context.org.type === 'family') continue;
+    await insertTemplate(context, {
+      kind,
+      name: name[language],
+      fields: fields.map((field) => localizeField(field, language)),
+      approverChain: [DEPARTMENT_HEAD],
     });
   }
 }

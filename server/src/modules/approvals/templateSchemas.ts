@@ -6,12 +6,22 @@ const MAX_FIELD_COUNT = 30;
 const MAX_OPTION_COUNT = 50;
 const MAX_CHAIN_LENGTH = 20;
 
+export const DEPARTMENT_HEAD = 'department_head';
+
+const chainStepSchema = z.union([z.literal(DEPARTMENT_HEAD), idSchema]);
+
+export const templateKindSchema = z.enum(['leave', 'correction']).meta({
+  id: 'ApprovalTemplateKind',
+  description: 'Identifies a built-in template, which keeps its fields and is never deleted.',
+});
+export type TemplateKind = z.infer<typeof templateKindSchema>;
+
 function hasUniqueItems(items: string[]): boolean {
   return new Set(items).size === items.length;
 }
 
 const fieldTypeSchema = z
-  .enum(['text', 'number', 'date', 'money', 'choice', 'attachment'])
+  .enum(['text', 'number', 'date', 'time', 'money', 'choice', 'attachment'])
   .meta({ id: 'ApprovalFieldType' });
 
 export const approvalFieldSchema = z
@@ -21,6 +31,10 @@ export const approvalFieldSchema = z
     type: fieldTypeSchema,
     isRequired: z.boolean(),
     options: z.array(z.string()),
+    optionLabels: z
+      .record(z.string(), z.string())
+      .optional()
+      .meta({ description: 'By option. Without it an option is its own label.' }),
   })
   .meta({ id: 'ApprovalField' });
 export type ApprovalField = z.infer<typeof approvalFieldSchema>;
@@ -48,8 +62,11 @@ export const approvalTemplateSchema = z
     orgId: idSchema,
     name: z.string(),
     fields: z.array(approvalFieldSchema),
-    approverChain: z.array(idSchema),
-    approvers: z.array(userSummarySchema),
+    kind: templateKindSchema.nullable(),
+    approverChain: z.array(chainStepSchema),
+    approvers: z
+      .array(userSummarySchema.nullable())
+      .meta({ description: 'One per step. Null stands for the requester’s department head.' }),
     isArchived: z.boolean(),
     isUsed: z.boolean().meta({ description: 'Deleting a used template archives it.' }),
   })
@@ -71,7 +88,7 @@ const templateContentSchema = z.object({
     .array(newFieldSchema)
     .max(MAX_FIELD_COUNT)
     .refine((fields) => hasUniqueItems(fields.map(({ key }) => key)), 'Expected unique keys'),
-  approverChain: z.array(idSchema).min(1).max(MAX_CHAIN_LENGTH),
+  approverChain: z.array(chainStepSchema).min(1).max(MAX_CHAIN_LENGTH),
 });
 
 export const newTemplateSchema = templateContentSchema.extend({ id: idSchema.optional() });

@@ -1,0 +1,73 @@
+import { defineRoute } from '../../http/route.js';
+import { createPageSchema, orgParamsSchema } from '../../http/schemas.js';
+import { listCheckIns } from './checkInQueries.js';
+import {
+  checkInListQuerySchema,
+  checkInParamsSchema,
+  checkInSchema,
+  checkInStatusSchema,
+  newCheckInSchema,
+  orgClockSchema,
+} from './checkInSchemas.js';
+import { getCheckInStatus } from './checkInStatus.js';
+import { createCheckIn } from './checkIns.js';
+import { getToday } from './dates.js';
+import { acceptCheckIn } from './verification.js';
+
+const checkInRoute = { isHrFeature: true, tags: ['attendance'] };
+
+export const checkInRoutes = [
+  defineRoute({
+    ...checkInRoute,
+    method: 'get',
+    path: '/orgs/{orgId}/clock',
+    operationId: 'getOrgClock',
+    access: 'member',
+    params: orgParamsSchema,
+    response: { status: 200, schema: orgClockSchema },
+    handler: (context) => ({ now: context.clock.now().toISOString(), today: getToday(context) }),
+  }),
+  defineRoute({
+    ...checkInRoute,
+    method: 'get',
+    path: '/orgs/{orgId}/check-in-status',
+    operationId: 'getCheckInStatus',
+    access: 'member',
+    tags: ['attendance', 'members', 'orgs'],
+    params: orgParamsSchema,
+    response: { status: 200, schema: checkInStatusSchema },
+    handler: (context) => getCheckInStatus(context),
+  }),
+  defineRoute({
+    ...checkInRoute,
+    method: 'get',
+    path: '/orgs/{orgId}/check-ins',
+    operationId: 'listCheckIns',
+    access: 'member',
+    params: orgParamsSchema,
+    query: checkInListQuerySchema,
+    response: { status: 200, schema: createPageSchema(checkInSchema) },
+    handler: (context, { query }) => listCheckIns(context, query),
+  }),
+  defineRoute({
+    ...checkInRoute,
+    method: 'post',
+    path: '/orgs/{orgId}/check-ins',
+    operationId: 'createCheckIn',
+    access: 'member',
+    params: orgParamsSchema,
+    body: newCheckInSchema,
+    response: { status: 201, schema: checkInSchema },
+    handler: (context, { body }) => createCheckIn(context, body),
+  }),
+  defineRoute({
+    ...checkInRoute,
+    method: 'post',
+    path: '/orgs/{orgId}/check-ins/{checkInId}/acceptance',
+    operationId: 'acceptCheckIn',
+    access: 'admin',
+    params: checkInParamsSchema,
+    response: { status: 200, schema: checkInSchema },
+    handler: (context, { params }) => acceptCheckIn(context, params.checkInId),
+  }),
+];
