@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
+import { DepartmentFilter } from '@/app/components/departments/DepartmentFilter';
 import { FilterMenu } from '@/src/components/FilterMenu';
 import { Row } from '@/src/components/Layout';
-import { useDepartmentTree } from '@/src/features/departments/useDepartmentTree';
 import { EMPLOYEE_STATUSES, EMPLOYMENT_TYPES } from '@/src/features/members/employment';
 import { useTranslation } from '@/src/i18n';
 import type { ListEmployeesApiArg } from '@/src/services/api/generated';
@@ -15,19 +15,13 @@ interface RosterFiltersProps {
 
 export function RosterFilters({ filter, onChange }: RosterFiltersProps): ReactElement {
   const { t } = useTranslation();
-  const { data: departments = [] } = useDepartmentTree();
 
   return (
     <Row canWrap>
-      {departments.length > 0 && (
-        <FilterMenu
-          label={t('departments.department')}
-          clearLabel={t('hr.roster.allDepartments')}
-          options={departments.map(({ id, name }) => ({ value: id, label: name }))}
-          value={filter.departmentId}
-          onChange={(departmentId) => onChange({ ...filter, departmentId })}
-        />
-      )}
+      <DepartmentFilter
+        value={filter.departmentId}
+        onChange={(departmentId) => onChange({ ...filter, departmentId })}
+      />
       <FilterMenu
         label={t('hr.roster.type')}
         clearLabel={t('hr.roster.allTypes')}
