@@ -25,6 +25,7 @@ export const TEMPLATE = {
   id: 'template-1',
   orgId: ORG.id,
   name: 'Expense claim',
+  kind: null,
   fields: [
     { key: 'amount', label: 'Amount', type: 'money', isRequired: true, options: [] },
     { key: 'reason', label: 'Reason', type: 'text', isRequired: true, options: [] },

@@ -140,6 +140,15 @@ describe('template editor', () => {
     expect(listBodies()).toEqual([{ fields: [TEMPLATE.fields[1], TEMPLATE.fields[0]] }]);
   });
 
+  it('saves the department head as a step', async () => {
+    const listBodies = await openTemplate();
+
+    await pressButton(/Add department head/);
+    await pressButton('Save');
+
+    expect(listBodies()).toEqual([{ approverChain: [PEER.id, 'department_head'] }]);
+  });
+
   it('archives a used template', async () => {
     const listBodies = await openTemplate();
     await pressButton('Archive template');

@@ -6,6 +6,7 @@ import { TextField } from '@/src/components/form/TextField';
 import { useForm } from '@/src/components/form/useForm';
 import { createTextSchema } from '@/src/components/form/validation';
 import { useFeedback } from '@/src/components/overlays/FeedbackProvider';
+import { Notice } from '@/src/components/states/Notice';
 import { MAX_NAME_LENGTH } from '@/src/constants/limits';
 import { parseOptions, toApprovalField, toFieldDraft } from '@/src/features/approvals/fieldDrafts';
 import { createTemplate, editTemplate } from '@/src/features/approvals/templates';
@@ -85,7 +86,15 @@ export function TemplateFormScreen({
         placeholder={t('approvals.templates.namePlaceholder')}
         hint={template?.isUsed ? t('approvals.templates.editHint') : undefined}
       />
-      <FieldListEditor name="fields" />
+      {template?.kind ? (
+        <Notice
+          tone="info"
+          icon="lock-closed-outline"
+          text={t('approvals.errors.template_built_in')}
+        />
+      ) : (
+        <FieldListEditor name="fields" />
+      )}
       <ChainEditor name="approvers" />
       {template && !form.dirty && <TemplateStatusButton template={template} />}
     </FormScreen>

@@ -7,6 +7,7 @@ import type { ApprovalField, ApprovalRequest, Attachment } from '@/src/services/
 const MAX_TEXT_LENGTH = 5000;
 const NUMBER_PATTERN = /^-?(\d{1,15}\.?\d*|\.\d+)$/;
 const DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
+const TIME_PATTERN = /^\d{2}:\d{2}$/;
 
 type FieldValue = ApprovalRequest['values'][string];
 /** What a field's control holds: its text, or its files. */
@@ -42,6 +43,7 @@ export function useFieldRules(): FieldRules {
         ),
       money: createAmountSchema(0),
       date: string().nullable(),
+      time: string().nullable(),
       choice: string(),
     }[type];
     return isRequired ? schema.required(t('approvals.form.required')) : schema;
@@ -61,6 +63,8 @@ export function useFieldRules(): FieldRules {
         return typeof value === 'number' ? String(value).replace('.', decimalSeparator) : '';
       case 'date':
         return DATE_PATTERN.test(text) ? text : null;
+      case 'time':
+        return TIME_PATTERN.test(text) ? text : null;
       case 'choice':
         return options.includes(text) ? text : '';
       case 'text':

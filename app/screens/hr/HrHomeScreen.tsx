@@ -37,6 +37,13 @@ export function HrHomeScreen({ navigation }: RootStackScreenProps<'HrHome'>): Re
             onPress={() => navigation.navigate('JobOpenings')}
           />
           <ListRow
+            leading={<IconTile icon="location" color="green" />}
+            title={t('attendance.title')}
+            subtitle={t('attendance.caption')}
+            hasChevron
+            onPress={() => navigation.navigate('AttendanceReport')}
+          />
+          <ListRow
             leading={<IconTile icon="school" color="indigo" />}
             title={t('records.training.title')}
             subtitle={t('records.training.caption')}

@@ -18,6 +18,10 @@ const RESOURCE = 'approval-templates';
 export type TemplateStatus = 'active' | 'archived';
 type TemplateContent = Pick<ApprovalTemplate, 'name' | 'fields' | 'approvers'>;
 
+function toApproverChain(approvers: ApprovalTemplate['approvers']): string[] {
+  return approvers.map((approver) => approver?.id ?? 'department_head');
+}
+
 export function useTemplateList(
   status: TemplateStatus,
 ): ListQuery<PendingRecord<ApprovalTemplate>> {
@@ -38,11 +42,12 @@ export function createTemplate(
   orgId: string,
   { name, fields, approvers }: TemplateContent,
 ): AppThunk<Promise<WriteOutcome>> {
-  const body = { id: generateId(), name, fields, approverChain: approvers.map(({ id }) => id) };
+  const body = { id: generateId(), name, fields, approverChain: toApproverChain(approvers) };
   const template: ApprovalTemplate = {
     ...body,
     orgId,
     approvers,
+    kind: null,
     isArchived: false,
     isUsed: false,
   };
@@ -77,10 +82,11 @@ export function editTemplate(
   content: TemplateContent,
 ): AppThunk<Promise<WriteOutcome>> {
   const { name, fields } = content;
-  const approverChain = content.approvers.map(({ id }) => id);
+  const approverChain = toApproverChain(content.approvers);
+  const hasNewFields = !template.kind && JSON.stringify(fields) !== JSON.stringify(template.fields);
   const changes = {
     ...(name !== template.name && { name }),
-    ...(JSON.stringify(fields) !== JSON.stringify(template.fields) && { fields }),
+    ...(hasNewFields && { fields }),
     ...(!shallowEqual(approverChain, template.approverChain) && { approverChain }),
   };
   return updateTemplate(template, changes, content);

@@ -7,14 +7,15 @@ export function useFormattedValues({
   fields,
   values,
 }: ApprovalRequest): (ApprovalField & { text: string })[] {
-  const { formatMoney, formatWithOptions, decimalSeparator } = useTranslation();
+  const { formatMoney, formatTime, formatWithOptions, decimalSeparator } = useTranslation();
   const { currencyCode } = useCurrentOrg();
 
-  function formatValue({ type }: ApprovalField, value: string | number): string {
+  function formatValue({ type, optionLabels }: ApprovalField, value: string | number): string {
     if (typeof value === 'string') {
-      return type === 'date'
-        ? formatWithOptions(value, { year: 'numeric', month: 'short', day: 'numeric' })
-        : value;
+      if (type === 'date')
+        return formatWithOptions(value, { year: 'numeric', month: 'short', day: 'numeric' });
+      if (type === 'time') return formatTime(`2000-01-01T${value}`);
+      return optionLabels?.[value] ?? value;
     }
     // `formatNumber` would round the submitted value to 3 decimals.
     return type === 'money'

@@ -7,16 +7,17 @@ import { useFormField } from '@/src/components/form/useFormField';
 import { IconTile } from '@/src/components/IconTile';
 import { ListRow } from '@/src/components/ListRow';
 import { useTranslation } from '@/src/i18n';
-import type { UserSummary } from '@/src/services/api/generated';
+import type { ApprovalTemplate } from '@/src/services/api/generated';
 import { OrderMenuButton } from './OrderMenuButton';
 
 const MAX_CHAIN_LENGTH = 20;
 
-/** A form field whose value is an ordered `UserSummary[]`. */
+/** A form field whose value is a template's `approvers`, where null is the department head. */
 export function ChainEditor({ name }: { name: string }): ReactElement {
   const { t } = useTranslation();
-  const { value: approvers, error, setValue } = useFormField<UserSummary[]>(name);
+  const { value: approvers, error, setValue } = useFormField<ApprovalTemplate['approvers']>(name);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const canAddStep = approvers.length < MAX_CHAIN_LENGTH;
 
   return (
     <FieldFrame
@@ -25,27 +26,45 @@ export function ChainEditor({ name }: { name: string }): ReactElement {
       error={error}
     >
       <RowGroup>
-        {approvers.map((approver, index) => (
-          <ListRow
-            key={index}
-            leading={<Avatar person={approver} size={36} />}
-            title={approver.displayName}
-            subtitle={t('approvals.step', { number: index + 1 })}
-            action={
-              <OrderMenuButton
-                itemName={approver.displayName}
-                items={approvers}
-                index={index}
-                onChange={setValue}
-              />
-            }
-          />
-        ))}
-        {approvers.length < MAX_CHAIN_LENGTH && (
+        {approvers.map((approver, index) => {
+          const title = approver?.displayName ?? t('approvals.departmentHead.name');
+          return (
+            <ListRow
+              key={index}
+              leading={
+                approver ? (
+                  <Avatar person={approver} size={36} />
+                ) : (
+                  <IconTile isRound icon="git-network" color="teal" size={36} />
+                )
+              }
+              title={title}
+              subtitle={t('approvals.step', { number: index + 1 })}
+              action={
+                <OrderMenuButton
+                  itemName={title}
+                  items={approvers}
+                  index={index}
+                  onChange={setValue}
+                />
+              }
+            />
+          );
+        })}
+        {canAddStep && (
           <ListRow
             leading={<IconTile isRound icon="add" size={36} />}
             title={t('approvals.templates.addApprover')}
             onPress={() => setIsPickerOpen(true)}
+          />
+        )}
+        {canAddStep && !approvers.includes(null) && (
+          <ListRow
+            leading={<IconTile isRound icon="git-network" size={36} />}
+            title={t('approvals.departmentHead.add')}
+            subtitle={t('approvals.departmentHead.hint')}
+            subtitleLineCount={4}
+            onPress={() => setValue([...approvers, null])}
           />
         )}
       </RowGroup>
@@ -54,7 +73,7 @@ export function ChainEditor({ name }: { name: string }): ReactElement {
         isVisible={isPickerOpen}
         onClose={() => setIsPickerOpen(false)}
         title={t('approvals.templates.addApprover')}
-        excludedIds={approvers.map(({ id }) => id)}
+        excludedIds={approvers.flatMap((approver) => approver?.id ?? [])}
         onConfirm={(people) => setValue([...approvers, ...people])}
       />
     </FieldFrame>

@@ -17,7 +17,10 @@ export function RequestField({ field }: { field: ApprovalField }): ReactElement 
     name: `values.${key}`,
     label: isRequired ? label : t('approvals.form.optionalLabel', { label }),
   };
-  const options = field.options.map((value) => ({ value, label: value }));
+  const options = field.options.map((value) => ({
+    value,
+    label: field.optionLabels?.[value] ?? value,
+  }));
 
   switch (type) {
     case 'text':
@@ -27,7 +30,8 @@ export function RequestField({ field }: { field: ApprovalField }): ReactElement 
     case 'money':
       return <AmountField {...fieldProps} />;
     case 'date':
-      return <DateField {...fieldProps} mode="date" isOptional={!isRequired} />;
+    case 'time':
+      return <DateField {...fieldProps} mode={type} isOptional={!isRequired} />;
     case 'choice':
       return (
         <SelectField

@@ -34,7 +34,9 @@ export function TemplateList({ query, status, header, onSelect }: TemplateListPr
           hasChevron
           leading={<IconTile icon="document-text" color={pickTileColor(item.name)} />}
           title={item.name}
-          subtitle={item.approvers.map(({ displayName }) => displayName).join(' → ')}
+          subtitle={item.approvers
+            .map((approver) => approver?.displayName ?? t('approvals.departmentHead.name'))
+            .join(' → ')}
           trailing={<SyncTag entry={item.outboxEntry} />}
           onPress={() => onSelect(item)}
         />

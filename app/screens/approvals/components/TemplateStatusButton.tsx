@@ -9,9 +9,13 @@ import { useAppDispatch } from '@/src/store/hooks';
 
 const ACTION_ICONS = { restore: 'arrow-undo', archive: 'archive', delete: 'trash' } as const;
 
-function getAvailableAction({ isArchived, isUsed }: ApprovalTemplate): keyof typeof ACTION_ICONS {
+function getAvailableAction({
+  isArchived,
+  isUsed,
+  kind,
+}: ApprovalTemplate): keyof typeof ACTION_ICONS {
   if (isArchived) return 'restore';
-  return isUsed ? 'archive' : 'delete';
+  return isUsed || kind ? 'archive' : 'delete';
 }
 
 export function TemplateStatusButton({ template }: { template: ApprovalTemplate }): ReactElement {

@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useRootNavigation } from '@/app/navigation/useRootNavigation';
+import { Avatar } from '@/src/components/Avatar';
+import { Column } from '@/src/components/Layout';
+import { ListRow } from '@/src/components/ListRow';
+import { useAttendanceText } from '@/src/features/attendance/useAttendanceText';
+import { useTranslation } from '@/src/i18n';
+import type { CheckIn, DailyAttendanceRow } from '@/src/services/api/generated';
+import { FlagTag } from './FlagTag';
+
+export function DailyReportRow({ row }: { row: DailyAttendanceRow }): ReactElement {
+  const navigation = useRootNavigation();
+  const { t } = useTranslation();
+  const { formatLocalTime, formatDistance, describeDelay, describeDayType } = useAttendanceText();
+
+  function listCheckInFacts(checkIn: CheckIn): (string | null | undefined)[] {
+    const { kind, localTime, result, distanceM, note } = checkIn;
+    return [
+      t(`attendance.${kind}.at`, { time: formatLocalTime(localTime) }),
+      result === 'outside' && distanceM
+        ? t('attendance.report.away', { distance: formatDistance(distanceM) })
+        : describeDelay(checkIn),
+      note,
+    ];
+  }
+
+  const facts = [
+    row.leavePortion && describeDayType(row),
+    ...row.checkIns.flatMap(listCheckInFacts),
+  ];
+  const absenceText = t(
+    row.missingKinds.includes('out') ? 'attendance.in.missing' : 'attendance.noCheckInYet',
+  );
+  return (
+    <ListRow
+      leading={<Avatar person={row.user} />}
+      title={row.user.displayName}
+      subtitle={facts.filter(Boolean).join(' · ') || absenceText}
+      subtitleLineCount={2}
+      trailing={
+        <Column gap="xs" style={styles.tags}>
+          {row.flags.map((flag) => (
+            <FlagTag key={flag} flag={flag} />
+          ))}
+        </Column>
+      }
+      onPress={() => navigation.navigate('AttendanceDay', { userId: row.id, date: row.date })}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ tags: { alignItems: 'flex-end', maxWidth: '45%' } });

@@ -1,0 +1,80 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { NoMatchingMembers } from '@/app/components/members/NoMatchingMembers';
+import { useRootNavigation } from '@/app/navigation/useRootNavigation';
+import { Avatar } from '@/src/components/Avatar';
+import { Column, Row } from '@/src/components/Layout';
+import { RowFrame } from '@/src/components/ListRow';
+import { SearchField } from '@/src/components/SearchField';
+import { QueryList } from '@/src/components/states/QueryList';
+import { Typography } from '@/src/components/Typography';
+import { useAttendanceText } from '@/src/features/attendance/useAttendanceText';
+import { useCurrentOrg } from '@/src/features/orgs/currentOrg';
+import { useDebouncedValue } from '@/src/hooks/useDebouncedValue';
+import { usePagedQuery } from '@/src/hooks/usePagedQuery';
+import { useTranslation } from '@/src/i18n';
+import { api } from '@/src/services/api/generated';
+import { TotalTags } from './CountTags';
+
+interface MonthlyReportProps {
+  month: string;
+  departmentId: string | undefined;
+  tabs: ReactNode;
+  departmentFilter: ReactNode;
+}
+
+export function MonthlyReport({
+  month,
+  departmentId,
+  tabs,
+  departmentFilter,
+}: MonthlyReportProps): ReactElement {
+  const navigation = useRootNavigation();
+  const { t } = useTranslation();
+  const { formatDuration } = useAttendanceText();
+  const [typedText, setTypedText] = useState('');
+  const searchText = useDebouncedValue(typedText.trim()) || undefined;
+  const query = usePagedQuery(api.endpoints.listMonthlyAttendance, {
+    orgId: useCurrentOrg().id,
+    month,
+    departmentId,
+    searchText,
+  });
+
+  return (
+    <QueryList
+      query={query}
+      header={
+        <>
+          {tabs}
+          <SearchField
+            value={typedText}
+            onChange={setTypedText}
+            placeholder={t('members.searchByName')}
+          />
+          <Row>{departmentFilter}</Row>
+        </>
+      }
+      renderItem={({ item }) => (
+        <RowFrame
+          leading={<Avatar person={item.user} />}
+          onPress={() => navigation.navigate('AttendanceCalendar', { person: item.user, month })}
+        >
+          <Column isFlexible gap="xs">
+            <Row>
+              <Column isFlexible>
+                <Typography weight="semibold" numberOfLines={1}>
+                  {item.user.displayName}
+                </Typography>
+              </Column>
+              <Typography variant="secondary" color="secondaryText" isTabular>
+                {formatDuration(item.workedMinutes)}
+              </Typography>
+            </Row>
+            <TotalTags totals={item} />
+          </Column>
+        </RowFrame>
+      )}
+      emptyState={<NoMatchingMembers searchText={searchText} />}
+    />
+  );
+}
