@@ -245,3 +245,12 @@ it('publishes a check-in only to its owner and the admins', async () => {
     .poll(() => Promise.all(sockets.map(listResources)))
     .toEqual([['attendance'], ['check-ins'], []]);
 });
+
+it('includes check-ins in the personal data export', async () => {
+  const fixture = await createOrgWithRule(server);
+  await postCheckIn(fixture, 'in', `${MONDAY}T09:00`);
+
+  const { body } = await fixture.member.get('/me/export');
+
+  expect(body.organizations[0].checkIns).toMatchObject([{ workDate: MONDAY, lat: 52.52 }]);
+});

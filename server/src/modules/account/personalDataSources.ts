@@ -58,6 +58,14 @@ export function listOrgSources({ db, orgId, userId }: MemberContext): DataSource
         .select(['templateName', 'fields', 'fieldValues', 'state', 'createdAt'])
         .where((row) => row.and({ orgId, requesterId: userId })),
     ),
+    checkIns: readRows(
+      db
+        .selectFrom('checkIns')
+        .select(['workDate', 'kind', 'at', 'lat', 'lng', 'distanceM', 'field', 'note', 'result'])
+        .select('isSuperseded')
+        .where((row) => row.and({ orgId, userId })),
+      ['workDate', 'id'],
+    ),
     articles: readRows(
       db
         .selectFrom('articles')
