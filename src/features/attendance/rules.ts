@@ -4,6 +4,7 @@ import { api, type AttendanceRule } from '@/src/services/api/generated';
 import type { AppThunk } from '@/src/store/types';
 import { pickChangedFields } from '@/src/utils/changedFields';
 import { generateId } from '@/src/utils/ids';
+import { getTreeOrderingKey } from '../departments/departmentWrites';
 import { useCurrentOrg } from '../orgs/currentOrg';
 import type { PendingRecord } from '../outbox/pendingChanges';
 import { submitWrite, type WriteOutcome } from '../outbox/submitWrite';
@@ -21,6 +22,7 @@ export function useAttendanceRules(): ListQuery<PendingRecord<AttendanceRule>> {
   );
 }
 
+/** Rules are sent in order, since the first becomes the default, and after the departments they name. */
 export function createRule(
   orgId: string,
   fields: RuleFields,
@@ -32,6 +34,7 @@ export function createRule(
     api.endpoints.createAttendanceRule,
     { orgId, body },
     {
+      orderingKey: getTreeOrderingKey(orgId),
       summary: { titleKey, text: rule.name },
       change: { resource, recordId: rule.id, type: 'create', fields: rule },
     },
@@ -47,6 +50,7 @@ export function updateRule(
     api.endpoints.updateAttendanceRule,
     { orgId: rule.orgId, ruleId: rule.id, body },
     {
+      orderingKey: getTreeOrderingKey(rule.orgId),
       summary: { titleKey, text: fields.name },
       change: { resource, recordId: rule.id, type: 'update', fields: body },
     },
@@ -57,6 +61,10 @@ export function deleteRule({ orgId, id, name }: AttendanceRule): AppThunk<Promis
   return submitWrite(
     api.endpoints.deleteAttendanceRule,
     { orgId, ruleId: id },
-    { summary: { titleKey, text: name }, change: { resource, recordId: id, type: 'delete' } },
+    {
+      orderingKey: getTreeOrderingKey(orgId),
+      summary: { titleKey, text: name },
+      change: { resource, recordId: id, type: 'delete' },
+    },
   );
 }

@@ -56,6 +56,6 @@ export function deleteDepartment({ orgId, id, name }: Department): AppThunk<Prom
 }
 
 /** A change to the tree may depend on any earlier one, so all of them are sent in order. */
-function getTreeOrderingKey(orgId: string): string {
+export function getTreeOrderingKey(orgId: string): string {
   return `${resource}:${orgId}`;
 }
