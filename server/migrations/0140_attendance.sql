@@ -126,7 +126,6 @@ create table leave_days (
   primary key (org_id, user_id, date),
   foreign key (org_id, user_id) references memberships on delete cascade
 );
-create index on leave_days (org_id, date);
 
 -- Each check-in is published to the admins, who must be found without reading every membership.
 create index on memberships (org_id) where role = 'admin';
