@@ -36,7 +36,7 @@ it.each([
 });
 
 it('derives the org-local time across midnight', () => {
-  const reference = { at: '2027-01-08T18:00:00.000Z', localTime: '22:00:00' };
+  const reference = { at: '2027-01-08T18:00:00.750Z', localTime: '22:00:00' };
 
   expect(toOrgLocalTime(Date.parse('2027-01-08T20:30:05Z'), reference)).toBe('00:30:05');
 });

@@ -19,7 +19,7 @@ const RESULT_SEVERITIES: Record<CheckInResult, number> = {
 
 export const CHECK_IN_KINDS: CheckInKind[] = ['in', 'out'];
 
-export interface CheckInAttempt {
+interface CheckInAttempt {
   kind: CheckInKind;
   timeMs: number;
   distanceM: number;
@@ -65,6 +65,8 @@ export function isWorseCheckIn(
 
 /** The org-local `HH:mm:ss` of `timeMs`, given a nearby `reference` whose local time is known. */
 export function toOrgLocalTime(timeMs: number, reference: DueTime): string {
-  const referenceMs = Date.parse(`2000-01-01T${reference.localTime}Z`);
-  return new Date(referenceMs + timeMs - Date.parse(reference.at)).toISOString().slice(11, 19);
+  // `localTime` has no milliseconds, so they are dropped from `at` too.
+  const offsetMs =
+    Date.parse(`2000-01-01T${reference.localTime}Z`) - new Date(reference.at).setUTCMilliseconds(0);
+  return new Date(timeMs + offsetMs).toISOString().slice(11, 19);
 }

@@ -14,7 +14,7 @@ export function DailyReportRow({ row }: { row: DailyAttendanceRow }): ReactEleme
   const { t } = useTranslation();
   const { formatLocalTime, formatDistance, describeDelay, describeDayType } = useAttendanceText();
 
-  function listCheckInFacts(checkIn: CheckIn): (string | null | undefined)[] {
+  function describeCheckIn(checkIn: CheckIn): string {
     const { kind, localTime, result, distanceM, note } = checkIn;
     return [
       t(`attendance.${kind}.at`, { time: formatLocalTime(localTime) }),
@@ -22,13 +22,12 @@ export function DailyReportRow({ row }: { row: DailyAttendanceRow }): ReactEleme
         ? t('attendance.report.away', { distance: formatDistance(distanceM) })
         : describeDelay(checkIn),
       note,
-    ];
+    ]
+      .filter(Boolean)
+      .join(' · ');
   }
 
-  const facts = [
-    row.leavePortion && describeDayType(row),
-    ...row.checkIns.flatMap(listCheckInFacts),
-  ];
+  const lines = [row.leavePortion && describeDayType(row), ...row.checkIns.map(describeCheckIn)];
   const absenceText = t(
     row.missingKinds.includes('out') ? 'attendance.in.missing' : 'attendance.noCheckInYet',
   );
@@ -36,8 +35,8 @@ export function DailyReportRow({ row }: { row: DailyAttendanceRow }): ReactEleme
     <ListRow
       leading={<Avatar person={row.user} />}
       title={row.user.displayName}
-      subtitle={facts.filter(Boolean).join(' · ') || absenceText}
-      subtitleLineCount={2}
+      subtitle={lines.filter(Boolean).join('\n') || absenceText}
+      subtitleLineCount={4}
       trailing={
         <Column gap="xs" style={styles.tags}>
           {row.flags.map((flag) => (
