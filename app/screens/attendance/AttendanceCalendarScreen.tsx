@@ -3,6 +3,7 @@ import type { RootStackScreenProps } from '@/app/navigation/types';
 import { Button } from '@/src/components/Button';
 import { Card } from '@/src/components/Card';
 import { Column } from '@/src/components/Layout';
+import { MonthStepper } from '@/src/components/MonthStepper';
 import { Screen } from '@/src/components/screen/Screen';
 import { ScrollContent } from '@/src/components/screen/ScrollContent';
 import { QueryView } from '@/src/components/states/QueryView';
@@ -15,7 +16,6 @@ import { useTranslation } from '@/src/i18n';
 import { useGetAttendanceMonthQuery } from '@/src/services/api/generated';
 import { AttendanceCalendar } from './components/AttendanceCalendar';
 import { TotalTags } from './components/CountTags';
-import { MonthSwitcher } from './components/MonthSwitcher';
 
 export function AttendanceCalendarScreen({
   navigation,
@@ -39,7 +39,7 @@ export function AttendanceCalendarScreen({
   return (
     <Screen
       title={route.params?.person.displayName ?? t('attendance.calendar.title')}
-      headerContent={<MonthSwitcher month={month} onChange={setSelectedMonth} />}
+      headerContent={<MonthStepper month={month} onChange={setSelectedMonth} />}
       footer={
         templateId && (
           <Button

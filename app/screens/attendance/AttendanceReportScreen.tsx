@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { DepartmentFilter } from '@/app/components/departments/DepartmentFilter';
 import type { RootStackScreenProps } from '@/app/navigation/types';
 import { parsePickerValue } from '@/src/components/form/DateField';
+import { MonthStepper } from '@/src/components/MonthStepper';
 import { Screen } from '@/src/components/screen/Screen';
 import { SegmentedControl } from '@/src/components/SegmentedControl';
 import { WeekStrip } from '@/src/components/WeekStrip';
@@ -12,7 +13,6 @@ import { useTranslation } from '@/src/i18n';
 import { toIsoDate } from '@/src/utils/dates';
 import { DailyReport } from './components/DailyReport';
 import { MonthlyReport } from './components/MonthlyReport';
-import { MonthSwitcher } from './components/MonthSwitcher';
 import { RuleList } from './components/RuleList';
 
 const TABS = ['daily', 'monthly', 'rules'] as const;
@@ -46,7 +46,7 @@ export function AttendanceReportScreen({
   };
   const headerContents = {
     daily: <WeekStrip date={date} onChange={setSelectedDate} />,
-    monthly: <MonthSwitcher month={month} onChange={setSelectedMonth} />,
+    monthly: <MonthStepper month={month} onChange={setSelectedMonth} />,
     rules: null,
   };
 

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { ConnectionNotice } from '@/app/components/money/ConnectionNotice';
-import { MonthStepper } from '@/app/components/money/MonthStepper';
 import type { RootStackScreenProps } from '@/app/navigation/types';
+import { MonthStepper } from '@/src/components/MonthStepper';
 import { Screen } from '@/src/components/screen/Screen';
 import { SearchField } from '@/src/components/SearchField';
 import { EmptyState } from '@/src/components/states/EmptyState';

@@ -1,7 +1,7 @@
 import { useCalendars } from 'expo-localization';
 import { useState, type ReactElement } from 'react';
-import { MonthStepper } from '@/app/components/money/MonthStepper';
 import { Card } from '@/src/components/Card';
+import { MonthStepper } from '@/src/components/MonthStepper';
 import { Screen } from '@/src/components/screen/Screen';
 import { EmptyState } from '@/src/components/states/EmptyState';
 import { QueryList } from '@/src/components/states/QueryList';

@@ -14,14 +14,6 @@ export function selectApprovers(chain: Expression<unknown>): RawBuilder<UserSumm
   )`;
 }
 
-/**
- * Takes a shared lock on the org. Call it before choosing an approver, who then cannot leave until
- * the request is committed and visible to `escalateWaitingSteps`. It also holds the currency.
- */
-export async function blockOrgChanges({ db, orgId }: MemberContext): Promise<void> {
-  await db.selectFrom('orgs').select('id').where('id', '=', orgId).forShare().execute();
-}
-
 /** The owner, or else the longest-serving admin. It is `requesterId` only if no other admin exists. */
 export async function getFallbackApproverId(
   { db, orgId }: MemberContext,

@@ -36,3 +36,13 @@ export async function lockOrgAsOwner(context: MemberContext): Promise<MemberCont
   }
   return lockedContext;
 }
+
+/**
+ * Keeps the org's currency and memberships unchanged until commit, so that nothing is left
+ * pending for someone who is leaving. It conflicts with `lockOrg`, but not with itself.
+ */
+export async function lockOrgForShare(context: MemberContext): Promise<MemberContext> {
+  const { db, orgId } = context;
+  await db.selectFrom('orgs').select('id').where('id', '=', orgId).forShare().execute();
+  return requireMemberContext(context, orgId);
+}

@@ -6,11 +6,12 @@ import type { DB } from '../../db/generated.js';
 import { fetchPage } from '../../db/pagination.js';
 import { InvalidFieldError, NotFoundError, TooManyRequestsError } from '../../http/errors.js';
 import type { Page, PageQuery } from '../../http/schemas.js';
+import { lockOrgForShare } from '../orgs/orgLock.js';
 import { splitAmountEvenly } from './amounts.js';
 import { notifyCounterparties } from './notifications.js';
 import { selectOwnEntries } from './queries.js';
 import type { Collection, CollectionDetail, NewCollection } from './schemas.js';
-import { lockOrgForShare, publishWalletChange } from './service.js';
+import { publishWalletChange } from './service.js';
 import { closeTransfers, insertTransfers, type TransferDraft } from './transfers.js';
 
 const REMINDER_INTERVAL_MS = HOUR_MS;

@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import type { MemberContext, ServerContext } from '../../context.js';
-import { requireMemberContext } from '../../http/authorization.js';
 import { publishResourceChange } from '../../realtime/resourceChanges.js';
 import { filterActiveMemberIds } from '../members/activeMemberIds.js';
 import type { LedgerEntry } from './schemas.js';
@@ -10,16 +9,6 @@ export type NewLedgerEntry = Pick<LedgerEntry, 'userId' | 'kind' | 'direction' |
   Partial<
     Omit<LedgerEntry, 'orgId' | 'at' | 'closedAt' | 'counterparty' | 'canDecide' | 'canCancel'>
   >;
-
-/**
- * Keeps the org's currency and memberships unchanged until commit, so that no entry is left
- * pending for someone who is leaving. It conflicts with `lockOrg`, but not with itself.
- */
-export async function lockOrgForShare(context: MemberContext): Promise<MemberContext> {
-  const { db, orgId } = context;
-  await db.selectFrom('orgs').select('id').where('id', '=', orgId).forShare().execute();
-  return requireMemberContext(context, orgId);
-}
 
 export async function publishWalletChange(
   context: ServerContext,

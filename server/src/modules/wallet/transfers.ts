@@ -4,15 +4,11 @@ import { matchesAnyId } from '../../db/expressions.js';
 import { BadRequestError, ConflictError, ForbiddenError } from '../../http/errors.js';
 import type { Departure } from '../members/holdings.js';
 import { requireActiveMembers } from '../members/service.js';
+import { lockOrgForShare } from '../orgs/orgLock.js';
 import { notifyCaller, notifyCounterparties } from './notifications.js';
 import { getLedgerEntry, selectOwnEntries } from './queries.js';
 import type { ClosedState, LedgerEntry, NewTransfer } from './schemas.js';
-import {
-  addLedgerEntries,
-  lockOrgForShare,
-  publishWalletChange,
-  type NewLedgerEntry,
-} from './service.js';
+import { addLedgerEntries, publishWalletChange, type NewLedgerEntry } from './service.js';
 
 export type TransferDraft = Required<NewTransfer> & { collectionId?: string };
 

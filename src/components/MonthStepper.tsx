@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { IconButton } from '@/src/components/IconButton';
-import { Column, Row } from '@/src/components/Layout';
-import { Typography } from '@/src/components/Typography';
 import { RADII, SPACING } from '@/src/constants/theme';
 import { createThemedStyles } from '@/src/hooks/useTheme';
 import { useTranslation } from '@/src/i18n';
 import { addMonths } from '@/src/utils/months';
+import { IconButton } from './IconButton';
+import { Column, Row } from './Layout';
+import { Typography } from './Typography';
 
 interface MonthStepperProps {
   /** `YYYY-MM` */
