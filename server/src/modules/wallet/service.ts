@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
-import type { MemberContext, ServerContext } from '../../context.js';
+import type { ServerContext } from '../../context.js';
 import { publishResourceChange } from '../../realtime/resourceChanges.js';
 import { filterActiveMemberIds } from '../members/activeMemberIds.js';
 import type { LedgerEntry } from './schemas.js';
