@@ -3,6 +3,7 @@ import { accountFeature } from './screens/account';
 import { affairsFeature } from './screens/affairs';
 import { appLockFeature } from './screens/appLock';
 import { approvalsFeature } from './screens/approvals';
+import { attendanceFeature } from './screens/attendance';
 import { auditFeature } from './screens/audit';
 import { chatFeature } from './screens/chat';
 import { circlesFeature } from './screens/circles';
@@ -31,6 +32,7 @@ export const APP_FEATURES: AppFeature[] = [
   affairsFeature,
   appLockFeature,
   approvalsFeature,
+  attendanceFeature,
   auditFeature,
   chatFeature,
   circlesFeature,

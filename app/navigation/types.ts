@@ -8,6 +8,7 @@ import type { AccountParamList } from '../screens/account';
 import type { AffairsParamList } from '../screens/affairs';
 import type { AppLockParamList } from '../screens/appLock';
 import type { ApprovalsParamList } from '../screens/approvals';
+import type { AttendanceParamList } from '../screens/attendance';
 import type { AuditParamList } from '../screens/audit';
 import type { ChatParamList } from '../screens/chat';
 import type { CirclesParamList } from '../screens/circles';
@@ -47,6 +48,7 @@ export type RootStackParamList = ShellParamList &
   AffairsParamList &
   AppLockParamList &
   ApprovalsParamList &
+  AttendanceParamList &
   AuditParamList &
   ChatParamList &
   CirclesParamList &

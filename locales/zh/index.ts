@@ -3,6 +3,7 @@ import affairs from './affairs.json';
 import amount from './amount.json';
 import appLock from './appLock.json';
 import approvals from './approvals.json';
+import attendance from './attendance.json';
 import audit from './audit.json';
 import auth from './auth.json';
 import chat from './chat.json';
@@ -37,6 +38,7 @@ export const zh = {
   amount,
   appLock,
   approvals,
+  attendance,
   audit,
   auth,
   chat,

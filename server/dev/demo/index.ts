@@ -2,6 +2,7 @@ import type { ServerContext } from '../../src/context.js';
 import { runInTransaction } from '../../src/db/transaction.js';
 import { seedApprovals } from './approvals.js';
 import { seedArticles } from './articles.js';
+import { seedAttendance } from './attendance.js';
 import { seedChat } from './chat.js';
 import { seedCircles } from './circles.js';
 import { seedDepartments } from './departments.js';
@@ -29,6 +30,7 @@ const SEEDERS = [
   seedNotes,
   seedEmployeeRecords,
   seedRecruitment,
+  seedAttendance,
   seedEquipment,
   seedEvents,
   seedPayroll,

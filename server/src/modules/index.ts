@@ -1,6 +1,7 @@
 import { accountModule } from './account/index.js';
 import { approvalsModule } from './approvals/index.js';
 import { articlesModule } from './articles/index.js';
+import { attendanceModule } from './attendance/index.js';
 import { auditModule } from './audit/index.js';
 import { authModule } from './auth/index.js';
 import { chatModule } from './chat/index.js';
@@ -31,6 +32,7 @@ export const serverModules: ServerModule[] = [
   accountModule,
   approvalsModule,
   articlesModule,
+  attendanceModule,
   auditModule,
   authModule,
   chatModule,

@@ -6,6 +6,7 @@ export const addTagTypes = [
   "approval-templates",
   "approval-requests",
   "articles",
+  "attendance",
   "audit-entries",
   "conversations",
   "messages",
@@ -267,6 +268,206 @@ const injectedRtkApi = api
           method: "DELETE",
         }),
         invalidatesTags: ["articles"],
+      }),
+      listAttendanceRules: build.query<
+        ListAttendanceRulesApiResponse,
+        ListAttendanceRulesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/attendance-rules`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["attendance", "members"],
+      }),
+      createAttendanceRule: build.mutation<
+        CreateAttendanceRuleApiResponse,
+        CreateAttendanceRuleApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/attendance-rules`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["attendance"],
+      }),
+      updateAttendanceRule: build.mutation<
+        UpdateAttendanceRuleApiResponse,
+        UpdateAttendanceRuleApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/attendance-rules/${queryArg.ruleId}`,
+          method: "PATCH",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["attendance"],
+      }),
+      deleteAttendanceRule: build.mutation<
+        DeleteAttendanceRuleApiResponse,
+        DeleteAttendanceRuleApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/attendance-rules/${queryArg.ruleId}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["attendance"],
+      }),
+      listCalendarExceptions: build.query<
+        ListCalendarExceptionsApiResponse,
+        ListCalendarExceptionsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/calendar-exceptions`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["attendance"],
+      }),
+      createCalendarException: build.mutation<
+        CreateCalendarExceptionApiResponse,
+        CreateCalendarExceptionApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/calendar-exceptions`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["attendance"],
+      }),
+      updateCalendarException: build.mutation<
+        UpdateCalendarExceptionApiResponse,
+        UpdateCalendarExceptionApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/calendar-exceptions/${queryArg.exceptionId}`,
+          method: "PATCH",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["attendance"],
+      }),
+      deleteCalendarException: build.mutation<
+        DeleteCalendarExceptionApiResponse,
+        DeleteCalendarExceptionApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/calendar-exceptions/${queryArg.exceptionId}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["attendance"],
+      }),
+      getOrgClock: build.query<GetOrgClockApiResponse, GetOrgClockApiArg>({
+        query: (queryArg) => ({ url: `/orgs/${queryArg.orgId}/clock` }),
+        providesTags: ["attendance"],
+      }),
+      getCheckInStatus: build.query<
+        GetCheckInStatusApiResponse,
+        GetCheckInStatusApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/check-in-status`,
+        }),
+        providesTags: ["attendance", "members", "orgs"],
+      }),
+      listCheckIns: build.query<ListCheckInsApiResponse, ListCheckInsApiArg>({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/check-ins`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            userId: queryArg.userId,
+            date: queryArg.date,
+            status: queryArg.status,
+          },
+        }),
+        providesTags: ["attendance"],
+      }),
+      createCheckIn: build.mutation<
+        CreateCheckInApiResponse,
+        CreateCheckInApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/check-ins`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["attendance"],
+      }),
+      acceptCheckIn: build.mutation<
+        AcceptCheckInApiResponse,
+        AcceptCheckInApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/check-ins/${queryArg.checkInId}/acceptance`,
+          method: "POST",
+        }),
+        invalidatesTags: ["attendance"],
+      }),
+      getAttendanceMonth: build.query<
+        GetAttendanceMonthApiResponse,
+        GetAttendanceMonthApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/members/${queryArg.userId}/attendance-months/${queryArg.month}`,
+        }),
+        providesTags: ["attendance", "members"],
+      }),
+      getAttendanceDay: build.query<
+        GetAttendanceDayApiResponse,
+        GetAttendanceDayApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/members/${queryArg.userId}/attendance-days/${queryArg.date}`,
+        }),
+        providesTags: ["attendance", "members", "approval-requests"],
+      }),
+      getDailyAttendanceCounts: build.query<
+        GetDailyAttendanceCountsApiResponse,
+        GetDailyAttendanceCountsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/attendance-reports/daily-counts`,
+          params: {
+            date: queryArg.date,
+            departmentId: queryArg.departmentId,
+          },
+        }),
+        providesTags: ["attendance", "members"],
+      }),
+      listDailyAttendance: build.query<
+        ListDailyAttendanceApiResponse,
+        ListDailyAttendanceApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/attendance-reports/daily`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            date: queryArg.date,
+            departmentId: queryArg.departmentId,
+            flag: queryArg.flag,
+          },
+        }),
+        providesTags: ["attendance", "members"],
+      }),
+      listMonthlyAttendance: build.query<
+        ListMonthlyAttendanceApiResponse,
+        ListMonthlyAttendanceApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/attendance-reports/monthly`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            searchText: queryArg.searchText,
+            month: queryArg.month,
+            departmentId: queryArg.departmentId,
+          },
+        }),
+        providesTags: ["attendance", "members"],
       }),
       listAuditEntries: build.query<
         ListAuditEntriesApiResponse,
@@ -1876,7 +2077,7 @@ export type CreateApprovalTemplateApiArg = {
       isRequired?: boolean;
       options?: string[];
     }[];
-    approverChain: string[];
+    approverChain: ("department_head" | string)[];
     id?: string;
   };
 };
@@ -1900,7 +2101,7 @@ export type UpdateApprovalTemplateApiArg = {
       isRequired?: boolean;
       options?: string[];
     }[];
-    approverChain?: string[];
+    approverChain?: ("department_head" | string)[];
     isArchived?: boolean;
   };
 };
@@ -1926,7 +2127,7 @@ export type SubmitApprovalRequestApiArg = {
   body: {
     id?: string;
     templateId: string;
-    /** By field key. Money is in minor units and a date is `YYYY-MM-DD`. */
+    /** By field key. Money is in minor units, a date is `YYYY-MM-DD` and a time is `HH:mm`. */
     values: {
       [key: string]:
         | string
@@ -2028,6 +2229,190 @@ export type DeleteArticleApiResponse = unknown;
 export type DeleteArticleApiArg = {
   orgId: string;
   articleId: string;
+};
+export type ListAttendanceRulesApiResponse = /** status 200 Success */ {
+  items: AttendanceRule[];
+  nextCursor: string | null;
+};
+export type ListAttendanceRulesApiArg = {
+  orgId: string;
+  cursor?: string;
+  limit?: number;
+};
+export type CreateAttendanceRuleApiResponse =
+  /** status 201 Success */ AttendanceRule;
+export type CreateAttendanceRuleApiArg = {
+  orgId: string;
+  body: {
+    lat: number;
+    lng: number;
+    /** Defaults to the name of the org. */
+    name?: string;
+    startTime: string;
+    /** On the next day when it is before `startTime`. */
+    endTime: string;
+    radiusM: number;
+    /** ISO weekday numbers: Monday is 1. */
+    workingWeekdays?: number[];
+    id?: string;
+    /** Ignored for the default rule. Any other needs at least one. */
+    departmentIds?: string[];
+  };
+};
+export type UpdateAttendanceRuleApiResponse =
+  /** status 200 Success */ AttendanceRule;
+export type UpdateAttendanceRuleApiArg = {
+  orgId: string;
+  ruleId: string;
+  body: {
+    lat?: number;
+    lng?: number;
+    name?: string;
+    startTime?: string;
+    /** On the next day when it is before `startTime`. */
+    endTime?: string;
+    radiusM?: number;
+    /** ISO weekday numbers: Monday is 1. */
+    workingWeekdays?: number[];
+    /** Ignored for the default rule. Any other needs at least one. */
+    departmentIds?: string[];
+  };
+};
+export type DeleteAttendanceRuleApiResponse = unknown;
+export type DeleteAttendanceRuleApiArg = {
+  orgId: string;
+  ruleId: string;
+};
+export type ListCalendarExceptionsApiResponse = /** status 200 Success */ {
+  items: CalendarException[];
+  nextCursor: string | null;
+};
+export type ListCalendarExceptionsApiArg = {
+  orgId: string;
+  cursor?: string;
+  limit?: number;
+};
+export type CreateCalendarExceptionApiResponse =
+  /** status 201 Success */ CalendarException;
+export type CreateCalendarExceptionApiArg = {
+  orgId: string;
+  body: {
+    date: string;
+    type: "holiday" | "workday";
+    name: string;
+    id?: string;
+  };
+};
+export type UpdateCalendarExceptionApiResponse =
+  /** status 200 Success */ CalendarException;
+export type UpdateCalendarExceptionApiArg = {
+  orgId: string;
+  exceptionId: string;
+  body: {
+    date?: string;
+    type?: "holiday" | "workday";
+    name?: string;
+  };
+};
+export type DeleteCalendarExceptionApiResponse = unknown;
+export type DeleteCalendarExceptionApiArg = {
+  orgId: string;
+  exceptionId: string;
+};
+export type GetOrgClockApiResponse = /** status 200 Success */ {
+  now: string;
+  today: string;
+};
+export type GetOrgClockApiArg = {
+  orgId: string;
+};
+export type GetCheckInStatusApiResponse =
+  /** status 200 Success */ CheckInStatus;
+export type GetCheckInStatusApiArg = {
+  orgId: string;
+};
+export type ListCheckInsApiResponse = /** status 200 Success */ {
+  items: CheckIn[];
+  nextCursor: string | null;
+};
+export type ListCheckInsApiArg = {
+  orgId: string;
+  cursor?: string;
+  limit?: number;
+  userId?: string;
+  date?: string;
+  /** `superseded` is for admins. */
+  status?: "current" | "superseded";
+};
+export type CreateCheckInApiResponse = /** status 201 Success */ CheckIn;
+export type CreateCheckInApiArg = {
+  orgId: string;
+  body: {
+    lat: number;
+    lng: number;
+    /** A repeated `id` returns the stored check-in. */
+    id?: string;
+    kind: CheckInKind;
+    accuracyM?: number | null;
+    field?: boolean;
+    note?: string | null;
+    isMocked?: boolean;
+    /** Only for a check-in that was queued offline. Makes it unverified. */
+    capturedAt?: string;
+  };
+};
+export type AcceptCheckInApiResponse = /** status 200 Success */ CheckIn;
+export type AcceptCheckInApiArg = {
+  orgId: string;
+  checkInId: string;
+};
+export type GetAttendanceMonthApiResponse =
+  /** status 200 Success */ AttendanceMonth;
+export type GetAttendanceMonthApiArg = {
+  orgId: string;
+  userId: string;
+  month: string;
+};
+export type GetAttendanceDayApiResponse =
+  /** status 200 Success */ AttendanceDayDetail;
+export type GetAttendanceDayApiArg = {
+  orgId: string;
+  userId: string;
+  date: string;
+};
+export type GetDailyAttendanceCountsApiResponse =
+  /** status 200 Success */ AttendanceCounts;
+export type GetDailyAttendanceCountsApiArg = {
+  orgId: string;
+  date: string;
+  /** Includes its sub-departments. */
+  departmentId?: string;
+};
+export type ListDailyAttendanceApiResponse = /** status 200 Success */ {
+  items: DailyAttendanceRow[];
+  nextCursor: string | null;
+};
+export type ListDailyAttendanceApiArg = {
+  orgId: string;
+  cursor?: string;
+  limit?: number;
+  date: string;
+  /** Includes its sub-departments. */
+  departmentId?: string;
+  flag?: AttendanceFlag;
+};
+export type ListMonthlyAttendanceApiResponse = /** status 200 Success */ {
+  items: MonthlyAttendanceRow[];
+  nextCursor: string | null;
+};
+export type ListMonthlyAttendanceApiArg = {
+  orgId: string;
+  cursor?: string;
+  limit?: number;
+  searchText?: string;
+  month: string;
+  /** Includes its sub-departments. */
+  departmentId?: string;
 };
 export type ListAuditEntriesApiResponse = /** status 200 Success */ {
   items: AuditEntry[];
@@ -3421,14 +3806,19 @@ export type AccountDeletionPlan = {
   }[];
 };
 export type ApprovalFieldType =
-  "text" | "number" | "date" | "money" | "choice" | "attachment";
+  "text" | "number" | "date" | "time" | "money" | "choice" | "attachment";
 export type ApprovalField = {
   key: string;
   label: string;
   type: ApprovalFieldType;
   isRequired: boolean;
   options: string[];
+  /** By option. Without it an option is its own label. */
+  optionLabels?: {
+    [key: string]: string;
+  };
 };
+export type ApprovalTemplateKind = "leave" | "correction";
 export type UserSummary = {
   id: string;
   displayName: string;
@@ -3439,8 +3829,10 @@ export type ApprovalTemplate = {
   orgId: string;
   name: string;
   fields: ApprovalField[];
-  approverChain: string[];
-  approvers: UserSummary[];
+  kind: ApprovalTemplateKind | null;
+  approverChain: ("department_head" | string)[];
+  /** One per step. Null stands for the requester’s department head. */
+  approvers: (UserSummary | null)[];
   isArchived: boolean;
   /** Deleting a used template archives it. */
   isUsed: boolean;
@@ -3450,8 +3842,10 @@ export type ApprovalTemplateDetail = {
   orgId: string;
   name: string;
   fields: ApprovalField[];
-  approverChain: string[];
-  approvers: UserSummary[];
+  kind: ApprovalTemplateKind | null;
+  approverChain: ("department_head" | string)[];
+  /** One per step. Null stands for the requester’s department head. */
+  approvers: (UserSummary | null)[];
   isArchived: boolean;
   /** Deleting a used template archives it. */
   isUsed: boolean;
@@ -3484,6 +3878,7 @@ export type ApprovalRequest = {
   orgId: string;
   templateId: string;
   templateName: string;
+  templateKind: ApprovalTemplateKind | null;
   requesterId: string;
   requester: UserSummary;
   requesterPosition: string | null;
@@ -3530,6 +3925,188 @@ export type Article = {
   updatedAt: string;
   canEdit: boolean;
   bodyMarkdown: string;
+};
+export type AttendanceRule = {
+  lat: number;
+  lng: number;
+  name: string;
+  startTime: string;
+  /** On the next day when it is before `startTime`. */
+  endTime: string;
+  radiusM: number;
+  /** ISO weekday numbers: Monday is 1. */
+  workingWeekdays: number[];
+  id: string;
+  orgId: string;
+  isDefault: boolean;
+  /** Ignored for the default rule. Any other needs at least one. */
+  departmentIds: string[];
+};
+export type CalendarException = {
+  date: string;
+  type: "holiday" | "workday";
+  name: string;
+  id: string;
+  orgId: string;
+};
+export type AttendanceRuleTerms = {
+  lat: number;
+  lng: number;
+  name: string;
+  startTime: string;
+  /** On the next day when it is before `startTime`. */
+  endTime: string;
+  radiusM: number;
+  /** ISO weekday numbers: Monday is 1. */
+  workingWeekdays: number[];
+  id: string;
+};
+export type LeavePortion = "full" | "morning" | "afternoon";
+export type DueTime = {
+  at: string;
+  /** `HH:mm:ss` in the org’s time zone. */
+  localTime: string;
+};
+export type UpcomingShift = {
+  date: string;
+  rule: AttendanceRuleTerms;
+  isWorkday: boolean;
+  leavePortion: LeavePortion | null;
+  dueTimes: {
+    in: DueTime;
+    out: DueTime;
+  };
+  /** Later check-ins belong to the next shift. */
+  closesAt: string;
+};
+export type CheckInKind = "in" | "out";
+export type CheckInResult = "normal" | "late" | "early" | "outside";
+export type CheckIn = {
+  id: string;
+  orgId: string;
+  userId: string;
+  workDate: string;
+  kind: CheckInKind;
+  /** The captured time if `isOffline`. */
+  at: string;
+  /** `HH:mm:ss` in the org’s time zone. */
+  localTime: string;
+  receivedAt: string;
+  /** Null on a full day’s leave. */
+  dueAt: string | null;
+  lat: number | null;
+  lng: number | null;
+  accuracyM: number | null;
+  distanceM: number | null;
+  radiusM: number;
+  field: boolean;
+  note: string | null;
+  result: CheckInResult;
+  isOffline: boolean;
+  isMocked: boolean;
+  isUnverified: boolean;
+  isSuperseded: boolean;
+  acceptedBy: UserSummary | null;
+  /** Set for an approved correction, which has no position. */
+  requestId: string | null;
+  canAccept: boolean;
+};
+export type CheckInStatus = {
+  /** The current shift, then later ones for offline use. Empty without a rule. */
+  shifts: UpcomingShift[];
+  /** Those of the current shift. */
+  checkIns: CheckIn[];
+};
+export type AttendanceFlag =
+  | "missing"
+  | "outside"
+  | "incomplete"
+  | "late"
+  | "early"
+  | "unverified"
+  | "field"
+  | "leave"
+  | "normal";
+export type AttendanceDay = {
+  date: string;
+  isWorkday: boolean;
+  leavePortion: LeavePortion | null;
+  /** The most severe first. */
+  flags: AttendanceFlag[];
+  missingKinds: CheckInKind[];
+  workedMinutes: number;
+};
+export type AttendanceCounts = {
+  missing: number;
+  outside: number;
+  incomplete: number;
+  late: number;
+  early: number;
+  unverified: number;
+  field: number;
+  leave: number;
+  normal: number;
+};
+export type AttendanceTotals = {
+  dayCounts: AttendanceCounts;
+  /** A half day counts as 0.5. */
+  leaveDays: number;
+  workedMinutes: number;
+};
+export type AttendanceMonth = {
+  /** Omits dates on which the member had no rule. */
+  days: AttendanceDay[];
+  totals: AttendanceTotals;
+  /** Set if the caller may request leave. */
+  leaveTemplateId: string | null;
+};
+export type AttendanceDayDetail = {
+  date: string;
+  isWorkday: boolean;
+  leavePortion: LeavePortion | null;
+  /** The most severe first. */
+  flags: AttendanceFlag[];
+  missingKinds: CheckInKind[];
+  workedMinutes: number;
+  user: UserSummary;
+  rule: AttendanceRuleTerms | null;
+  calendarException: CalendarException | null;
+  checkIns: CheckIn[];
+  requests: ApprovalRequest[];
+  /** Set for the caller’s own day if it has a problem. */
+  suggestedCorrection: {
+    templateId: string;
+    values: {
+      date: string;
+      kind: CheckInKind;
+      time: string;
+    };
+  } | null;
+};
+export type DailyAttendanceRow = {
+  date: string;
+  isWorkday: boolean;
+  leavePortion: LeavePortion | null;
+  /** The most severe first. */
+  flags: AttendanceFlag[];
+  missingKinds: CheckInKind[];
+  workedMinutes: number;
+  /** The id of `user`. */
+  id: string;
+  user: UserSummary;
+  departmentName: string | null;
+  section: "attention" | "field" | "leave" | "normal" | "expected";
+  checkIns: CheckIn[];
+};
+export type MonthlyAttendanceRow = {
+  dayCounts: AttendanceCounts;
+  /** A half day counts as 0.5. */
+  leaveDays: number;
+  workedMinutes: number;
+  /** The id of `user`. */
+  id: string;
+  user: UserSummary;
+  departmentName: string | null;
 };
 export type AuditCategory =
   | "organization"
@@ -4167,6 +4744,24 @@ export const {
   useGetArticleQuery,
   useUpdateArticleMutation,
   useDeleteArticleMutation,
+  useListAttendanceRulesQuery,
+  useCreateAttendanceRuleMutation,
+  useUpdateAttendanceRuleMutation,
+  useDeleteAttendanceRuleMutation,
+  useListCalendarExceptionsQuery,
+  useCreateCalendarExceptionMutation,
+  useUpdateCalendarExceptionMutation,
+  useDeleteCalendarExceptionMutation,
+  useGetOrgClockQuery,
+  useGetCheckInStatusQuery,
+  useListCheckInsQuery,
+  useCreateCheckInMutation,
+  useAcceptCheckInMutation,
+  useGetAttendanceMonthQuery,
+  useGetAttendanceDayQuery,
+  useGetDailyAttendanceCountsQuery,
+  useListDailyAttendanceQuery,
+  useListMonthlyAttendanceQuery,
   useListAuditEntriesQuery,
   useGetSignInMethodsQuery,
   useSendSignInCodeMutation,

@@ -5,7 +5,14 @@ export interface components {
         /** @enum {string} */
         Language: "en" | "zh";
         /** @enum {string} */
-        ApprovalFieldType: "text" | "number" | "date" | "money" | "choice" | "attachment";
+        ApprovalFieldType: "text" | "number" | "date" | "time" | "money" | "choice" | "attachment";
+        /** @enum {string} */
+        CheckInKind: "in" | "out";
+        /**
+         * @description `missing` is a workday without any check-in, and `incomplete` one with only an In or an Out.
+         * @enum {string}
+         */
+        AttendanceFlag: "missing" | "outside" | "incomplete" | "late" | "early" | "unverified" | "field" | "leave" | "normal";
         /** @enum {string} */
         AuditCategory: "organization" | "membership" | "approvals" | "attendance" | "payroll" | "website" | "export";
         /** @enum {string} */
@@ -206,8 +213,10 @@ export interface components {
             orgId: string;
             name: string;
             fields: components["schemas"]["ApprovalField"][];
-            approverChain: string[];
-            approvers: components["schemas"]["UserSummary"][];
+            kind: components["schemas"]["ApprovalTemplateKind"] | null;
+            approverChain: ("department_head" | string)[];
+            /** @description One per step. Null stands for the requester’s department head. */
+            approvers: (components["schemas"]["UserSummary"] | null)[];
             isArchived: boolean;
             /** @description Deleting a used template archives it. */
             isUsed: boolean;
@@ -218,7 +227,16 @@ export interface components {
             type: components["schemas"]["ApprovalFieldType"];
             isRequired: boolean;
             options: string[];
+            /** @description By option. Without it an option is its own label. */
+            optionLabels?: {
+                [key: string]: string;
+            };
         };
+        /**
+         * @description Identifies a built-in template, which keeps its fields and is never deleted.
+         * @enum {string}
+         */
+        ApprovalTemplateKind: "leave" | "correction";
         ApprovalTemplateDetail: {
             /** Format: uuid */
             id: string;
@@ -226,8 +244,10 @@ export interface components {
             orgId: string;
             name: string;
             fields: components["schemas"]["ApprovalField"][];
-            approverChain: string[];
-            approvers: components["schemas"]["UserSummary"][];
+            kind: components["schemas"]["ApprovalTemplateKind"] | null;
+            approverChain: ("department_head" | string)[];
+            /** @description One per step. Null stands for the requester’s department head. */
+            approvers: (components["schemas"]["UserSummary"] | null)[];
             isArchived: boolean;
             /** @description Deleting a used template archives it. */
             isUsed: boolean;
@@ -242,6 +262,7 @@ export interface components {
             /** Format: uuid */
             templateId: string;
             templateName: string;
+            templateKind: components["schemas"]["ApprovalTemplateKind"] | null;
             /** Format: uuid */
             requesterId: string;
             requester: components["schemas"]["UserSummary"];
@@ -313,6 +334,211 @@ export interface components {
             updatedAt: string;
             canEdit: boolean;
             bodyMarkdown: string;
+        };
+        AttendanceRule: {
+            lat: number;
+            lng: number;
+            name: string;
+            startTime: string;
+            /** @description On the next day when it is before `startTime`. */
+            endTime: string;
+            radiusM: number;
+            /** @description ISO weekday numbers: Monday is 1. */
+            workingWeekdays: number[];
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            orgId: string;
+            isDefault: boolean;
+            /** @description Ignored for the default rule. Any other needs at least one. */
+            departmentIds: string[];
+        };
+        CalendarException: {
+            /** Format: date */
+            date: string;
+            /** @enum {string} */
+            type: "holiday" | "workday";
+            name: string;
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            orgId: string;
+        };
+        CheckInStatus: {
+            /** @description The current shift, then later ones for offline use. Empty without a rule. */
+            shifts: components["schemas"]["UpcomingShift"][];
+            /** @description Those of the current shift. */
+            checkIns: components["schemas"]["CheckIn"][];
+        };
+        UpcomingShift: {
+            /** Format: date */
+            date: string;
+            rule: components["schemas"]["AttendanceRuleTerms"];
+            isWorkday: boolean;
+            leavePortion: components["schemas"]["LeavePortion"] | null;
+            dueTimes: {
+                in: components["schemas"]["DueTime"];
+                out: components["schemas"]["DueTime"];
+            };
+            /**
+             * Format: date-time
+             * @description Later check-ins belong to the next shift.
+             */
+            closesAt: string;
+        };
+        AttendanceRuleTerms: {
+            lat: number;
+            lng: number;
+            name: string;
+            startTime: string;
+            /** @description On the next day when it is before `startTime`. */
+            endTime: string;
+            radiusM: number;
+            /** @description ISO weekday numbers: Monday is 1. */
+            workingWeekdays: number[];
+            /** Format: uuid */
+            id: string;
+        };
+        /** @enum {string} */
+        LeavePortion: "full" | "morning" | "afternoon";
+        DueTime: {
+            /** Format: date-time */
+            at: string;
+            /** @description `HH:mm:ss` in the org’s time zone. */
+            localTime: string;
+        };
+        CheckIn: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            orgId: string;
+            /** Format: uuid */
+            userId: string;
+            /** Format: date */
+            workDate: string;
+            kind: components["schemas"]["CheckInKind"];
+            /**
+             * Format: date-time
+             * @description The captured time if `isOffline`.
+             */
+            at: string;
+            /** @description `HH:mm:ss` in the org’s time zone. */
+            localTime: string;
+            /** Format: date-time */
+            receivedAt: string;
+            /** @description Null on a full day’s leave. */
+            dueAt: string | null;
+            lat: number | null;
+            lng: number | null;
+            accuracyM: number | null;
+            distanceM: number | null;
+            radiusM: number;
+            field: boolean;
+            note: string | null;
+            result: components["schemas"]["CheckInResult"];
+            isOffline: boolean;
+            isMocked: boolean;
+            isUnverified: boolean;
+            isSuperseded: boolean;
+            acceptedBy: components["schemas"]["UserSummary"] | null;
+            /** @description Set for an approved correction, which has no position. */
+            requestId: string | null;
+            canAccept: boolean;
+        };
+        /** @enum {string} */
+        CheckInResult: "normal" | "late" | "early" | "outside";
+        AttendanceMonth: {
+            /** @description Omits dates on which the member had no rule. */
+            days: components["schemas"]["AttendanceDay"][];
+            totals: components["schemas"]["AttendanceTotals"];
+            /** @description Set if the caller may request leave. */
+            leaveTemplateId: string | null;
+        };
+        AttendanceDay: {
+            /** Format: date */
+            date: string;
+            isWorkday: boolean;
+            leavePortion: components["schemas"]["LeavePortion"] | null;
+            /** @description The most severe first. */
+            flags: components["schemas"]["AttendanceFlag"][];
+            missingKinds: components["schemas"]["CheckInKind"][];
+            workedMinutes: number;
+        };
+        AttendanceTotals: {
+            dayCounts: components["schemas"]["AttendanceCounts"];
+            /** @description A half day counts as 0.5. */
+            leaveDays: number;
+            workedMinutes: number;
+        };
+        AttendanceCounts: {
+            missing: number;
+            outside: number;
+            incomplete: number;
+            late: number;
+            early: number;
+            unverified: number;
+            field: number;
+            leave: number;
+            normal: number;
+        };
+        AttendanceDayDetail: {
+            /** Format: date */
+            date: string;
+            isWorkday: boolean;
+            leavePortion: components["schemas"]["LeavePortion"] | null;
+            /** @description The most severe first. */
+            flags: components["schemas"]["AttendanceFlag"][];
+            missingKinds: components["schemas"]["CheckInKind"][];
+            workedMinutes: number;
+            user: components["schemas"]["UserSummary"];
+            rule: components["schemas"]["AttendanceRuleTerms"] | null;
+            calendarException: components["schemas"]["CalendarException"] | null;
+            checkIns: components["schemas"]["CheckIn"][];
+            requests: components["schemas"]["ApprovalRequest"][];
+            /** @description Set for the caller’s own day if it has a problem. */
+            suggestedCorrection: {
+                /** Format: uuid */
+                templateId: string;
+                values: {
+                    /** Format: date */
+                    date: string;
+                    kind: components["schemas"]["CheckInKind"];
+                    time: string;
+                };
+            } | null;
+        };
+        DailyAttendanceRow: {
+            /** Format: date */
+            date: string;
+            isWorkday: boolean;
+            leavePortion: components["schemas"]["LeavePortion"] | null;
+            /** @description The most severe first. */
+            flags: components["schemas"]["AttendanceFlag"][];
+            missingKinds: components["schemas"]["CheckInKind"][];
+            workedMinutes: number;
+            /**
+             * Format: uuid
+             * @description The id of `user`.
+             */
+            id: string;
+            user: components["schemas"]["UserSummary"];
+            departmentName: string | null;
+            /** @enum {string} */
+            section: "attention" | "field" | "leave" | "normal" | "expected";
+            checkIns: components["schemas"]["CheckIn"][];
+        };
+        MonthlyAttendanceRow: {
+            dayCounts: components["schemas"]["AttendanceCounts"];
+            /** @description A half day counts as 0.5. */
+            leaveDays: number;
+            workedMinutes: number;
+            /**
+             * Format: uuid
+             * @description The id of `user`.
+             */
+            id: string;
+            user: components["schemas"]["UserSummary"];
+            departmentName: string | null;
         };
         AuditEntry: {
             /** Format: uuid */
