@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { object } from 'yup';
+import { ConnectionNotice } from '@/app/components/ConnectionNotice';
 import type { RootStackScreenProps } from '@/app/navigation/types';
 import { useRootNavigation } from '@/app/navigation/useRootNavigation';
 import { FieldFrame } from '@/src/components/form/FieldFrame';
@@ -21,7 +22,6 @@ import {
 } from '@/src/services/api/generated';
 import { useAppDispatch } from '@/src/store/hooks';
 import { generateId } from '@/src/utils/ids';
-import { ConnectionNotice } from './components/ConnectionNotice';
 import { RequestField } from './components/RequestField';
 import { ChainPreview } from './components/RequestTimeline';
 import { useFieldRules } from './useFieldRules';

@@ -48,7 +48,7 @@ describe('request', () => {
 
     await app.setOnline(false);
 
-    expect(screen.getByText('Connection needed for approvals.')).toBeOnTheScreen();
+    expect(screen.getByText('Connection needed to make changes here.')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Approve' })).toBeDisabled();
   });
 

@@ -1,8 +1,8 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import type { ReactElement } from 'react';
 import { array, object } from 'yup';
+import { ConnectionNotice } from '@/app/components/ConnectionNotice';
 import { MemberField } from '@/app/components/members/MemberField';
-import { ConnectionNotice } from '@/app/components/money/ConnectionNotice';
 import { useWriteActions } from '@/app/hooks/useWriteActions';
 import type { RootStackScreenProps } from '@/app/navigation/types';
 import { useRootNavigation } from '@/app/navigation/useRootNavigation';

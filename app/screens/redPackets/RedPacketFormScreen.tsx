@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { object, string } from 'yup';
 import { AmountField, useAmountRules } from '@/app/components/AmountField';
-import { ConnectionNotice } from '@/app/components/money/ConnectionNotice';
+import { ConnectionNotice } from '@/app/components/ConnectionNotice';
 import { useIdempotentCreate } from '@/app/hooks/useIdempotentCreate';
 import type { RootStackScreenProps } from '@/app/navigation/types';
 import { FormScreen } from '@/src/components/form/FormScreen';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { array, object } from 'yup';
 import { AmountField, useAmountRules } from '@/app/components/AmountField';
+import { ConnectionNotice } from '@/app/components/ConnectionNotice';
 import { MemberField } from '@/app/components/members/MemberField';
-import { ConnectionNotice } from '@/app/components/money/ConnectionNotice';
 import { useIdempotentCreate } from '@/app/hooks/useIdempotentCreate';
 import type { RootStackScreenProps } from '@/app/navigation/types';
 import { FormScreen } from '@/src/components/form/FormScreen';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { ConnectionNotice } from '@/app/components/money/ConnectionNotice';
+import { ConnectionNotice } from '@/app/components/ConnectionNotice';
 import type { RootStackScreenProps } from '@/app/navigation/types';
 import { Card } from '@/src/components/Card';
 import { DetailRow } from '@/src/components/DetailRow';

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { ConnectionNotice } from '@/app/components/money/ConnectionNotice';
+import { ConnectionNotice } from '@/app/components/ConnectionNotice';
 import type { RootStackScreenProps } from '@/app/navigation/types';
 import { Screen } from '@/src/components/screen/Screen';
 import { EmptyState } from '@/src/components/states/EmptyState';

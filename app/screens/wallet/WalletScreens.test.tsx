@@ -19,7 +19,7 @@ describe('wallet', () => {
 
     await app.setOnline(false);
 
-    expect(await screen.findByText('Connection needed to record amounts.')).toBeOnTheScreen();
+    expect(await screen.findByText('Connection needed to make changes here.')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Confirm' })).toBeDisabled();
   });
 

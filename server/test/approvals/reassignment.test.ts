@@ -144,7 +144,7 @@ describe('an approver who has left', () => {
     expect((await admin.get(request.path)).body.approverChain).toEqual([admin.id]);
   });
 
-  it('is replaced when their later step becomes current', async () => {
+  it('is replaced in a later step too', async () => {
     const { org, admin, firstApprover, secondApprover, request } =
       await createOrgWithRequest(server);
     await endMembership(org, secondApprover);

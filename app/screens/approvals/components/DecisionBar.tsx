@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { ConnectionNotice } from '@/app/components/ConnectionNotice';
 import { CommentSheet } from '@/app/screens/affairs/components/CommentSheet';
 import { Button } from '@/src/components/Button';
 import { Row } from '@/src/components/Layout';
@@ -10,7 +11,6 @@ import {
   type ApprovalRequest,
 } from '@/src/services/api/generated';
 import { useAppSelector } from '@/src/store/hooks';
-import { ConnectionNotice } from './ConnectionNotice';
 
 function DecisionButton({
   request,

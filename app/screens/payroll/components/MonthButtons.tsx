@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { OnlineActionButton } from '@/app/components/money/OnlineActionButton';
+import { OnlineActionButton } from '@/app/components/OnlineActionButton';
 import { useCurrentOrg } from '@/src/features/orgs/currentOrg';
 import { payrollApi } from '@/src/features/payroll/payrollApi';
 import { useTranslation } from '@/src/i18n';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { ConnectionNotice } from '@/app/components/money/ConnectionNotice';
-import { OnlineActionButton } from '@/app/components/money/OnlineActionButton';
+import { ConnectionNotice } from '@/app/components/ConnectionNotice';
+import { OnlineActionButton } from '@/app/components/OnlineActionButton';
 import { Row } from '@/src/components/Layout';
 import { useTranslation } from '@/src/i18n';
 import {

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { OnlineActionButton } from '@/app/components/money/OnlineActionButton';
+import { OnlineActionButton } from '@/app/components/OnlineActionButton';
 import { Row } from '@/src/components/Layout';
 import { useMoneyFormats } from '@/src/features/wallet/useMoneyFormats';
 import { useTranslation } from '@/src/i18n';

@@ -1,5 +1,5 @@
 import type { ServerModule } from '../serverModule.js';
-import { escalateWaitingSteps } from './reassignment.js';
+import { listApprovalHoldings, transferApprovals } from './holdings.js';
 import { canReadAnyRequest, hasRequestWithAmount } from './requestQueries.js';
 import { requestRoutes } from './requestRoutes.js';
 import { createStarterTemplates } from './starterTemplates.js';
@@ -11,6 +11,7 @@ export const approvalsModule: ServerModule = {
     { resource: 'approval-requests', scope: 'org', canReadAny: canReadAnyRequest },
   ],
   onOrgCreated: createStarterTemplates,
-  onMembershipEnded: escalateWaitingSteps,
+  listHoldings: listApprovalHoldings,
+  onMembershipEnded: transferApprovals,
   hasRecordedAmounts: hasRequestWithAmount,
 };

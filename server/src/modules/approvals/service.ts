@@ -5,7 +5,6 @@ import { lockOrgForShare } from '../orgs/orgLock.js';
 import { findBuiltInTemplate } from './builtInTemplates.js';
 import { resolveApproverChain } from './chain.js';
 import { resolveFieldValues } from './fieldValues.js';
-import { escalateOrphanedStep } from './reassignment.js';
 import { getRequest, lockRequest, type RequestRow } from './requestQueries.js';
 import type { ApprovalRequest, Decision, NewRequest } from './requestSchemas.js';
 import { lockTemplate, markTemplateUsed } from './templates.js';
@@ -69,12 +68,11 @@ export async function decideRequest(
       `Expected the approver of step ${request.step}`,
     );
   }
-  const updatedRow = await applyTransition(context, request, getNextProgress(request, action), {
+  await applyTransition(context, request, getNextProgress(request, action), {
     userId,
     action,
     comment,
   });
-  await escalateOrphanedStep(context, updatedRow);
 
   const decidedRequest = await getRequest(context, requestId);
   if (decidedRequest.state === 'approved') {

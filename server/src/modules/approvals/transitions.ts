@@ -79,7 +79,7 @@ export async function applyTransition(
     Insertable<ApprovalActions>,
     'userId' | 'action' | 'comment' | 'newApproverId'
   >,
-): Promise<RequestRow> {
+): Promise<void> {
   const updatedRequest = await context.db
     .updateTable('approvalRequests')
     .set(changes)
@@ -96,5 +96,4 @@ export async function applyTransition(
     })
     .execute();
   await announceRequest(context, updatedRequest, request.approverChain);
-  return updatedRequest;
 }
