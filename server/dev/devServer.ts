@@ -56,7 +56,7 @@ export async function runDevServer(databaseUrl: string, mediaDirectory: string):
   server.httpServer.prependListener('request', allowFraming);
 
   await seedDemoData(server.context);
-  await server.startJobRunner();
+  server.startJobRunner();
   const port = await server.listen();
   const controlServer = startControlServer(server.context, clock, port + 1);
   console.log(`Server: ${config.PUBLIC_URL}`);

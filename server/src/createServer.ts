@@ -2,14 +2,13 @@ import { once } from 'node:events';
 import { mkdir } from 'node:fs/promises';
 import http from 'node:http';
 import type { AddressInfo } from 'node:net';
-import type { Runner } from 'graphile-worker';
 import type { Kysely } from 'kysely';
 import type { ServerContext, ServerDependencies } from './context.js';
 import { createPool } from './db/connection.js';
 import type { DB } from './db/generated.js';
 import { createExpressApp } from './http/expressApp.js';
 import { createRateLimiter } from './http/rateLimiter.js';
-import { startJobRunner } from './jobs/jobRunner.js';
+import { runJobs } from './jobs/jobRunner.js';
 import { serverModules } from './modules/index.js';
 import { watchListenConnection } from './realtime/listenConnection.js';
 import { createPublisher } from './realtime/publisher.js';
@@ -23,7 +22,7 @@ export interface TeamhallServer {
   httpServer: http.Server;
   /** Resolves to the bound port. */
   listen(): Promise<number>;
-  startJobRunner(): Promise<void>;
+  startJobRunner(): void;
   /** Stops accepting connections, then waits for running requests and jobs. */
   close(): Promise<void>;
 }
@@ -49,7 +48,8 @@ export function createServer(options: ServerDependencies & { db: Kysely<DB> }): 
   };
   const httpServer = http.createServer(createExpressApp(context));
   acceptSocketConnections(io, httpServer, context);
-  let jobRunner: Runner | undefined;
+  const jobController = new AbortController();
+  let jobCompletion: Promise<void> | undefined;
 
   return {
     context,
@@ -60,12 +60,13 @@ export function createServer(options: ServerDependencies & { db: Kysely<DB> }): 
       await once(httpServer.listen(config.PORT, config.HOST), 'listening');
       return (httpServer.address() as AddressInfo).port;
     },
-    async startJobRunner() {
-      jobRunner = await startJobRunner(context);
+    startJobRunner() {
+      jobCompletion = runJobs(context, jobController.signal);
     },
     async close() {
       const timeout = setTimeout(() => httpServer.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
-      await Promise.all([io.close(), jobRunner?.stop()]);
+      jobController.abort();
+      await Promise.all([io.close(), jobCompletion]);
       clearTimeout(timeout);
       await auxiliaryPool.end();
     },

@@ -30,7 +30,7 @@ await runEntryPoint(async () => {
   const metricsServer = config.METRICS_PORT
     ? startMetricsServer(server.httpServer, config.METRICS_PORT)
     : null;
-  await server.startJobRunner();
+  server.startJobRunner();
   logger.info({ host: config.HOST, port: await server.listen() }, 'Listening');
 
   logger.info({ signal: await waitForShutdownSignal() }, 'Shutting down');
