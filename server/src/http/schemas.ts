@@ -2,6 +2,8 @@ import { IANAZone } from 'luxon';
 import { z } from 'zod';
 
 export const MAX_NAME_LENGTH = 200;
+const MAX_TAG_LENGTH = 40;
+const MAX_TAG_COUNT = 20;
 const DEFAULT_PAGE_SIZE = 50;
 const MAX_PAGE_SIZE = 200;
 
@@ -15,6 +17,11 @@ export function createTextSchema(maxLength: number): z.ZodString {
 }
 
 export const nameSchema = createTextSchema(MAX_NAME_LENGTH).trim().normalize('NFC').min(1);
+export const tagSchema = createTextSchema(MAX_TAG_LENGTH).trim().normalize('NFC').min(1);
+export const tagListSchema = z
+  .array(tagSchema)
+  .max(MAX_TAG_COUNT)
+  .overwrite((tags) => [...new Set(tags)]);
 export const idSchema = z.uuid().toLowerCase();
 export const timestampSchema = z.iso.datetime({ offset: true });
 export const timeOfDaySchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Expected HH:mm');

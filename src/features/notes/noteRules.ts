@@ -4,8 +4,6 @@ import { containsSearchText } from '@/src/utils/text';
 import type { PendingRecord } from '../outbox/pendingChanges';
 
 export const MAX_NOTE_LENGTH = 100_000;
-export const MAX_TAG_LENGTH = 40;
-export const MAX_TAG_COUNT = 20;
 
 export type NoteText = Pick<Note, 'title' | 'body'>;
 export type NoteContent = Pick<Note, 'title' | 'body' | 'tags'>;
@@ -32,13 +30,4 @@ export function isWithinLimits({ title, body }: NoteText): boolean {
 export function matchesFilter(note: Note, { searchText, tag }: NoteFilter): boolean {
   if (tag !== undefined && !note.tags.includes(tag)) return false;
   return searchText === '' || containsSearchText(`${note.title} ${note.body}`, searchText);
-}
-
-/** Adds the comma-separated tags of `input`. Returns null when the result would exceed a limit. */
-export function addTags(tags: string[], input: string): string[] | null {
-  const typedTags = input.split(/[,，]/).map((tag) => tag.trim().normalize('NFC'));
-  const allTags = [...new Set([...tags, ...typedTags])].filter((tag) => tag !== '');
-  const isValid =
-    allTags.length <= MAX_TAG_COUNT && allTags.every((tag) => tag.length <= MAX_TAG_LENGTH);
-  return isValid ? allTags : null;
 }

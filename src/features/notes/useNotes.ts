@@ -2,6 +2,7 @@ import { MAX_PAGE_SIZE } from '@/src/constants/limits';
 import { useDebouncedValue } from '@/src/hooks/useDebouncedValue';
 import { usePagedQuery, type ListQuery, type QueryState } from '@/src/hooks/usePagedQuery';
 import { api, useGetNoteQuery, useListNoteTagsQuery } from '@/src/services/api/generated';
+import { mergeTags } from '@/src/utils/tags';
 import { usePendingList, usePendingRecord } from '../outbox/usePendingChanges';
 import { matchesFilter, type LocalNote, type NoteFilter } from './noteRules';
 
@@ -39,12 +40,7 @@ export function useNoteList(filter: NoteFilter): ListQuery<LocalNote> {
 /** The user's tags in alphabetical order, including those of unsent notes. */
 export function useNoteTags(): string[] {
   const storedTags = useListNoteTagsQuery({ limit: MAX_PAGE_SIZE }).data?.items ?? [];
-  const loadedNotes = useAllNotes().data ?? [];
-  const tags = new Set([
-    ...storedTags.map((tag) => tag.name),
-    ...loadedNotes.flatMap((note) => note.tags),
-  ]);
-  return [...tags].sort((first, second) => first.localeCompare(second));
+  return mergeTags(storedTags, useAllNotes().data ?? []);
 }
 
 /** Uses the list's copy unless the note's own response is newer, so every listed note opens offline. */

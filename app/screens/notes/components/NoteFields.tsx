@@ -1,15 +1,16 @@
 import { useRef, type ReactElement } from 'react';
 import { TextInput } from 'react-native';
 import { Card } from '@/src/components/Card';
+import { TagEditor } from '@/src/components/form/TagEditor';
 import { ScrollContent } from '@/src/components/screen/ScrollContent';
 import { Notice } from '@/src/components/states/Notice';
 import { MAX_NAME_LENGTH } from '@/src/constants/limits';
 import { SIZES, SPACING, TEXT_STYLES } from '@/src/constants/theme';
 import { isWithinLimits, MAX_NOTE_LENGTH } from '@/src/features/notes/noteRules';
 import type { NoteEditor } from '@/src/features/notes/useNoteEditor';
+import { useNoteTags } from '@/src/features/notes/useNotes';
 import { createThemedStyles, useThemeColors } from '@/src/hooks/useTheme';
 import { useTranslation } from '@/src/i18n';
-import { TagEditor } from './TagEditor';
 
 interface NoteFieldsProps {
   editor: NoteEditor;
@@ -22,6 +23,7 @@ export function NoteFields({ editor, isNew, isConflictCopy }: NoteFieldsProps): 
   const colors = useThemeColors();
   const { t, describeError, formatNumber } = useTranslation();
   const bodyRef = useRef<TextInput>(null);
+  const knownTags = useNoteTags();
   const { content, changeContent, saveError } = editor;
 
   return (
@@ -68,7 +70,11 @@ export function NoteFields({ editor, isNew, isConflictCopy }: NoteFieldsProps): 
           style={styles.body}
         />
       </Card>
-      <TagEditor tags={content.tags} onChange={(tags) => changeContent({ tags })} />
+      <TagEditor
+        tags={content.tags}
+        knownTags={knownTags}
+        onChange={(tags) => changeContent({ tags })}
+      />
     </ScrollContent>
   );
 }

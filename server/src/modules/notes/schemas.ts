@@ -4,16 +4,15 @@ import {
   idSchema,
   MAX_NAME_LENGTH,
   searchQuerySchema,
+  tagListSchema,
+  tagSchema,
   timestampSchema,
 } from '../../http/schemas.js';
 import { MAX_MESSAGE_LENGTH } from '../chat/messageSchemas.js';
 
 const MAX_NOTE_LENGTH = 100_000;
-const MAX_TAG_LENGTH = 40;
-const MAX_TAG_COUNT = 20;
 
 const titleSchema = createTextSchema(MAX_NAME_LENGTH).trim();
-const tagSchema = createTextSchema(MAX_TAG_LENGTH).trim().normalize('NFC').min(1);
 
 export const noteParamsSchema = z.object({ noteId: idSchema });
 
@@ -50,10 +49,7 @@ const noteFieldsSchema = z
   .object({
     title: titleSchema,
     body: createTextSchema(MAX_NOTE_LENGTH),
-    tags: z
-      .array(tagSchema)
-      .max(MAX_TAG_COUNT)
-      .overwrite((tags) => [...new Set(tags)]),
+    tags: tagListSchema,
     editSessionId: idSchema.meta({
       description: 'Consecutive saves with the same value never conflict.',
     }),

@@ -1,11 +1,11 @@
 import { sql, type SelectQueryBuilder } from 'kysely';
-import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js';
 import type { MemberContext } from '../../context.js';
 import { matchesSearchText } from '../../db/expressions.js';
 import type { DB } from '../../db/generated.js';
 import { fetchPage } from '../../db/pagination.js';
 import { ConflictError, InvalidFieldError, NotFoundError } from '../../http/errors.js';
 import type { Page } from '../../http/schemas.js';
+import { parsePhoneNumber } from '../../phoneNumbers.js';
 import type { Attachment } from '../media/schemas.js';
 import { deleteMediaReferences, setMediaReferences } from '../media/service.js';
 import { lockJobOpening, publishRecruitmentChange } from './jobOpenings.js';
@@ -46,11 +46,8 @@ export function getCandidate(context: MemberContext, id: string): Promise<Candid
 }
 
 function parsePhone(text: string, regionCode: string): string {
-  const phoneNumber = parsePhoneNumberFromString(
-    text,
-    isSupportedCountry(regionCode) ? regionCode : undefined,
-  );
-  if (!phoneNumber?.isPossible()) {
+  const phoneNumber = parsePhoneNumber(text, regionCode);
+  if (!phoneNumber) {
     throw new InvalidFieldError(
       'phone',
       'validation_failed',

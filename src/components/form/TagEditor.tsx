@@ -1,52 +1,64 @@
 import { useState, type ReactElement } from 'react';
-import { Button } from '@/src/components/Button';
-import { FieldFrame } from '@/src/components/form/FieldFrame';
-import { InputBox } from '@/src/components/form/InputBox';
-import { Icon } from '@/src/components/Icon';
-import { Row } from '@/src/components/Layout';
-import { Touchable } from '@/src/components/Touchable';
-import { Typography } from '@/src/components/Typography';
 import { RADII, SPACING } from '@/src/constants/theme';
-import { addTags, MAX_TAG_COUNT, MAX_TAG_LENGTH } from '@/src/features/notes/noteRules';
-import { useNoteTags } from '@/src/features/notes/useNotes';
 import { createThemedStyles } from '@/src/hooks/useTheme';
 import { useTranslation } from '@/src/i18n';
+import { addTags, MAX_TAG_COUNT, MAX_TAG_LENGTH } from '@/src/utils/tags';
 import { containsSearchText } from '@/src/utils/text';
+import { Button } from '../Button';
+import { Icon } from '../Icon';
+import { Row } from '../Layout';
+import { Touchable } from '../Touchable';
+import { Typography } from '../Typography';
+import { FieldFrame } from './FieldFrame';
+import { InputBox } from './InputBox';
 
 const MAX_SUGGESTION_COUNT = 3;
 
+interface TagEditorProps {
+  tags: string[];
+  /** The source of suggestions. */
+  knownTags: string[];
+  onChange: (tags: string[]) => void;
+  /** Reports text that is typed but not yet added, so that a form can save it too. */
+  onInputChange?: (input: string) => void;
+}
+
 export function TagEditor({
   tags,
+  knownTags,
   onChange,
-}: {
-  tags: string[];
-  onChange: (tags: string[]) => void;
-}): ReactElement {
+  onInputChange,
+}: TagEditorProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   const [input, setInput] = useState('');
-  const suggestions = useNoteTags()
+  const suggestions = knownTags
     .filter((tag) => !tags.includes(tag) && containsSearchText(tag, input))
     .slice(0, Math.min(MAX_SUGGESTION_COUNT, MAX_TAG_COUNT - tags.length));
   const error = addTags(tags, input)
     ? undefined
-    : t('notes.tags.limit', { maxCount: MAX_TAG_COUNT, maxLength: MAX_TAG_LENGTH });
+    : t('common.tags.limit', { maxCount: MAX_TAG_COUNT, maxLength: MAX_TAG_LENGTH });
+
+  function changeInput(text: string): void {
+    setInput(text);
+    onInputChange?.(text);
+  }
 
   function submitTags(text: string): void {
     const nextTags = addTags(tags, text);
     if (!nextTags) return;
-    setInput('');
+    changeInput('');
     if (nextTags.length > tags.length) onChange(nextTags);
   }
 
   return (
-    <FieldFrame label={t('notes.tags.title')} error={error}>
+    <FieldFrame label={t('common.tags.title')} error={error}>
       <InputBox
         icon="pricetag-outline"
-        aria-label={t('notes.tags.add')}
-        placeholder={t('notes.tags.add')}
+        aria-label={t('common.tags.add')}
+        placeholder={t('common.tags.add')}
         value={input}
-        onChangeText={setInput}
+        onChangeText={changeInput}
         onSubmitEditing={() => submitTags(input)}
         onEndEditing={() => submitTags(input)}
         submitBehavior="submit"
