@@ -19,6 +19,14 @@ export function useOutboxEntries(resource: string): OutboxEntry[] {
   );
 }
 
+/** True while the record exists only in the outbox, so that requesting it would return 404. */
+export function useIsCreateUnsent(resource: string, recordId: string): boolean {
+  return useOutboxEntries(resource).some(
+    ({ change, status }) =>
+      change.recordId === recordId && change.type === 'create' && status !== 'sent',
+  );
+}
+
 /** Overlays unsent changes on a list. `arrangeItems` filters and sorts it; keep its identity stable. */
 export function usePendingList<Item extends { id: string }>(
   resource: string,

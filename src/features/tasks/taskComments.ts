@@ -5,9 +5,8 @@ import type { AppThunk } from '@/src/store/types';
 import { generateId } from '@/src/utils/ids';
 import type { PendingRecord } from '../outbox/pendingChanges';
 import { submitWrite, type WriteOutcome } from '../outbox/submitWrite';
-import { usePendingList } from '../outbox/usePendingChanges';
+import { useIsCreateUnsent, usePendingList } from '../outbox/usePendingChanges';
 import { toUserSummary } from '../profile/profile';
-import { useIsTaskUnsent } from './useTasks';
 
 const RESOURCE = 'task-comments';
 const NO_COMMENTS: TaskComment[] = [];
@@ -17,7 +16,7 @@ export function useTaskComments({
   id: taskId,
   orgId,
 }: Task): ListQuery<PendingRecord<TaskComment>> {
-  const isTaskUnsent = useIsTaskUnsent(taskId);
+  const isTaskUnsent = useIsCreateUnsent('tasks', taskId);
   const query = usePagedQuery(
     api.endpoints.listTaskComments,
     { orgId, taskId },

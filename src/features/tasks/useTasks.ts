@@ -3,7 +3,12 @@ import { usePagedQuery, type ListQuery, type QueryState } from '@/src/hooks/useP
 import { api, useGetTaskQuery, type Task } from '@/src/services/api/generated';
 import { useCurrentOrg } from '../orgs/currentOrg';
 import type { PendingRecord } from '../outbox/pendingChanges';
-import { useOutboxEntries, usePendingList, usePendingRecord } from '../outbox/usePendingChanges';
+import {
+  useIsCreateUnsent,
+  useOutboxEntries,
+  usePendingList,
+  usePendingRecord,
+} from '../outbox/usePendingChanges';
 import { useCurrentUser } from '../profile/profile';
 import { arrangeTasks, type TaskFilter } from './taskRules';
 
@@ -31,17 +36,10 @@ export function useTaskList({ scope, progress }: TaskFilter): ListQuery<PendingR
   return usePendingList('tasks', { ...query, data }, arrangeItems);
 }
 
-export function useIsTaskUnsent(taskId: string): boolean {
-  return useOutboxEntries('tasks').some(
-    ({ change, status }) =>
-      change.recordId === taskId && change.type === 'create' && status !== 'sent',
-  );
-}
-
 /** `listedTask` is shown until the response arrives, so any listed task opens offline. */
 export function useTask(taskId: string, listedTask?: Task): QueryState<PendingRecord<Task>> {
   const { id: orgId } = useCurrentOrg();
-  const isUnsent = useIsTaskUnsent(taskId);
+  const isUnsent = useIsCreateUnsent('tasks', taskId);
   const {
     data = listedTask,
     error,
