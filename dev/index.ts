@@ -7,6 +7,7 @@ import { navigationRef } from '@/app/navigation/navigationRef';
 import { SchematicMap } from '@/src/services/device/SchematicMap';
 import type { DeviceServices } from '@/src/services/device/types';
 import { createSocketIoClient } from '@/src/services/realtime/socketIoClient';
+import { createBrowserContactReader } from './preview/contactReader';
 import { browserCredentialStore } from './preview/credentialStore';
 import { BrowserDatePicker } from './preview/DatePicker';
 import { browserFileStore } from './preview/fileStore';
@@ -30,6 +31,7 @@ const device: DeviceServices = {
   pushTokenProvider: browserPushTokenProvider,
   reminderScheduler: browserReminderScheduler,
   locationProvider: browserLocationProvider,
+  contactReader: createBrowserContactReader(),
   biometricAuthenticator: {
     isAvailable: async () => true,
     authenticateUser: async ({ promptMessage }) => window.confirm(promptMessage),

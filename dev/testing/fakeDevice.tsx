@@ -79,6 +79,12 @@ export function createFakeDevice() {
       requestAccess: jest.fn(async () => 'granted'),
       watchPosition: jest.fn(async () => () => {}),
     },
+    contactReader: {
+      getAccess: jest.fn(async () => 'undetermined'),
+      requestAccess: jest.fn(async () => {}),
+      extendLimitedAccess: jest.fn(async () => {}),
+      readContacts: jest.fn(async () => []),
+    },
     biometricAuthenticator: {
       isAvailable: async () => true,
       authenticateUser: jest.fn(async () => true),

@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { createSocketIoClient } from '../realtime/socketIoClient';
 import { nativeBiometricAuthenticator } from './biometricAuthenticator';
+import { nativeContactReader } from './contactReader';
 import { createSentryCrashReporter } from './crashReporter';
 import { secureCredentialStore } from './credentialStore';
 import { NativeDatePicker } from './DatePicker';
@@ -31,6 +32,7 @@ export function createNativeServices(): DeviceServices {
     pushTokenProvider: nativePushTokenProvider,
     reminderScheduler: createNativeReminderScheduler(crashReporter.reportError),
     locationProvider: nativeLocationProvider,
+    contactReader: nativeContactReader,
     biometricAuthenticator: nativeBiometricAuthenticator,
     setSnapshotHidden,
     createHttpClient: createAxiosInstance,

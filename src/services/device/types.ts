@@ -130,6 +130,28 @@ export interface LocationProvider {
   watchPosition(listener: (position: Position) => void): Promise<Unsubscribe>;
 }
 
+/** An address book entry, with its first number and email address. A missing field is empty. */
+export interface PhoneContact {
+  id: string;
+  name: string;
+  company: string;
+  phone: string;
+  email: string;
+}
+
+/** `limited` means that the user shares only some contacts, which iOS 18 and later allow. */
+export type ContactAccess = PermissionState | 'limited';
+
+export interface ContactReader {
+  /** `undetermined` for as long as the system still offers its prompt. */
+  getAccess(): Promise<ContactAccess>;
+  requestAccess(): Promise<void>;
+  /** Shows the system picker for sharing more contacts. Requires `limited` access. */
+  extendLimitedAccess(): Promise<void>;
+  /** Ordered by name. Requires `granted` or `limited` access. */
+  readContacts(): Promise<PhoneContact[]>;
+}
+
 /** The map fills its parent and takes no touches. */
 export interface RadiusMapProps {
   center: Coordinates;
@@ -168,6 +190,7 @@ export interface DeviceServices {
   pushTokenProvider: PushTokenProvider;
   reminderScheduler: ReminderScheduler;
   locationProvider: LocationProvider;
+  contactReader: ContactReader;
   biometricAuthenticator: BiometricAuthenticator;
   /** Hides the app's content from the app switcher's snapshot. */
   setSnapshotHidden(isHidden: boolean): Promise<void>;

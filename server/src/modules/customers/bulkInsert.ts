@@ -1,0 +1,64 @@
+import { randomUUID } from 'node:crypto';
+import type { MemberContext } from '../../context.js';
+import { lockOrg } from '../orgs/orgLock.js';
+import { publishCustomerChange, requireBookScope } from './access.js';
+import { requireEligibleOwners } from './ownership.js';
+import { normalizePhone } from './phoneRules.js';
+import type { ContactImportResult, NewCustomer } from './schemas.js';
+
+/** Bounds a statement's parameter count, and the time for which parsing blocks the event loop. */
+const BATCH_SIZE = 1000;
+
+interface BulkInsertResult extends ContactImportResult {
+  /** The indexes of the duplicates within the input. */
+  skippedIndexes: number[];
+}
+
+/** Returns the indexes of the skipped customers. */
+async function insertBatch(context: MemberContext, customers: NewCustomer[]): Promise<number[]> {
+  const rows = customers.map((customer) => ({
+    id: customer.id ?? randomUUID(),
+    orgId: context.orgId,
+    ownerId: customer.ownerId ?? context.userId,
+    name: customer.name,
+    company: customer.company ?? null,
+    email: customer.email ?? null,
+    tags: customer.tags ?? [],
+    createdAt: context.clock.now(),
+    ...normalizePhone(customer.phone ?? null, context.org.regionCode),
+  }));
+  const insertedRows = await context.db
+    .insertInto('customers')
+    .values(rows)
+    .onConflict((conflict) => conflict.columns(['orgId', 'phoneKey']).doNothing())
+    .returning('id')
+    .execute();
+
+  const insertedIds = new Set(insertedRows.map(({ id }) => id));
+  return rows.flatMap(({ id }, index) => (insertedIds.has(id) ? [] : [index]));
+}
+
+/**
+ * Adds `customers`, except those whose phone number is in the book or earlier in the list. Call it
+ * in a transaction. It notifies no owner.
+ */
+export async function addCustomers(
+  callerContext: MemberContext,
+  customers: NewCustomer[],
+): Promise<BulkInsertResult> {
+  // The lock prevents an owner's concurrent departure, and a deadlock between overlapping imports.
+  const context = await lockOrg(callerContext);
+  const ownerIds = [...new Set(customers.map(({ ownerId }) => ownerId ?? context.userId))];
+  await requireBookScope(context, ['all']);
+  await requireEligibleOwners(context, ownerIds);
+
+  const skippedIndexes: number[] = [];
+  for (let offset = 0; offset < customers.length; offset += BATCH_SIZE) {
+    const batchIndexes = await insertBatch(context, customers.slice(offset, offset + BATCH_SIZE));
+    skippedIndexes.push(...batchIndexes.map((index) => offset + index));
+  }
+  await publishCustomerChange(context, context.orgId, ownerIds);
+
+  const skippedCount = skippedIndexes.length;
+  return { addedCount: customers.length - skippedCount, skippedCount, skippedIndexes };
+}
