@@ -80,6 +80,24 @@ it('names the duplicate of a queued customer that the server refuses', async () 
   expect(await screen.findByText('Theo Brandt already has this number.')).toBeOnTheScreen();
 });
 
+it('resends a refused customer with its correction while a log entry is queued', async () => {
+  const app = await launchApp();
+  app.api.setResponse(`POST ${LIST_PATH}`, DUPLICATE_RESPONSE);
+  await app.setOnline(false);
+  await submitNewCustomer({ Phone: '212 555 0100' });
+  await pressButton(/Sam/);
+  await pressButton('Log a contact');
+  await fillField('What happened', 'Called');
+  await pressButton('Save');
+  await app.setOnline(true);
+
+  await pressButton('Edit customer');
+  await fillField('Phone', '212 555 0101');
+  await pressButton('Save');
+
+  expect(app.api.listRequests(`POST ${LIST_PATH}`).at(-1).body.phone).toBe('+12125550101');
+});
+
 it('sends nothing for a customer that was added and deleted offline', async () => {
   const app = await launchApp();
   await app.setOnline(false);

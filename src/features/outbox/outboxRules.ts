@@ -36,6 +36,19 @@ export function canRetryEntry({ status, error }: OutboxEntry): boolean {
 }
 
 /**
+ * The last entry with the ordering key of `next`. A failed save of the same record takes precedence,
+ * so that the record can be corrected while writes of its child records are queued behind it.
+ */
+export function findMergeCandidate(
+  entries: OutboxEntry[],
+  next: OutboxEntry,
+): OutboxEntry | undefined {
+  const queue = entries.filter(({ orderingKey }) => orderingKey === next.orderingKey);
+  const lastSave = queue.findLast(({ change }) => change.recordId === next.change.recordId);
+  return lastSave?.status === 'failed' ? lastSave : queue.at(-1);
+}
+
+/**
  * Combines two saves of one record, or returns null when both must be sent. An edit also merges
  * into a refused create, which is how the user corrects it.
  */

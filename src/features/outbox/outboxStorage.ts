@@ -1,6 +1,6 @@
 import type { AppThunk } from '@/src/store/types';
 import { generateId } from '@/src/utils/ids';
-import { mergeEntries } from './outboxRules';
+import { findMergeCandidate, mergeEntries } from './outboxRules';
 import {
   entriesSaved,
   entryRemoved,
@@ -49,7 +49,7 @@ export function enqueueEntry(newEntry: NewOutboxEntry): AppThunk<Promise<Enqueue
       mayBeApplied: false,
       error: null,
     };
-    const previousEntry = entries.findLast((entry) => entry.orderingKey === newEntry.orderingKey);
+    const previousEntry = findMergeCandidate(entries, appendedEntry);
     const mergedEntry = previousEntry && mergeEntries(previousEntry, appendedEntry);
     const entry = mergedEntry ?? appendedEntry;
     const uploads = stagedFiles.findReferences(JSON.stringify(entry.operation));
