@@ -13,6 +13,7 @@ export function containsSearchText(text: string, searchText: string): boolean {
 /** The first letters of the first and last word: "MC" for "Maya Chen", "陈" for "陈美华". */
 export function getInitials(name: string): string {
   const letters = name
+    .replace(/[()[\]"“”]/g, '')
     .trim()
     .split(/\s+/)
     .map((word) => Array.from(word)[0] ?? '');
