@@ -1,4 +1,4 @@
-import { createOrgWithMembers, callApi } from '../support/api';
+import { callApi, createOrgWithMembers } from '../support/api';
 import { fillField, pressButton, pressRow, selectTab } from '../support/app';
 import { getDemoUser, managementTest as test } from '../support/screenshots';
 
@@ -27,17 +27,17 @@ test('customers', async ({ page, openScreen, goBack, saveScreenshot, t }) => {
   await openScreen(t('common.save'), 'customers-duplicate');
 });
 
-test('contact import', async ({ page, openScreen, saveScreenshot, t }) => {
+test('contact import', async ({ launchApp, saveScreenshot, t }) => {
+  const page = await launchApp((await createOrgWithMembers()).admin);
   await openImport(page, t);
   await saveScreenshot(page, 'customers-import-explanation');
   await pressButton(page, t('common.continue'));
   await page.getByRole('checkbox', { name: 'Bruno Costa' }).click();
   await page.getByRole('checkbox', { name: 'Bruno (work)' }).click();
   await saveScreenshot(page, 'customers-import-picker');
-  await openScreen(
-    t('customers.import.submit', { count: 2, number: 2 }),
-    'customers-import-result',
-  );
+  await pressButton(page, t('customers.import.submit', { count: 2, number: 2 }));
+  await page.getByText(t('customers.import.result.title')).waitFor();
+  await saveScreenshot(page, 'customers-import-result');
 });
 
 for (const [deny, state] of [

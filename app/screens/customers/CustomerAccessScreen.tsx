@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { ConnectionNotice } from '@/app/components/ConnectionNotice';
 import { MemberField } from '@/app/components/members/MemberField';
 import { useRootNavigation } from '@/app/navigation/useRootNavigation';
 import { FormScreen } from '@/src/components/form/FormScreen';
@@ -36,6 +37,7 @@ function AccessForm({ access }: { access: CustomerBookAccess }): ReactElement {
 
   return (
     <FormScreen title={t('customers.access.title')} form={form} submitLabel={t('common.save')}>
+      <ConnectionNotice />
       <SwitchField
         name="isLimited"
         label={t('customers.access.limited')}

@@ -34,6 +34,7 @@ export function CustomerFormScreen({ route }: RootStackScreenProps<'CustomerForm
   const user = useCurrentUser();
   const { saveAndClose, createDeleteButton } = useWriteActions();
   const { customer } = route.params;
+  const initialPhone = formatPhoneNumber(customer?.phone ?? '');
   const knownTags = useCustomerTags();
   const otherCustomers = useLoadedCustomers().filter(
     ({ id, outboxEntry }) => id !== customer?.id && outboxEntry?.status !== 'failed',
@@ -50,7 +51,7 @@ export function CustomerFormScreen({ route }: RootStackScreenProps<'CustomerForm
     initialValues: {
       name: customer?.name ?? '',
       company: customer?.company ?? '',
-      phone: formatPhoneNumber(customer?.phone ?? ''),
+      phone: initialPhone,
       email: customer?.email ?? '',
       tags: customer?.tags ?? [],
       tagInput: '',
@@ -67,10 +68,11 @@ export function CustomerFormScreen({ route }: RootStackScreenProps<'CustomerForm
       tagInput: string().test((input = '', { parent }) => addTags(parent.tags, input) !== null),
     }),
     async onSubmit(values) {
+      const keepsPhone = customer && values.phone === initialPhone;
       const details = {
         name: values.name.trim(),
         company: values.company.trim() || null,
-        phone: normalizePhone(values.phone, regionCode),
+        phone: keepsPhone ? customer.phone : normalizePhone(values.phone, regionCode),
         email: values.email.trim().toLowerCase() || null,
         tags: addTags(values.tags, values.tagInput) ?? values.tags,
       };

@@ -1,7 +1,6 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { Avatar } from '@/src/components/Avatar';
 import { Button } from '@/src/components/Button';
-import { SectionTitle } from '@/src/components/Card';
 import { Column, Row } from '@/src/components/Layout';
 import { ListRow } from '@/src/components/ListRow';
 import { useFeedback } from '@/src/components/overlays/FeedbackProvider';
@@ -11,6 +10,7 @@ import { EmptyState } from '@/src/components/states/EmptyState';
 import { NoResults } from '@/src/components/states/NoResults';
 import { Notice } from '@/src/components/states/Notice';
 import { QueryList } from '@/src/components/states/QueryList';
+import { Typography } from '@/src/components/Typography';
 import type { ImportableContact } from '@/src/features/customers/contactRules';
 import { createSearchPredicate } from '@/src/features/customers/customerRules';
 import type { AddressBook } from '@/src/features/customers/useAddressBook';
@@ -97,12 +97,12 @@ export function ContactPicker({
           {matches.length > 0 && (
             <Row>
               <Column isFlexible>
-                <SectionTitle
-                  title={t('customers.import.count', {
+                <Typography variant="secondary" weight="semibold" color="secondaryText">
+                  {t('customers.import.count', {
                     count: matches.length,
                     number: formatNumber(matches.length),
                   })}
-                />
+                </Typography>
               </Column>
               <Button
                 isCompact

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { MemberContext } from '../../context.js';
-import { lockOrg } from '../orgs/orgLock.js';
 import { publishCustomerChange, requireBookScope } from './access.js';
+import { lockCustomerBook } from './bookLock.js';
 import { requireEligibleOwners } from './ownership.js';
 import { normalizePhone } from './phoneRules.js';
 import type { ContactImportResult, NewCustomer } from './schemas.js';
@@ -46,8 +46,7 @@ export async function addCustomers(
   callerContext: MemberContext,
   customers: NewCustomer[],
 ): Promise<BulkInsertResult> {
-  // The lock prevents an owner's concurrent departure, and a deadlock between overlapping imports.
-  const context = await lockOrg(callerContext);
+  const context = await lockCustomerBook(callerContext);
   const ownerIds = [...new Set(customers.map(({ ownerId }) => ownerId ?? context.userId))];
   await requireBookScope(context, ['all']);
   await requireEligibleOwners(context, ownerIds);
