@@ -7,6 +7,7 @@ import { attendanceFeature } from './screens/attendance';
 import { auditFeature } from './screens/audit';
 import { chatFeature } from './screens/chat';
 import { circlesFeature } from './screens/circles';
+import { customersFeature } from './screens/customers';
 import { departmentsFeature } from './screens/departments';
 import { employeeRecordsFeature } from './screens/employeeRecords';
 import { equipmentFeature } from './screens/equipment';
@@ -36,6 +37,7 @@ export const APP_FEATURES: AppFeature[] = [
   auditFeature,
   chatFeature,
   circlesFeature,
+  customersFeature,
   departmentsFeature,
   employeeRecordsFeature,
   equipmentFeature,

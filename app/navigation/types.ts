@@ -12,6 +12,7 @@ import type { AttendanceParamList } from '../screens/attendance';
 import type { AuditParamList } from '../screens/audit';
 import type { ChatParamList } from '../screens/chat';
 import type { CirclesParamList } from '../screens/circles';
+import type { CustomersParamList } from '../screens/customers';
 import type { DepartmentsParamList } from '../screens/departments';
 import type { EmployeeRecordsParamList } from '../screens/employeeRecords';
 import type { EquipmentParamList } from '../screens/equipment';
@@ -52,6 +53,7 @@ export type RootStackParamList = ShellParamList &
   AuditParamList &
   ChatParamList &
   CirclesParamList &
+  CustomersParamList &
   DepartmentsParamList &
   EmployeeRecordsParamList &
   EquipmentParamList &

@@ -9,6 +9,7 @@ import auth from './auth.json';
 import chat from './chat.json';
 import circles from './circles.json';
 import common from './common.json';
+import customers from './customers.json';
 import departments from './departments.json';
 import equipment from './equipment.json';
 import events from './events.json';
@@ -44,6 +45,7 @@ export const zh = {
   chat,
   circles,
   common,
+  customers,
   departments,
   equipment,
   events,

@@ -5,6 +5,7 @@ import { seedArticles } from './articles.js';
 import { seedAttendance } from './attendance.js';
 import { seedChat } from './chat.js';
 import { seedCircles } from './circles.js';
+import { seedCustomers } from './customers.js';
 import { seedDepartments } from './departments.js';
 import { seedEmployeeRecords } from './employeeRecords.js';
 import { seedEmployees } from './employees.js';
@@ -31,6 +32,7 @@ const SEEDERS = [
   seedEmployeeRecords,
   seedRecruitment,
   seedAttendance,
+  seedCustomers,
   seedEquipment,
   seedEvents,
   seedPayroll,

@@ -6,6 +6,7 @@ import { auditModule } from './audit/index.js';
 import { authModule } from './auth/index.js';
 import { chatModule } from './chat/index.js';
 import { circlesModule } from './circles/index.js';
+import { customersModule } from './customers/index.js';
 import { departmentsModule } from './departments/index.js';
 import { devicesModule } from './devices/index.js';
 import { employeeRecordsModule } from './employeeRecords/index.js';
@@ -37,6 +38,7 @@ export const serverModules: ServerModule[] = [
   authModule,
   chatModule,
   circlesModule,
+  customersModule,
   departmentsModule,
   devicesModule,
   employeeRecordsModule,

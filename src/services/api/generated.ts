@@ -12,6 +12,7 @@ export const addTagTypes = [
   "messages",
   "read-marks",
   "circle-posts",
+  "customers",
   "departments",
   "devices",
   "training-records",
@@ -800,6 +801,155 @@ const injectedRtkApi = api
           method: "DELETE",
         }),
         invalidatesTags: ["circle-posts"],
+      }),
+      listCustomers: build.query<ListCustomersApiResponse, ListCustomersApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/orgs/${queryArg.orgId}/customers`,
+            params: {
+              cursor: queryArg.cursor,
+              limit: queryArg.limit,
+              searchText: queryArg.searchText,
+              tag: queryArg.tag,
+              ownerId: queryArg.ownerId,
+            },
+          }),
+          providesTags: ["customers"],
+        },
+      ),
+      createCustomer: build.mutation<
+        CreateCustomerApiResponse,
+        CreateCustomerApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/customers`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["customers"],
+      }),
+      getCustomer: build.query<GetCustomerApiResponse, GetCustomerApiArg>({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/customers/${queryArg.customerId}`,
+        }),
+        providesTags: ["customers"],
+      }),
+      updateCustomer: build.mutation<
+        UpdateCustomerApiResponse,
+        UpdateCustomerApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/customers/${queryArg.customerId}`,
+          method: "PATCH",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["customers"],
+      }),
+      deleteCustomer: build.mutation<
+        DeleteCustomerApiResponse,
+        DeleteCustomerApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/customers/${queryArg.customerId}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["customers"],
+      }),
+      listCustomerTags: build.query<
+        ListCustomerTagsApiResponse,
+        ListCustomerTagsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/customer-tags`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["customers"],
+      }),
+      importContacts: build.mutation<
+        ImportContactsApiResponse,
+        ImportContactsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/contact-imports`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["customers"],
+      }),
+      getCustomerBook: build.query<
+        GetCustomerBookApiResponse,
+        GetCustomerBookApiArg
+      >({
+        query: (queryArg) => ({ url: `/orgs/${queryArg.orgId}/customer-book` }),
+        providesTags: ["customers"],
+      }),
+      getCustomerBookAccess: build.query<
+        GetCustomerBookAccessApiResponse,
+        GetCustomerBookAccessApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/customer-book/access`,
+        }),
+        providesTags: ["customers"],
+      }),
+      setCustomerBookAccess: build.mutation<
+        SetCustomerBookAccessApiResponse,
+        SetCustomerBookAccessApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/customer-book/access`,
+          method: "PUT",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["customers"],
+      }),
+      listCustomerNotes: build.query<
+        ListCustomerNotesApiResponse,
+        ListCustomerNotesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/customers/${queryArg.customerId}/notes`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["customers"],
+      }),
+      createCustomerNote: build.mutation<
+        CreateCustomerNoteApiResponse,
+        CreateCustomerNoteApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/customers/${queryArg.customerId}/notes`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["customers"],
+      }),
+      updateCustomerNote: build.mutation<
+        UpdateCustomerNoteApiResponse,
+        UpdateCustomerNoteApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/customers/${queryArg.customerId}/notes/${queryArg.noteId}`,
+          method: "PATCH",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["customers"],
+      }),
+      deleteCustomerNote: build.mutation<
+        DeleteCustomerNoteApiResponse,
+        DeleteCustomerNoteApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/customers/${queryArg.customerId}/notes/${queryArg.noteId}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["customers"],
       }),
       listDepartments: build.query<
         ListDepartmentsApiResponse,
@@ -2670,6 +2820,129 @@ export type DeleteCircleCommentApiArg = {
   postId: string;
   commentId: string;
 };
+export type ListCustomersApiResponse = /** status 200 Success */ {
+  items: Customer[];
+  nextCursor: string | null;
+};
+export type ListCustomersApiArg = {
+  orgId: string;
+  cursor?: string;
+  limit?: number;
+  searchText?: string;
+  tag?: string;
+  ownerId?: string;
+};
+export type CreateCustomerApiResponse = /** status 201 Success */ Customer;
+export type CreateCustomerApiArg = {
+  orgId: string;
+  body: {
+    name: string;
+    company?: string | null;
+    phone?: string | null;
+    email?: string | null;
+    tags?: string[];
+    ownerId?: string;
+    id?: string;
+  };
+};
+export type GetCustomerApiResponse = /** status 200 Success */ Customer;
+export type GetCustomerApiArg = {
+  orgId: string;
+  customerId: string;
+};
+export type UpdateCustomerApiResponse = /** status 200 Success */ Customer;
+export type UpdateCustomerApiArg = {
+  orgId: string;
+  customerId: string;
+  body: {
+    name?: string;
+    company?: string | null;
+    phone?: string | null;
+    email?: string | null;
+    tags?: string[];
+    ownerId?: string;
+  };
+};
+export type DeleteCustomerApiResponse = unknown;
+export type DeleteCustomerApiArg = {
+  orgId: string;
+  customerId: string;
+};
+export type ListCustomerTagsApiResponse = /** status 200 Success */ {
+  items: {
+    name: string;
+  }[];
+  nextCursor: string | null;
+};
+export type ListCustomerTagsApiArg = {
+  orgId: string;
+  cursor?: string;
+  limit?: number;
+};
+export type ImportContactsApiResponse =
+  /** status 200 Success */ ContactImportResult;
+export type ImportContactsApiArg = {
+  orgId: string;
+  body: {
+    contacts: ImportedContact[];
+  };
+};
+export type GetCustomerBookApiResponse = /** status 200 Success */ CustomerBook;
+export type GetCustomerBookApiArg = {
+  orgId: string;
+};
+export type GetCustomerBookAccessApiResponse =
+  /** status 200 Success */ CustomerBookAccess;
+export type GetCustomerBookAccessApiArg = {
+  orgId: string;
+};
+export type SetCustomerBookAccessApiResponse =
+  /** status 200 Success */ CustomerBookAccess;
+export type SetCustomerBookAccessApiArg = {
+  orgId: string;
+  body: {
+    isLimited: boolean;
+    memberIds?: string[];
+  };
+};
+export type ListCustomerNotesApiResponse = /** status 200 Success */ {
+  items: CustomerNote[];
+  nextCursor: string | null;
+};
+export type ListCustomerNotesApiArg = {
+  orgId: string;
+  customerId: string;
+  cursor?: string;
+  limit?: number;
+};
+export type CreateCustomerNoteApiResponse =
+  /** status 201 Success */ CustomerNote;
+export type CreateCustomerNoteApiArg = {
+  orgId: string;
+  customerId: string;
+  body: {
+    id?: string;
+    kind?: CustomerNoteKind;
+    text: string;
+  };
+};
+export type UpdateCustomerNoteApiResponse =
+  /** status 200 Success */ CustomerNote;
+export type UpdateCustomerNoteApiArg = {
+  orgId: string;
+  customerId: string;
+  noteId: string;
+  body: {
+    kind?: CustomerNoteKind;
+    text?: string;
+  };
+};
+export type DeleteCustomerNoteApiResponse = unknown;
+export type DeleteCustomerNoteApiArg = {
+  orgId: string;
+  customerId: string;
+  noteId: string;
+};
 export type ListDepartmentsApiResponse = /** status 200 Success */ {
   items: Department[];
   nextCursor: string | null;
@@ -4251,6 +4524,52 @@ export type CirclePost = {
   /** By the caller. For an admin, by anyone. */
   isReported: boolean;
 };
+export type CustomerNoteKind = "call" | "visit" | "message" | "email" | "other";
+export type CustomerNote = {
+  id: string;
+  customerId: string;
+  kind: CustomerNoteKind;
+  text: string;
+  at: string;
+  userId: string;
+  user: UserSummary;
+  canEdit: boolean;
+  canDelete: boolean;
+};
+export type Customer = {
+  id: string;
+  orgId: string;
+  name: string;
+  company: string | null;
+  /** E.164, with `;ext=` before an extension, or text that could not be parsed. */
+  phone: string | null;
+  email: string | null;
+  tags: string[];
+  ownerId: string;
+  owner: UserSummary;
+  /** The 3 newest entries of the contact log. */
+  notes: CustomerNote[];
+  canEdit: boolean;
+};
+export type ContactImportResult = {
+  addedCount: number;
+  skippedCount: number;
+};
+export type ImportedContact = {
+  name: string;
+  company?: string | null;
+  phone?: string | null;
+  email?: string | null;
+};
+export type CustomerBook = {
+  /** The customers that the caller can read. Adding one requires `all`. */
+  scope: "all" | "own" | "none";
+  customerCount: number;
+};
+export type CustomerBookAccess = {
+  isLimited: boolean;
+  members: UserSummary[];
+};
 export type Department = {
   id: string;
   orgId: string;
@@ -4792,6 +5111,20 @@ export const {
   useCreateCircleCommentMutation,
   useUpdateCircleCommentMutation,
   useDeleteCircleCommentMutation,
+  useListCustomersQuery,
+  useCreateCustomerMutation,
+  useGetCustomerQuery,
+  useUpdateCustomerMutation,
+  useDeleteCustomerMutation,
+  useListCustomerTagsQuery,
+  useImportContactsMutation,
+  useGetCustomerBookQuery,
+  useGetCustomerBookAccessQuery,
+  useSetCustomerBookAccessMutation,
+  useListCustomerNotesQuery,
+  useCreateCustomerNoteMutation,
+  useUpdateCustomerNoteMutation,
+  useDeleteCustomerNoteMutation,
   useListDepartmentsQuery,
   useCreateDepartmentMutation,
   useUpdateDepartmentMutation,

@@ -19,6 +19,14 @@ export interface components {
         DevicePlatform: "ios" | "android" | "other";
         /** @enum {string} */
         ReactionType: "like" | "love" | "smile" | "sad" | "done" | "question";
+        ImportedContact: {
+            name: string;
+            company?: string | null;
+            phone?: string | null;
+            email?: string | null;
+        };
+        /** @enum {string} */
+        CustomerNoteKind: "call" | "visit" | "message" | "email" | "other";
         /** @enum {string} */
         EmploymentType: "full" | "part" | "intern";
         /** @enum {string} */
@@ -634,6 +642,55 @@ export interface components {
             canDelete: boolean;
             /** Format: uuid */
             postId: string;
+        };
+        Customer: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            orgId: string;
+            name: string;
+            company: string | null;
+            /** @description E.164, with `;ext=` before an extension, or text that could not be parsed. */
+            phone: string | null;
+            email: string | null;
+            tags: string[];
+            /** Format: uuid */
+            ownerId: string;
+            owner: components["schemas"]["UserSummary"];
+            /** @description The 3 newest entries of the contact log. */
+            notes: components["schemas"]["CustomerNote"][];
+            canEdit: boolean;
+        };
+        CustomerNote: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            customerId: string;
+            kind: components["schemas"]["CustomerNoteKind"];
+            text: string;
+            /** Format: date-time */
+            at: string;
+            /** Format: uuid */
+            userId: string;
+            user: components["schemas"]["UserSummary"];
+            canEdit: boolean;
+            canDelete: boolean;
+        };
+        ContactImportResult: {
+            addedCount: number;
+            skippedCount: number;
+        };
+        CustomerBook: {
+            /**
+             * @description The customers that the caller can read. Adding one requires `all`.
+             * @enum {string}
+             */
+            scope: "all" | "own" | "none";
+            customerCount: number;
+        };
+        CustomerBookAccess: {
+            isLimited: boolean;
+            members: components["schemas"]["UserSummary"][];
         };
         Department: {
             /** Format: uuid */
