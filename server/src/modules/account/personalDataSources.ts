@@ -1,6 +1,7 @@
 import type { SelectQueryBuilder } from 'kysely';
 import type { MemberContext, UserContext } from '../../context.js';
 import { iterateRows } from '../../db/pagination.js';
+import { selectVisibleCustomers } from '../customers/access.js';
 
 /** Maps each section of a personal data export to its rows. */
 export type DataSources = Record<string, AsyncIterable<object>>;
@@ -30,7 +31,8 @@ export function listAccountSources({ db, userId }: UserContext): DataSources {
 }
 
 /** What the caller wrote in the org, and the records about them that they may read. */
-export function listOrgSources({ db, orgId, userId }: MemberContext): DataSources {
+export function listOrgSources(context: MemberContext): DataSources {
+  const { db, orgId, userId } = context;
   return {
     messages: readRows(
       db
@@ -106,6 +108,13 @@ export function listOrgSources({ db, orgId, userId }: MemberContext): DataSource
         .selectFrom('events')
         .select(['title', 'location', 'startAt', 'endAt'])
         .where((row) => row.and({ orgId, ownerId: userId })),
+    ),
+    customerLogEntries: readRows(
+      db
+        .selectFrom('customerNotes')
+        .select(['customerId', 'kind', 'text', 'at'])
+        .where((row) => row.and({ orgId, userId }))
+        .where('customerId', 'in', selectVisibleCustomers(context).select('id')),
     ),
     trainingRecords: readRows(
       db
