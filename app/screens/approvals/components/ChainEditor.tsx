@@ -6,9 +6,9 @@ import { FieldFrame } from '@/src/components/form/FieldFrame';
 import { useFormField } from '@/src/components/form/useFormField';
 import { IconTile } from '@/src/components/IconTile';
 import { ListRow } from '@/src/components/ListRow';
+import { OrderMenuButton } from '@/src/components/OrderMenuButton';
 import { useTranslation } from '@/src/i18n';
 import type { ApprovalTemplate } from '@/src/services/api/generated';
-import { OrderMenuButton } from './OrderMenuButton';
 
 const MAX_CHAIN_LENGTH = 20;
 

@@ -10,13 +10,13 @@ import type { IconName } from '@/src/components/Icon';
 import { IconTile } from '@/src/components/IconTile';
 import { Column } from '@/src/components/Layout';
 import { ListRow } from '@/src/components/ListRow';
+import { OrderMenuButton } from '@/src/components/OrderMenuButton';
 import { useFeedback } from '@/src/components/overlays/FeedbackProvider';
 import { SPACING, type TileColor } from '@/src/constants/theme';
 import type { FieldDraft } from '@/src/features/approvals/fieldDrafts';
 import { useTranslation } from '@/src/i18n';
 import type { ApprovalFieldType } from '@/src/services/api/generated';
 import { generateId } from '@/src/utils/ids';
-import { OrderMenuButton } from './OrderMenuButton';
 
 const MAX_FIELD_COUNT = 30;
 const FIELD_TYPES: ApprovalFieldType[] = [

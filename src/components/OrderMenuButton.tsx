@@ -1,13 +1,15 @@
 import type { ReactElement } from 'react';
-import { IconButton } from '@/src/components/IconButton';
-import { useFeedback } from '@/src/components/overlays/FeedbackProvider';
 import { useTranslation } from '@/src/i18n';
+import { IconButton } from './IconButton';
+import { useFeedback } from './overlays/FeedbackProvider';
 
 interface OrderMenuButtonProps<Item> {
   itemName: string;
   items: Item[];
   index: number;
   onChange: (items: Item[]) => void;
+  /** Replaces `onChange` for a removal, such as one that needs confirmation. */
+  onRemove?: (remainingItems: Item[]) => void;
 }
 
 /** Moves or removes the item at `index` of an ordered list. */
@@ -16,6 +18,7 @@ export function OrderMenuButton<Item>({
   items,
   index,
   onChange,
+  onRemove = onChange,
 }: OrderMenuButtonProps<Item>): ReactElement {
   const { t } = useTranslation();
   const { showActions } = useFeedback();
@@ -34,20 +37,20 @@ export function OrderMenuButton<Item>({
       title: itemName,
       actions: [
         index > 0 && {
-          label: t('approvals.order.moveUp'),
+          label: t('common.order.moveUp'),
           icon: 'arrow-up',
           onPress: () => moveItem(index - 1),
         },
         index < items.length - 1 && {
-          label: t('approvals.order.moveDown'),
+          label: t('common.order.moveDown'),
           icon: 'arrow-down',
           onPress: () => moveItem(index + 1),
         },
         {
-          label: t('approvals.order.remove'),
+          label: t('common.order.remove'),
           icon: 'trash-outline',
           isDestructive: true,
-          onPress: () => onChange(otherItems),
+          onPress: () => onRemove(otherItems),
         },
       ],
     });
@@ -57,7 +60,7 @@ export function OrderMenuButton<Item>({
     <IconButton
       icon="ellipsis-horizontal"
       size={20}
-      label={t('approvals.order.menu', { name: itemName })}
+      label={t('common.order.menu', { name: itemName })}
       onPress={showMenu}
     />
   );
