@@ -9,8 +9,13 @@ import { Touchable } from '@/src/components/Touchable';
 import { RADII } from '@/src/constants/theme';
 import { useTranslation } from '@/src/i18n';
 
+interface PhotoFieldProps extends FieldProps {
+  /** Shows the whole image, small, instead of cropping it to a banner. */
+  isLogo?: boolean;
+}
+
 /** A form field whose value is the url of a photo, or null. */
-export function PhotoField({ name, label }: FieldProps): ReactElement {
+export function PhotoField({ name, label, isLogo }: PhotoFieldProps): ReactElement {
   const { t } = useTranslation();
   const showMediaPicker = useMediaPicker();
   const { value: url, error, setValue } = useFormField<string | null>(name);
@@ -35,7 +40,11 @@ export function PhotoField({ name, label }: FieldProps): ReactElement {
     <FieldFrame label={label} error={error}>
       {url ? (
         <Touchable aria-label={t('media.photoField.change')} onPress={pickPhoto}>
-          <MediaImage url={url} style={styles.photo} />
+          <MediaImage
+            url={url}
+            contentFit={isLogo ? 'contain' : 'cover'}
+            style={isLogo ? styles.logo : styles.photo}
+          />
         </Touchable>
       ) : (
         <Button
@@ -49,4 +58,7 @@ export function PhotoField({ name, label }: FieldProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ photo: { aspectRatio: 9 / 4, borderRadius: RADII.control } });
+const styles = StyleSheet.create({
+  photo: { aspectRatio: 9 / 4, borderRadius: RADII.control },
+  logo: { width: 72, height: 72, borderRadius: RADII.control },
+});
