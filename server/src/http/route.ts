@@ -35,7 +35,9 @@ export interface Route<
   rawBody?: { contentType: string; schema: z.ZodType };
   /** With `contentType` the handler writes the response itself. */
   response:
-    { status: 200 | 201; schema: Result } | { status: 204 } | { status: 200; contentType: string };
+    | { status: 200 | 201; schema: Result }
+    | { status: 204 }
+    | { status: 200 | 303; contentType: string };
   /**
    * A signed-in write runs in one transaction. This leaves transactions to the handler, for one
    * that waits on the network or must commit before it throws.
