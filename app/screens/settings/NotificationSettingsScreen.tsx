@@ -28,6 +28,7 @@ const CATEGORIES: NotificationCategory[] = [
   'wallet',
   'schedule',
   'organization',
+  'community',
 ];
 
 export function NotificationSettingsScreen(): ReactElement {

@@ -14,6 +14,7 @@ const TILES: Record<NotificationCategory, { icon: IconName; color: TileColor }> 
   wallet: { icon: 'wallet', color: 'steel' },
   schedule: { icon: 'calendar', color: 'indigo' },
   organization: { icon: 'business', color: 'navy' },
+  community: { icon: 'globe', color: 'indigo' },
 };
 
 export function CategoryIcon({

@@ -19,6 +19,7 @@ export const notificationCategorySchema = z
     'wallet',
     'schedule',
     'organization',
+    'community',
   ])
   .meta({ id: 'NotificationCategory' });
 

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { SyncTag } from '@/app/components/SyncTag';
+import { Avatar } from '@/src/components/Avatar';
+import { Card } from '@/src/components/Card';
+import { Column, Row } from '@/src/components/Layout';
+import { Tag } from '@/src/components/Tag';
+import { Typography } from '@/src/components/Typography';
+import { getPostStatus } from '@/src/features/community/communityPosts';
+import type { PendingRecord } from '@/src/features/outbox/pendingChanges';
+import { useTranslation } from '@/src/i18n';
+import type { CommunityPost } from '@/src/services/api/generated';
+import { ModerationButtons } from './ModerationButtons';
+
+const STATUS_TONES = { unreviewed: 'warning', visible: 'success', hidden: 'neutral' } as const;
+
+interface CommunityPostCardProps {
+  post: PendingRecord<CommunityPost>;
+  onDelete?: () => void;
+}
+
+export function CommunityPostCard({ post, onDelete }: CommunityPostCardProps): ReactElement {
+  const { t, formatDateTime } = useTranslation();
+  const { authorName, createdAt, text, outboxEntry } = post;
+  const status = getPostStatus(post);
+
+  return (
+    <Card>
+      <Row gap="md">
+        <Avatar person={{ id: authorName, displayName: authorName }} size={40} />
+        <Column isFlexible>
+          <Typography weight="semibold">{authorName}</Typography>
+          <Typography variant="caption" color="secondaryText">
+            {formatDateTime(createdAt)}
+          </Typography>
+        </Column>
+        <Column gap="xs">
+          <Tag tone={STATUS_TONES[status]} label={t(`community.statuses.${status}`)} />
+          <SyncTag entry={outboxEntry} />
+        </Column>
+      </Row>
+      <Typography selectable color={status === 'hidden' ? 'secondaryText' : 'text'}>
+        {text}
+      </Typography>
+      <ModerationButtons post={post} onDelete={onDelete} />
+    </Card>
+  );
+}

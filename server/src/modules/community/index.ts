@@ -1,0 +1,4 @@
+import type { ServerModule } from '../serverModule.js';
+import { communityRoutes } from './routes.js';
+
+export const communityModule: ServerModule = { routes: communityRoutes };
