@@ -24,7 +24,7 @@ async function submitPost(visitorPage, authorName, text) {
   await pressButton(visitorPage, 'Post');
 }
 
-test('11: a site is not available until it is published, and previews before that', async ({
+test('check 11: a site is not available until it is published, and previews before that', async ({
   launchApp,
   page: visitorPage,
 }) => {

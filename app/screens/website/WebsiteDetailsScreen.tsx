@@ -65,7 +65,7 @@ export function WebsiteDetailsScreen({
         icon="language-outline"
         label={t('website.details.language')}
         hint={t('website.details.languageHint')}
-        options={LANGUAGES.map((value) => ({ value, label: t(`settings.options.${value}`) }))}
+        options={LANGUAGES.map((value) => ({ value, label: t(`settings.choices.${value}`) }))}
       />
     </FormScreen>
   );
