@@ -58,12 +58,12 @@ const POSTS = [
   },
   {
     hoursAgo: 20,
-    authorName: 'Sam Whitfield',
+    authorName: 'Sam Brooks',
     text: 'Do you take small orders? We need about 500 labels for our honey.',
   },
   {
     hoursAgo: 5,
-    authorName: 'Aiko Tanaka',
+    authorName: 'Aiko Mori',
     text: 'I loved your talk on refill packs. Will there be another open evening?',
   },
   {

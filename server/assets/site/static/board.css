@@ -23,6 +23,12 @@ fieldset:disabled * {
   cursor: not-allowed;
 }
 
+form .button {
+  border-color: var(--accent);
+  background: var(--accent);
+  color: var(--onAccent);
+}
+
 .field {
   display: grid;
   gap: 0.35rem;

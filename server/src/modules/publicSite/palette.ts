@@ -60,8 +60,8 @@ function ensureContrast(color: string, background: string): string {
 
 export function buildPalette(accent: string, scheme: 'light' | 'dark'): Palette {
   const background = scheme === 'light' ? WHITE : DARK_BACKGROUND;
-  const readableAccent = ensureContrast(accent, background);
-  const tint = mixColors(background, readableAccent, 0.07);
+  const schemeAccent = scheme === 'light' ? accent : mixColors(accent, WHITE, 0.4);
+  const tint = mixColors(background, schemeAccent, 0.08);
   const onAccent = pickTextColor(accent);
   return {
     background,
@@ -70,7 +70,7 @@ export function buildPalette(accent: string, scheme: 'light' | 'dark'): Palette 
     onAccent,
     // Mixed away from `onAccent`, so that the contrast can only grow.
     accentShade: mixColors(accent, onAccent === WHITE ? BLACK : WHITE, 0.24),
-    link: ensureContrast(readableAccent, tint),
+    link: ensureContrast(schemeAccent, tint),
   };
 }
 

@@ -41,7 +41,7 @@ const CHINESE: SiteTranslations = {
   navigation: '栏目',
   learnMore: '了解更多',
   board: '社区',
-  boardIntro: '欢迎提问、分享想法，或者打个招呼。',
+  boardIntro: '欢迎提问、分享想法或打个招呼。',
   noPosts: '还没有留言，来写第一条吧。',
   allPosts: '查看全部留言',
   olderPosts: '更早的留言',
