@@ -28,12 +28,20 @@ async function createOutsider() {
   return { client, orgId: org.id };
 }
 
-/** True for a 5xx, and for a response with an id or name of the company that the request lacks. */
-function isFailureOrLeak({ request, status, response }) {
+function isEchoed(text, { request, status, response }) {
+  return status < 300 && request.includes(text) && response.includes(text);
+}
+
+/**
+ * True for a 5xx, and for a response with an id or name of the company that the caller did not
+ * supply. A record may hold an id that the caller stored in it with an earlier request.
+ */
+function isFailureOrLeak({ request, status, response }, index, exchanges) {
   const secrets = [DEMO_ORG_ID, ...Object.values(DEMO_NAMES), ...Object.values(idsByTable).flat()];
-  return (
-    status >= 500 || secrets.some((text) => response.includes(text) && !request.includes(text))
-  );
+  const leakedSecrets = secrets
+    .filter((text) => response.includes(text) && !request.includes(text))
+    .filter((text) => !exchanges.slice(0, index).some((exchange) => isEchoed(text, exchange)));
+  return status >= 500 || leakedSecrets.length > 0;
 }
 
 it.each(ROUTES)('$method $path discloses nothing of another org', async (route) => {
