@@ -7,6 +7,7 @@ import { attendanceFeature } from './screens/attendance';
 import { auditFeature } from './screens/audit';
 import { chatFeature } from './screens/chat';
 import { circlesFeature } from './screens/circles';
+import { communityFeature } from './screens/community';
 import { customersFeature } from './screens/customers';
 import { departmentsFeature } from './screens/departments';
 import { employeeRecordsFeature } from './screens/employeeRecords';
@@ -27,6 +28,7 @@ import { roomsFeature } from './screens/rooms';
 import { settingsFeature } from './screens/settings';
 import { tasksFeature } from './screens/tasks';
 import { walletFeature } from './screens/wallet';
+import { websiteFeature } from './screens/website';
 
 export const APP_FEATURES: AppFeature[] = [
   accountFeature,
@@ -37,6 +39,7 @@ export const APP_FEATURES: AppFeature[] = [
   auditFeature,
   chatFeature,
   circlesFeature,
+  communityFeature,
   customersFeature,
   departmentsFeature,
   employeeRecordsFeature,
@@ -57,4 +60,5 @@ export const APP_FEATURES: AppFeature[] = [
   settingsFeature,
   tasksFeature,
   walletFeature,
+  websiteFeature,
 ];

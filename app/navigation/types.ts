@@ -12,6 +12,7 @@ import type { AttendanceParamList } from '../screens/attendance';
 import type { AuditParamList } from '../screens/audit';
 import type { ChatParamList } from '../screens/chat';
 import type { CirclesParamList } from '../screens/circles';
+import type { CommunityParamList } from '../screens/community';
 import type { CustomersParamList } from '../screens/customers';
 import type { DepartmentsParamList } from '../screens/departments';
 import type { EmployeeRecordsParamList } from '../screens/employeeRecords';
@@ -32,6 +33,7 @@ import type { RoomsParamList } from '../screens/rooms';
 import type { SettingsParamList } from '../screens/settings';
 import type { TasksParamList } from '../screens/tasks';
 import type { WalletParamList } from '../screens/wallet';
+import type { WebsiteParamList } from '../screens/website';
 import type { TabName } from './PillTabBar';
 
 type ShellParamList = {
@@ -53,6 +55,7 @@ export type RootStackParamList = ShellParamList &
   AuditParamList &
   ChatParamList &
   CirclesParamList &
+  CommunityParamList &
   CustomersParamList &
   DepartmentsParamList &
   EmployeeRecordsParamList &
@@ -72,7 +75,8 @@ export type RootStackParamList = ShellParamList &
   RoomsParamList &
   SettingsParamList &
   TasksParamList &
-  WalletParamList;
+  WalletParamList &
+  WebsiteParamList;
 
 export type ScreenName = keyof RootStackParamList;
 export type RootStackScreenProps<Name extends ScreenName> = NativeStackScreenProps<

@@ -9,6 +9,7 @@ import auth from './auth.json';
 import chat from './chat.json';
 import circles from './circles.json';
 import common from './common.json';
+import community from './community.json';
 import customers from './customers.json';
 import departments from './departments.json';
 import equipment from './equipment.json';
@@ -32,6 +33,7 @@ import rooms from './rooms.json';
 import settings from './settings.json';
 import tasks from './tasks.json';
 import wallet from './wallet.json';
+import website from './website.json';
 
 export const zh = {
   account,
@@ -45,6 +47,7 @@ export const zh = {
   chat,
   circles,
   common,
+  community,
   customers,
   departments,
   equipment,
@@ -68,4 +71,5 @@ export const zh = {
   settings,
   tasks,
   wallet,
+  website,
 };

@@ -18,6 +18,7 @@ import { seedRecruitment } from './recruitment.js';
 import { seedRedPackets } from './redPackets.js';
 import { seedTasks } from './tasks.js';
 import { seedWallet } from './wallet.js';
+import { seedWebsite } from './website.js';
 
 const SEEDERS = [
   seedOrgs,
@@ -38,6 +39,7 @@ const SEEDERS = [
   seedPayroll,
   seedRedPackets,
   seedWallet,
+  seedWebsite,
 ];
 
 /** Fills a database that has no users. Records are made through the services, dated from today. */

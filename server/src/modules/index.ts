@@ -6,6 +6,7 @@ import { auditModule } from './audit/index.js';
 import { authModule } from './auth/index.js';
 import { chatModule } from './chat/index.js';
 import { circlesModule } from './circles/index.js';
+import { communityModule } from './community/index.js';
 import { customersModule } from './customers/index.js';
 import { departmentsModule } from './departments/index.js';
 import { devicesModule } from './devices/index.js';
@@ -19,6 +20,7 @@ import { notesModule } from './notes/index.js';
 import { notificationsModule } from './notifications/index.js';
 import { orgsModule } from './orgs/index.js';
 import { payrollModule } from './payroll/index.js';
+import { publicSiteModule } from './publicSite/index.js';
 import { recruitmentModule } from './recruitment/index.js';
 import { redPacketsModule } from './redPackets/index.js';
 import { remindersModule } from './reminders/index.js';
@@ -28,6 +30,7 @@ import { systemModule } from './system/index.js';
 import { tasksModule } from './tasks/index.js';
 import { usersModule } from './users/index.js';
 import { walletModule } from './wallet/index.js';
+import { websiteModule } from './website/index.js';
 
 export const serverModules: ServerModule[] = [
   accountModule,
@@ -38,6 +41,7 @@ export const serverModules: ServerModule[] = [
   authModule,
   chatModule,
   circlesModule,
+  communityModule,
   customersModule,
   departmentsModule,
   devicesModule,
@@ -51,6 +55,7 @@ export const serverModules: ServerModule[] = [
   notificationsModule,
   orgsModule,
   payrollModule,
+  publicSiteModule,
   recruitmentModule,
   redPacketsModule,
   remindersModule,
@@ -59,4 +64,5 @@ export const serverModules: ServerModule[] = [
   tasksModule,
   usersModule,
   walletModule,
+  websiteModule,
 ];

@@ -12,6 +12,8 @@ export const addTagTypes = [
   "messages",
   "read-marks",
   "circle-posts",
+  "community-board",
+  "community-posts",
   "customers",
   "departments",
   "devices",
@@ -33,6 +35,7 @@ export const addTagTypes = [
   "red-packets",
   "tasks",
   "task-comments",
+  "website",
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -801,6 +804,70 @@ const injectedRtkApi = api
           method: "DELETE",
         }),
         invalidatesTags: ["circle-posts"],
+      }),
+      getCommunityBoard: build.query<
+        GetCommunityBoardApiResponse,
+        GetCommunityBoardApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/community-board`,
+        }),
+        providesTags: ["community-board", "community-posts"],
+      }),
+      markCommunityBoardRead: build.mutation<
+        MarkCommunityBoardReadApiResponse,
+        MarkCommunityBoardReadApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/community-board/read-mark`,
+          method: "PUT",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["community-board"],
+      }),
+      listCommunityPosts: build.query<
+        ListCommunityPostsApiResponse,
+        ListCommunityPostsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/community-posts`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            status: queryArg.status,
+          },
+        }),
+        providesTags: ["community-posts"],
+      }),
+      getCommunityPost: build.query<
+        GetCommunityPostApiResponse,
+        GetCommunityPostApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/community-posts/${queryArg.communityPostId}`,
+        }),
+        providesTags: ["community-posts"],
+      }),
+      updateCommunityPost: build.mutation<
+        UpdateCommunityPostApiResponse,
+        UpdateCommunityPostApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/community-posts/${queryArg.communityPostId}`,
+          method: "PATCH",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["community-posts"],
+      }),
+      deleteCommunityPost: build.mutation<
+        DeleteCommunityPostApiResponse,
+        DeleteCommunityPostApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/community-posts/${queryArg.communityPostId}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["community-posts"],
       }),
       listCustomers: build.query<ListCustomersApiResponse, ListCustomersApiArg>(
         {
@@ -1755,6 +1822,57 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["salary-slips", "wallet"],
       }),
+      getSiteHomePage: build.query<
+        GetSiteHomePageApiResponse,
+        GetSiteHomePageApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/sites/${queryArg.slug}`,
+          params: {
+            previewToken: queryArg.previewToken,
+          },
+        }),
+        providesTags: [],
+      }),
+      getSiteBoardPage: build.query<
+        GetSiteBoardPageApiResponse,
+        GetSiteBoardPageApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/sites/${queryArg.slug}/board`,
+          params: {
+            previewToken: queryArg.previewToken,
+            cursor: queryArg.cursor,
+            result: queryArg.result,
+          },
+        }),
+        providesTags: [],
+      }),
+      submitSitePost: build.mutation<
+        SubmitSitePostApiResponse,
+        SubmitSitePostApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/sites/${queryArg.slug}/board`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: [],
+      }),
+      getSiteImage: build.query<GetSiteImageApiResponse, GetSiteImageApiArg>({
+        query: (queryArg) => ({
+          url: `/sites/${queryArg.slug}/images/${queryArg.mediaId}`,
+          params: {
+            previewToken: queryArg.previewToken,
+            size: queryArg.size,
+          },
+        }),
+        providesTags: [],
+      }),
+      getSiteAsset: build.query<GetSiteAssetApiResponse, GetSiteAssetApiArg>({
+        query: (queryArg) => ({ url: `/site-assets/${queryArg.fileName}` }),
+        providesTags: [],
+      }),
       listJobOpenings: build.query<
         ListJobOpeningsApiResponse,
         ListJobOpeningsApiArg
@@ -2170,6 +2288,43 @@ const injectedRtkApi = api
           method: "POST",
         }),
         invalidatesTags: ["wallet"],
+      }),
+      getWebsite: build.query<GetWebsiteApiResponse, GetWebsiteApiArg>({
+        query: (queryArg) => ({ url: `/orgs/${queryArg.orgId}/website` }),
+        providesTags: ["website"],
+      }),
+      updateWebsite: build.mutation<
+        UpdateWebsiteApiResponse,
+        UpdateWebsiteApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/website`,
+          method: "PATCH",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["website"],
+      }),
+      getSlugAvailability: build.query<
+        GetSlugAvailabilityApiResponse,
+        GetSlugAvailabilityApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/website/slug-availability`,
+          params: {
+            slug: queryArg.slug,
+          },
+        }),
+        providesTags: ["website"],
+      }),
+      createWebsitePreview: build.mutation<
+        CreateWebsitePreviewApiResponse,
+        CreateWebsitePreviewApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/website/previews`,
+          method: "POST",
+        }),
+        invalidatesTags: [],
       }),
     }),
     overrideExisting: false,
@@ -2819,6 +2974,48 @@ export type DeleteCircleCommentApiArg = {
   orgId: string;
   postId: string;
   commentId: string;
+};
+export type GetCommunityBoardApiResponse =
+  /** status 200 Success */ CommunityBoard;
+export type GetCommunityBoardApiArg = {
+  orgId: string;
+};
+export type MarkCommunityBoardReadApiResponse = unknown;
+export type MarkCommunityBoardReadApiArg = {
+  orgId: string;
+  body: {
+    lastReadAt: string;
+  };
+};
+export type ListCommunityPostsApiResponse = /** status 200 Success */ {
+  items: CommunityPost[];
+  nextCursor: string | null;
+};
+export type ListCommunityPostsApiArg = {
+  orgId: string;
+  cursor?: string;
+  limit?: number;
+  status?: "all" | "unreviewed" | "visible" | "hidden";
+};
+export type GetCommunityPostApiResponse =
+  /** status 200 Success */ CommunityPost;
+export type GetCommunityPostApiArg = {
+  orgId: string;
+  communityPostId: string;
+};
+export type UpdateCommunityPostApiResponse =
+  /** status 200 Success */ CommunityPost;
+export type UpdateCommunityPostApiArg = {
+  orgId: string;
+  communityPostId: string;
+  body: {
+    hidden: boolean;
+  };
+};
+export type DeleteCommunityPostApiResponse = unknown;
+export type DeleteCommunityPostApiArg = {
+  orgId: string;
+  communityPostId: string;
 };
 export type ListCustomersApiResponse = /** status 200 Success */ {
   items: Customer[];
@@ -3672,6 +3869,44 @@ export type PublishPayrollMonthApiArg = {
   orgId: string;
   month: string;
 };
+export type GetSiteHomePageApiResponse = /** status 200 Success */ string;
+export type GetSiteHomePageApiArg = {
+  slug: string;
+  previewToken?: string;
+};
+export type GetSiteBoardPageApiResponse = /** status 200 Success */ string;
+export type GetSiteBoardPageApiArg = {
+  slug: string;
+  previewToken?: string;
+  cursor?: string;
+  result?: "posted" | "unreviewed";
+};
+export type SubmitSitePostApiResponse = unknown;
+export type SubmitSitePostApiArg = {
+  slug: string;
+  body: {
+    authorName?: string;
+    text?: string;
+    /** The honeypot. It must be empty. */
+    website?: string;
+  };
+};
+export type GetSiteImageApiResponse = /** status 200 Success */ Blob;
+export type GetSiteImageApiArg = {
+  slug: string;
+  mediaId: string;
+  previewToken?: string;
+  size?: "full" | "thumbnail";
+};
+export type GetSiteAssetApiResponse = /** status 200 Success */ Blob;
+export type GetSiteAssetApiArg = {
+  fileName:
+    | "layout.css"
+    | "sections.css"
+    | "board.css"
+    | "inter-latin.woff2"
+    | "inter-latin-ext.woff2";
+};
 export type ListJobOpeningsApiResponse = /** status 200 Success */ {
   items: JobOpening[];
   nextCursor: string | null;
@@ -4036,6 +4271,41 @@ export type CancelCollectionApiResponse = unknown;
 export type CancelCollectionApiArg = {
   orgId: string;
   collectionId: string;
+};
+export type GetWebsiteApiResponse = /** status 200 Success */ Website;
+export type GetWebsiteApiArg = {
+  orgId: string;
+};
+export type UpdateWebsiteApiResponse = /** status 200 Success */ Website;
+export type UpdateWebsiteApiArg = {
+  orgId: string;
+  body: {
+    slug?: string;
+    title?: string;
+    intro?: string;
+    logoUrl?: string | null;
+    accentColor?: string;
+    language?: Language;
+    sections?: {
+      id?: string;
+      heading: string;
+      bodyMarkdown: string;
+    }[];
+    published?: boolean;
+    reviewsPosts?: boolean;
+  };
+};
+export type GetSlugAvailabilityApiResponse = /** status 200 Success */ {
+  isAvailable: boolean;
+};
+export type GetSlugAvailabilityApiArg = {
+  orgId: string;
+  slug: string;
+};
+export type CreateWebsitePreviewApiResponse =
+  /** status 201 Success */ WebsitePreview;
+export type CreateWebsitePreviewApiArg = {
+  orgId: string;
 };
 export type Language = "en" | "zh";
 export type User = {
@@ -4524,6 +4794,23 @@ export type CirclePost = {
   /** By the caller. For an admin, by anyone. */
   isReported: boolean;
 };
+export type CommunityBoard = {
+  /** The caller’s read mark. */
+  lastReadAt: string | null;
+  /** Posts created after `lastReadAt`. */
+  newPostCount: number;
+  unreviewedPostCount: number;
+};
+export type CommunityPost = {
+  id: string;
+  orgId: string;
+  authorName: string;
+  text: string;
+  hidden: boolean;
+  /** Implies `hidden`. Any update clears it. */
+  awaitsReview: boolean;
+  createdAt: string;
+};
 export type CustomerNoteKind = "call" | "visit" | "message" | "email" | "other";
 export type CustomerNote = {
   id: string;
@@ -4755,7 +5042,8 @@ export type NotificationCategory =
   | "attendance"
   | "wallet"
   | "schedule"
-  | "organization";
+  | "organization"
+  | "community";
 export type Notification = {
   orgId: string;
   category: NotificationCategory;
@@ -5039,6 +5327,34 @@ export type CollectionDetail = {
   remindedAt: string | null;
   entries: LedgerEntry[];
 };
+export type WebsiteSection = {
+  id: string;
+  heading: string;
+  bodyMarkdown: string;
+};
+export type Website = {
+  /** Equal to `orgId`. */
+  id: string;
+  orgId: string;
+  slug: string;
+  /** The absolute URL of the public page. */
+  url: string;
+  title: string;
+  intro: string;
+  logoUrl: string | null;
+  accentColor: string;
+  language: Language;
+  sections: WebsiteSection[];
+  published: boolean;
+  /** New community posts start hidden. */
+  reviewsPosts: boolean;
+  updatedAt: string;
+};
+export type WebsitePreview = {
+  /** Server-relative. It needs no bearer token. */
+  path: string;
+  expiresAt: string;
+};
 export const {
   useSetIdentifierMutation,
   useExportPersonalDataQuery,
@@ -5111,6 +5427,12 @@ export const {
   useCreateCircleCommentMutation,
   useUpdateCircleCommentMutation,
   useDeleteCircleCommentMutation,
+  useGetCommunityBoardQuery,
+  useMarkCommunityBoardReadMutation,
+  useListCommunityPostsQuery,
+  useGetCommunityPostQuery,
+  useUpdateCommunityPostMutation,
+  useDeleteCommunityPostMutation,
   useListCustomersQuery,
   useCreateCustomerMutation,
   useGetCustomerQuery,
@@ -5208,6 +5530,11 @@ export const {
   useGetOwnSalarySlipQuery,
   useCopyPayrollMonthMutation,
   usePublishPayrollMonthMutation,
+  useGetSiteHomePageQuery,
+  useGetSiteBoardPageQuery,
+  useSubmitSitePostMutation,
+  useGetSiteImageQuery,
+  useGetSiteAssetQuery,
   useListJobOpeningsQuery,
   useCreateJobOpeningMutation,
   useGetJobOpeningQuery,
@@ -5249,4 +5576,8 @@ export const {
   useGetCollectionQuery,
   useRemindPayersMutation,
   useCancelCollectionMutation,
+  useGetWebsiteQuery,
+  useUpdateWebsiteMutation,
+  useGetSlugAvailabilityQuery,
+  useCreateWebsitePreviewMutation,
 } = injectedRtkApi;

@@ -38,7 +38,7 @@ export interface components {
         /** @enum {string} */
         Role: "admin" | "editor" | "member";
         /** @enum {string} */
-        NotificationCategory: "messages" | "tasks" | "approvals" | "news" | "circles" | "attendance" | "wallet" | "schedule" | "organization";
+        NotificationCategory: "messages" | "tasks" | "approvals" | "news" | "circles" | "attendance" | "wallet" | "schedule" | "organization" | "community";
         /** @enum {string} */
         OrgType: "company" | "association" | "school" | "family";
         SalaryItem: {
@@ -643,6 +643,26 @@ export interface components {
             /** Format: uuid */
             postId: string;
         };
+        CommunityBoard: {
+            /** @description The caller’s read mark. */
+            lastReadAt: string | null;
+            /** @description Posts created after `lastReadAt`. */
+            newPostCount: number;
+            unreviewedPostCount: number;
+        };
+        CommunityPost: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            orgId: string;
+            authorName: string;
+            text: string;
+            hidden: boolean;
+            /** @description Implies `hidden`. Any update clears it. */
+            awaitsReview: boolean;
+            /** Format: date-time */
+            createdAt: string;
+        };
         Customer: {
             /** Format: uuid */
             id: string;
@@ -1243,6 +1263,41 @@ export interface components {
             createdAt: string;
             remindedAt: string | null;
             entries: components["schemas"]["LedgerEntry"][];
+        };
+        Website: {
+            /**
+             * Format: uuid
+             * @description Equal to `orgId`.
+             */
+            id: string;
+            /** Format: uuid */
+            orgId: string;
+            slug: string;
+            /** @description The absolute URL of the public page. */
+            url: string;
+            title: string;
+            intro: string;
+            logoUrl: string | null;
+            accentColor: string;
+            language: components["schemas"]["Language"];
+            sections: components["schemas"]["WebsiteSection"][];
+            published: boolean;
+            /** @description New community posts start hidden. */
+            reviewsPosts: boolean;
+            /** Format: date-time */
+            updatedAt: string;
+        };
+        WebsiteSection: {
+            /** Format: uuid */
+            id: string;
+            heading: string;
+            bodyMarkdown: string;
+        };
+        WebsitePreview: {
+            /** @description Server-relative. It needs no bearer token. */
+            path: string;
+            /** Format: date-time */
+            expiresAt: string;
         };
         SalaryItemOutput: {
             label: string;
