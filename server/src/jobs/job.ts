@@ -8,6 +8,8 @@ const MAX_ATTEMPT_COUNT = 8;
 export interface QueuedJob<PayloadSchema extends z.ZodType = z.ZodType> {
   name: string;
   payloadSchema: PayloadSchema;
+  /** Waiting jobs with a lower value start first. The default is 0. */
+  priority?: number;
   handler(context: ServerContext, payload: z.output<PayloadSchema>): Promise<void>;
 }
 
@@ -33,7 +35,9 @@ export async function enqueueJobs<PayloadSchema extends z.ZodType>(
   if (payloads.length === 0) return;
 
   await sql`
-    select count(graphile_worker.add_job(${job.name}, payload, max_attempts := ${MAX_ATTEMPT_COUNT}))
+    select count(graphile_worker.add_job(
+      ${job.name}, payload, max_attempts := ${MAX_ATTEMPT_COUNT}, priority := ${job.priority ?? 0}
+    ))
     from json_array_elements(${JSON.stringify(payloads)}) as payload
   `.execute(context.db);
 }
