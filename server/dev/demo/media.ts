@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { mkdir, writeFile } from 'node:fs/promises';
-import { PDFDocument } from 'pdf-lib';
+import { PDFDocument, PDFName, PDFString } from 'pdf-lib';
 import sharp from 'sharp';
 import type { MemberContext } from '../../src/context.js';
 import type { Attachment } from '../../src/modules/media/schemas.js';
@@ -34,6 +34,40 @@ export async function createPdf(name: string, lines: string[]): Promise<DemoFile
   const page = document.addPage();
   page.drawText(name.replace(/\.pdf$/, ''), { x: 60, y: 760, size: 28 });
   page.drawText(lines.join('\n'), { x: 60, y: 710, size: 15, lineHeight: 26, maxWidth: 480 });
+  return { name, mime: 'application/pdf', content: await document.save() };
+}
+
+/** Names a standard Chinese font without embedding it, as many office programs do. */
+export async function createChinesePdf(name: string, lines: string[]): Promise<DemoFile> {
+  const document = await PDFDocument.create();
+  const { context } = document;
+  const { node: page } = document.addPage();
+  const fontName = 'STSong-Light';
+  const descendantFont = context.obj({
+    Type: 'Font',
+    Subtype: 'CIDFontType0',
+    BaseFont: fontName,
+    CIDSystemInfo: {
+      Registry: PDFString.of('Adobe'),
+      Ordering: PDFString.of('GB1'),
+      Supplement: 4,
+    },
+    FontDescriptor: { Type: 'FontDescriptor', FontName: fontName, Flags: 6 },
+  });
+  const font = context.obj({
+    Type: 'Font',
+    Subtype: 'Type0',
+    BaseFont: fontName,
+    Encoding: 'UniGB-UCS2-H',
+    DescendantFonts: [descendantFont],
+  });
+  page.setFontDictionary(PDFName.of('Song'), context.register(font));
+
+  const operators = lines.map(
+    (line) => `<${Buffer.from(line, 'utf16le').swap16().toString('hex')}> Tj T*`,
+  );
+  const stream = context.stream(`BT /Song 24 Tf 44 TL 60 760 Td ${operators.join(' ')} ET`);
+  page.addContentStream(context.register(stream));
   return { name, mime: 'application/pdf', content: await document.save() };
 }
 

@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import contentDisposition from 'content-disposition';
 import type { Response } from 'express';
 import type { ServerContext } from '../../context.js';
@@ -29,13 +30,20 @@ export function sendMedia({ config }: ServerContext, media: MediaRow, response: 
   });
 }
 
-export function sendThumbnail(
-  { config }: ServerContext,
-  media: MediaRow,
-  response: Response,
-): void {
+function getThumbnailPath({ config }: ServerContext, media: MediaRow): string {
   if (media.width === null) throw new NotFoundError('Thumbnail', media.id);
+  return getMediaPaths(config, media.storageKey).thumbnailPath;
+}
 
-  const { thumbnailPath } = getMediaPaths(config, media.storageKey);
-  sendFile(response, thumbnailPath, { 'Content-Type': THUMBNAIL_MIME });
+export function sendThumbnail(context: ServerContext, media: MediaRow, response: Response): void {
+  sendFile(response, getThumbnailPath(context, media), { 'Content-Type': THUMBNAIL_MIME });
+}
+
+/** For an `img` element, which cannot send the bearer token. */
+export async function readThumbnailDataUri(
+  context: ServerContext,
+  media: MediaRow,
+): Promise<string> {
+  const base64 = await readFile(getThumbnailPath(context, media), 'base64');
+  return `data:${THUMBNAIL_MIME};base64,${base64}`;
 }

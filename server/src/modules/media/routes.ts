@@ -1,8 +1,15 @@
 import { z } from 'zod';
 import { defineRoute } from '../../http/route.js';
-import { sendMedia, sendThumbnail } from './downloads.js';
-import { attachmentSchema, mediaParamsSchema, uploadFieldsSchema } from './schemas.js';
-import { getReadableMedia } from './service.js';
+import { readThumbnailDataUri, sendMedia, sendThumbnail } from './downloads.js';
+import {
+  attachmentSchema,
+  mediaParamsSchema,
+  orgMediaParamsSchema,
+  textContentSchema,
+  uploadFieldsSchema,
+} from './schemas.js';
+import { getOrgMedia, getReadableMedia } from './service.js';
+import { readTextContent } from './textContent.js';
 import { uploadMedia } from './uploads.js';
 
 export const mediaRoutes = [
@@ -41,5 +48,29 @@ export const mediaRoutes = [
     response: { status: 200, contentType: 'image/webp' },
     handler: async (context, { params, response }) =>
       sendThumbnail(context, await getReadableMedia(context, params.mediaId), response),
+  }),
+  // These two are under the org's path, so that the app drops them with that org's cached responses.
+  defineRoute({
+    method: 'get',
+    path: '/orgs/{orgId}/files/{mediaId}/text',
+    operationId: 'getFileText',
+    access: 'member',
+    tags: ['fileContents'],
+    params: orgMediaParamsSchema,
+    response: { status: 200, schema: textContentSchema },
+    handler: async (context, { params }) =>
+      readTextContent(context.config, await getOrgMedia(context, params.mediaId)),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/orgs/{orgId}/files/{mediaId}/inline-image',
+    operationId: 'getInlineImage',
+    access: 'member',
+    tags: ['fileContents'],
+    params: orgMediaParamsSchema,
+    response: { status: 200, schema: z.object({ dataUri: z.string() }) },
+    handler: async (context, { params }) => ({
+      dataUri: await readThumbnailDataUri(context, await getOrgMedia(context, params.mediaId)),
+    }),
   }),
 ];

@@ -1,7 +1,8 @@
 import { z } from 'zod';
-import { createTextSchema, idSchema } from '../../http/schemas.js';
+import { createTextSchema, idSchema, orgParamsSchema } from '../../http/schemas.js';
 
 export const MAX_UPLOAD_BYTES = 50 * 1024 * 1024;
+export const MAX_EDITABLE_TEXT_BYTES = 1024 * 1024;
 export const MEDIA_URL_PREFIX = '/files/';
 const MAX_FILE_NAME_LENGTH = 255;
 
@@ -38,3 +39,12 @@ export const uploadFieldsSchema = z.object({
 export type UploadFields = z.output<typeof uploadFieldsSchema>;
 
 export const mediaParamsSchema = z.object({ mediaId: idSchema });
+export const orgMediaParamsSchema = orgParamsSchema.extend(mediaParamsSchema.shape);
+
+export const textContentSchema = z
+  .object({
+    status: z.enum(['editable', 'too_large', 'not_utf8']),
+    text: z.string().meta({ description: 'The first 1 MB when too large; empty when not UTF-8.' }),
+  })
+  .meta({ id: 'TextContent' });
+export type TextContent = z.infer<typeof textContentSchema>;

@@ -1,5 +1,5 @@
-import { sql, type Selectable } from 'kysely';
-import type { ServerContext, UserContext } from '../../context.js';
+import { sql, type RawBuilder, type Selectable } from 'kysely';
+import type { MemberContext, ServerContext, UserContext } from '../../context.js';
 import { matchesAnyId } from '../../db/expressions.js';
 import type { Media } from '../../db/generated.js';
 import { findMemberContext } from '../../http/authorization.js';
@@ -18,6 +18,17 @@ export interface ReferencingRecord {
 export function presentAttachment(media: MediaRow): Attachment {
   const { id, name, mime, size, width, height, isPhoto } = media;
   return { id, url: MEDIA_URL_PREFIX + id, name, mime, size, width, height, isPhoto };
+}
+
+/** Selects the upload whose id is in `idColumn`, without checking access. */
+export function selectAttachment(idColumn: string): RawBuilder<Attachment | null> {
+  return sql`(
+    select json_build_object(
+      'id', id, 'url', ${MEDIA_URL_PREFIX}::text || id, 'name', name, 'mime', mime, 'size', size,
+      'width', width, 'height', height, 'isPhoto', is_photo
+    )
+    from media where media.id = ${sql.ref(idColumn)}
+  )`;
 }
 
 async function canReadMedia(context: UserContext, media: MediaRow): Promise<boolean> {
@@ -68,7 +79,43 @@ export async function resolveAttachment(
   return presentAttachment(media);
 }
 
-/** `attachments` must come from `resolveAttachment`. */
+/** Throws a 404 error unless the caller can read the upload and it belongs to the caller's org. */
+export async function getOrgMedia(context: MemberContext, mediaId: string): Promise<MediaRow> {
+  const media = await getReadableMedia(context, mediaId);
+  if (media.orgId !== context.orgId) throw new NotFoundError('File', mediaId);
+  return media;
+}
+
+/** Returns those of `urls` that the caller uploaded to the org. */
+export async function listOwnUploads(
+  { db, orgId, userId }: MemberContext,
+  urls: string[],
+): Promise<Attachment[]> {
+  const mediaIds = urls.map((url) => url.slice(MEDIA_URL_PREFIX.length));
+  const rows = await db
+    .selectFrom('media')
+    .selectAll()
+    .where((row) => row.and({ orgId, uploaderId: userId }))
+    .where(matchesAnyId('id', mediaIds))
+    .execute();
+  return rows.map(presentAttachment);
+}
+
+export async function resolveOwnUpload(context: MemberContext, url: string): Promise<Attachment> {
+  const [upload] = await listOwnUploads(context, [url]);
+  if (!upload) throw new NotFoundError('File', url);
+  return upload;
+}
+
+export async function renameMedia(
+  { db }: ServerContext,
+  mediaId: string,
+  name: string,
+): Promise<void> {
+  await db.updateTable('media').set({ name }).where('id', '=', mediaId).execute();
+}
+
+/** The caller must be able to read `attachments`, as `resolveAttachment` ensures. */
 export async function addMediaReferences(
   { db }: ServerContext,
   { orgId, resource, id: recordId }: ReferencingRecord,

@@ -1,0 +1,55 @@
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import os from 'node:os';
+import path from 'node:path';
+import { deflateSync } from 'node:zlib';
+import { PDFDocument } from 'pdf-lib';
+import { expect, it, onTestFinished } from 'vitest';
+import { extractText } from '../../src/modules/fileItems/extraction.js';
+
+const MEGABYTE = 1024 * 1024;
+
+async function writeTemporaryFile(content) {
+  const directory = await mkdtemp(path.join(os.tmpdir(), 'teamhall-extraction-'));
+  onTestFinished(() => rm(directory, { recursive: true }));
+  const filePath = path.join(directory, 'document');
+  await writeFile(filePath, content);
+  return filePath;
+}
+
+/** A small PDF whose only page decompresses to 200 MB of spaces. */
+async function writeExpandingPdf() {
+  const document = await PDFDocument.create();
+  const content = deflateSync(Buffer.alloc(200 * MEGABYTE, ' '), { level: 1 });
+  const stream = document.context.stream(content, { Filter: 'FlateDecode' });
+  document.addPage().node.addContentStream(document.context.register(stream));
+  return writeTemporaryFile(await document.save());
+}
+
+it('returns at most maxTextLength characters', async () => {
+  const filePath = await writeTemporaryFile('abcdef');
+
+  expect(await extractText(filePath, 'text', { maxTextLength: 4 })).toBe('abcd');
+});
+
+it('rejects past maxMemoryGrowthBytes', async () => {
+  const filePath = await writeExpandingPdf();
+
+  const extraction = extractText(filePath, 'pdf', { maxMemoryGrowthBytes: 20 * MEGABYTE });
+
+  await expect(extraction).rejects.toThrow('exceeded maxMemoryGrowthBytes');
+});
+
+it('continues with the next document after one exceeds timeoutMs', async () => {
+  const slowPath = await writeTemporaryFile('- *item*\n'.repeat(100_000));
+  const nextPath = await writeTemporaryFile('text');
+
+  const results = await Promise.allSettled([
+    extractText(slowPath, 'markdown', { timeoutMs: 1 }),
+    extractText(nextPath, 'text'),
+  ]);
+
+  expect(results).toMatchObject([
+    { reason: { message: 'Extraction exceeded timeoutMs 1' } },
+    { value: 'text' },
+  ]);
+});
