@@ -1,9 +1,6 @@
-import { openURL } from 'expo-linking';
 import { memo, type ReactElement } from 'react';
 import MarkdownDisplay, { MarkdownIt } from 'react-native-markdown-display';
-import { useFeedback } from '@/src/components/overlays/FeedbackProvider';
-import { useTranslation } from '@/src/i18n';
-import { isOpenableUrl } from '@/src/utils/urls';
+import { useOpenLink } from '@/app/hooks/useOpenLink';
 import { MARKDOWN_RULES } from './markdownRules';
 import { useMarkdownStyles } from './markdownStyles';
 
@@ -16,13 +13,11 @@ export const MarkdownView = memo(function MarkdownView({
   markdown: string;
 }): ReactElement {
   const styles = useMarkdownStyles();
-  const { t } = useTranslation();
-  const { showToast } = useFeedback();
+  const openLink = useOpenLink();
 
   /** Returns false, which tells the library not to open `url` itself. */
-  function openLink(url: string): boolean {
-    if (isOpenableUrl(url)) openURL(url).catch(() => showToast(t('common.noAppForLink'), 'danger'));
-    else showToast(t('markdown.blockedLink'), 'danger');
+  function handleLinkPress(url: string): boolean {
+    openLink(url);
     return false;
   }
 
@@ -32,7 +27,7 @@ export const MarkdownView = memo(function MarkdownView({
       rules={MARKDOWN_RULES}
       style={styles}
       mergeStyle={false}
-      onLinkPress={openLink}
+      onLinkPress={handleLinkPress}
     >
       {markdown}
     </MarkdownDisplay>

@@ -4,6 +4,17 @@ import type { OutboxEntry } from './types';
 const MAX_ATTEMPT_COUNT = 3;
 const BASE_RETRY_DELAY_MS = 1000;
 
+export function hasPendingPrerequisite(entry: OutboxEntry, entries: OutboxEntry[]): boolean {
+  const { prerequisiteIds = [] } = entry;
+  return entries.some(({ id, status }) => status === 'pending' && prerequisiteIds.includes(id));
+}
+
+/** The request body's `text`, for an entry whose summary has `hasBodyText`. */
+export function findBodyText({ summary, operation }: OutboxEntry): string | undefined {
+  const body = operation.type === 'http' ? operation.request.body : undefined;
+  return summary.hasBodyText && body && 'text' in body ? String(body.text) : undefined;
+}
+
 /** The first unsent entry of each ordering key, unless it has failed. Failed messages are skipped. */
 export function findSendableEntries(entries: OutboxEntry[]): OutboxEntry[] {
   const firstEntries = new Map<string, OutboxEntry>();
@@ -12,7 +23,9 @@ export function findSendableEntries(entries: OutboxEntry[]): OutboxEntry[] {
     if (entry.status === 'sent' || isFailedMessage || firstEntries.has(entry.orderingKey)) continue;
     firstEntries.set(entry.orderingKey, entry);
   }
-  return [...firstEntries.values()].filter((entry) => entry.status === 'pending');
+  return [...firstEntries.values()].filter(
+    (entry) => entry.status === 'pending' && !hasPendingPrerequisite(entry, entries),
+  );
 }
 
 export function recordFailure(entry: OutboxEntry, error: ApiError, isOnline: boolean): OutboxEntry {
@@ -55,6 +68,8 @@ export function findMergeCandidate(
 export function mergeEntries(previous: OutboxEntry, next: OutboxEntry): OutboxEntry | null {
   if (previous.operation.type !== 'http' || next.operation.type !== 'http') return null;
   if (previous.mayBeApplied || previous.change.recordId !== next.change.recordId) return null;
+  // The merged entry would take the earlier position, ahead of entries that it must follow.
+  if (next.prerequisiteIds?.length) return null;
 
   const { request } = previous.operation;
   const { method = '', url, body } = next.operation.request;
@@ -69,6 +84,7 @@ export function mergeEntries(previous: OutboxEntry, next: OutboxEntry): OutboxEn
     ...next,
     id: previous.id,
     position: previous.position,
+    prerequisiteIds: previous.prerequisiteIds,
     operation: {
       ...previous.operation,
       request: { ...request, body: { ...request.body, ...body } },

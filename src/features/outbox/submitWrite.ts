@@ -3,18 +3,19 @@ import { buildRequest, getEndpointTags, type Endpoint } from '@/src/services/api
 import type { AppThunk, RootState } from '@/src/store/types';
 import { waitForState } from '@/src/store/waitForState';
 import { selectIsOnline } from '../connection/connectionSlice';
+import { hasPendingPrerequisite } from './outboxRules';
 import { selectOutboxEntry, selectUnsentEntries } from './outboxSlice';
 import { discardEntry, enqueueEntry } from './outboxStorage';
 import type { NewOutboxEntry } from './types';
 
 export type WriteOutcome = 'sent' | 'queued';
 
-interface WriteOptions extends Pick<NewOutboxEntry, 'summary' | 'change'> {
+interface WriteOptions extends Pick<NewOutboxEntry, 'summary' | 'change' | 'prerequisiteIds'> {
   /** Defaults to the record's id. A child record uses its parent's, so that it is sent after it. */
   orderingKey?: string;
 }
 
-/** False once the entry is answered, or when an upload or a failure would make the wait long. */
+/** False once the entry is answered, or when an upload, a failure or a prerequisite delays it. */
 function isAnswerImminent(state: RootState, entryId: string): boolean {
   const unsentEntries = selectUnsentEntries(state);
   const orderingKey = unsentEntries.find((entry) => entry.id === entryId)?.orderingKey;
@@ -22,7 +23,12 @@ function isAnswerImminent(state: RootState, entryId: string): boolean {
 
   return unsentEntries
     .filter((entry) => entry.orderingKey === orderingKey)
-    .every((entry) => entry.error === null && entry.uploads.length === 0);
+    .every(
+      (entry) =>
+        entry.error === null &&
+        entry.uploads.length === 0 &&
+        !hasPendingPrerequisite(entry, unsentEntries),
+    );
 }
 
 /**
@@ -32,7 +38,7 @@ function isAnswerImminent(state: RootState, entryId: string): boolean {
 export function submitWrite<Args extends object>(
   endpoint: Endpoint<Args, unknown>,
   args: NoInfer<Args>,
-  { summary, change, orderingKey = change.recordId }: WriteOptions,
+  { summary, change, prerequisiteIds, orderingKey = change.recordId }: WriteOptions,
 ): AppThunk<Promise<WriteOutcome>> {
   return async (dispatch, getState) => {
     const { name } = endpoint;
@@ -40,6 +46,7 @@ export function submitWrite<Args extends object>(
       enqueueEntry({
         orgId: 'orgId' in args ? String(args.orgId) : null,
         orderingKey,
+        prerequisiteIds,
         summary,
         change,
         operation: {

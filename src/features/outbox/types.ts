@@ -21,8 +21,13 @@ export interface NewOutboxEntry {
   orgId: string | null;
   /** Entries with one key are sent one at a time, in order. */
   orderingKey: string;
-  /** Shown in the list of unsent changes. `text` is what the user wrote. */
-  summary: { titleKey: TranslationKey; text: string };
+  /** Earlier entries, of any ordering key, that must have been sent or have failed first. */
+  prerequisiteIds?: string[];
+  /**
+   * Shown in the list of unsent changes. `text` is what the user wrote. With `hasBodyText` it
+   * continues in the request body's `text`, which is too large to be stored twice in one row.
+   */
+  summary: { titleKey: TranslationKey; text: string; hasBodyText?: boolean };
   operation: OutboxOperation;
   change: PendingChange;
 }

@@ -1,9 +1,6 @@
-import { addListener, removeListener } from '@reduxjs/toolkit';
-import { useEffect } from 'react';
 import { useFeedback } from '@/src/components/overlays/FeedbackProvider';
-import { entrySent } from '@/src/features/outbox/outboxSlice';
+import { useSentEntryListener } from '@/src/features/outbox/useSentEntryListener';
 import { useTranslation } from '@/src/i18n';
-import { useAppDispatch } from '@/src/store/hooks';
 
 function hasConflictCopy(response: unknown): boolean {
   return (
@@ -17,19 +14,11 @@ function hasConflictCopy(response: unknown): boolean {
 /** Reports a conflict on whichever screen is open, since a queued save may be sent long after editing. */
 export function NoteConflictAlert(): null {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
   const { showToast } = useFeedback();
 
-  useEffect(() => {
-    const listener = {
-      actionCreator: entrySent,
-      effect({ payload: { entry, response } }: ReturnType<typeof entrySent>): void {
-        if (entry.change.resource === 'notes' && hasConflictCopy(response))
-          showToast(t('notes.conflict.alert'));
-      },
-    };
-    dispatch(addListener(listener));
-    return () => void dispatch(removeListener(listener));
-  }, [dispatch, showToast, t]);
+  useSentEntryListener((entry, response) => {
+    if (entry.change.resource === 'notes' && hasConflictCopy(response))
+      showToast(t('notes.conflict.alert'));
+  });
   return null;
 }

@@ -9,11 +9,13 @@ import { Column, Row } from '@/src/components/Layout';
 import { useFeedback } from '@/src/components/overlays/FeedbackProvider';
 import { Notice } from '@/src/components/states/Notice';
 import { Typography } from '@/src/components/Typography';
-import { canRetryEntry } from '@/src/features/outbox/outboxRules';
+import { canRetryEntry, findBodyText } from '@/src/features/outbox/outboxRules';
 import { retryEntry } from '@/src/features/outbox/outboxStorage';
 import type { OutboxEntry } from '@/src/features/outbox/types';
 import { useTranslation } from '@/src/i18n';
 import { useAppDispatch } from '@/src/store/hooks';
+
+const PREVIEW_LENGTH = 1000;
 
 export function UnsentChangeCard({ entry }: { entry: OutboxEntry }): ReactElement {
   const { t, describeError } = useTranslation();
@@ -21,7 +23,8 @@ export function UnsentChangeCard({ entry }: { entry: OutboxEntry }): ReactElemen
   const { runAction } = useFeedback();
   const copyText = useCopyText();
   const discardEntry = useDiscardEntry();
-  const { titleKey, text } = entry.summary;
+  const { titleKey } = entry.summary;
+  const text = [entry.summary.text, findBodyText(entry)].filter(Boolean).join('\n\n');
 
   return (
     <Card>
@@ -33,7 +36,7 @@ export function UnsentChangeCard({ entry }: { entry: OutboxEntry }): ReactElemen
         </Column>
         <SyncTag entry={entry} />
       </Row>
-      {text !== '' && <Typography numberOfLines={6}>{text}</Typography>}
+      {text !== '' && <Typography numberOfLines={6}>{text.slice(0, PREVIEW_LENGTH)}</Typography>}
       {entry.uploads.map(({ id }) => (
         <UploadProgress key={id} attachmentId={id} />
       ))}
