@@ -44,6 +44,10 @@ export const browserFileStore: FileStore = {
     );
   },
   readText: async (path) => (await readBlob(path))?.text() ?? null,
+  async readBase64(uri) {
+    const bytes = new Uint8Array(await (await fetchBlob(uri)).arrayBuffer());
+    return btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(''));
+  },
   writeText: writeFile,
   deleteFile,
   async deleteDirectory(directoryPath) {

@@ -24,6 +24,7 @@ export function createFakeFileStore() {
         uri: `file:///${path}`,
       })),
     readText: async (path) => files.get(path) ?? null,
+    readBase64: async (uri) => btoa(uri),
     writeText: async (path, text) => files.set(path, text),
     deleteFile: async (path) => files.delete(path),
     deleteDirectory: async (directoryPath) =>

@@ -13,8 +13,18 @@ import { useTranslation } from '@/src/i18n';
 import { MarkdownToolbar, type TextTransform } from './MarkdownToolbar';
 import { MarkdownView } from './MarkdownView';
 
+interface MarkdownFieldProps extends FieldProps {
+  /** The input scrolls instead of growing, so that the toolbar stays in view above the keyboard. */
+  inputHeight?: number;
+}
+
 /** A form field whose value is Markdown, with a toolbar and a preview. The outbox uploads its images. */
-export function MarkdownField({ name, label, hint }: FieldProps): ReactElement {
+export function MarkdownField({
+  name,
+  label,
+  hint,
+  inputHeight = 230,
+}: MarkdownFieldProps): ReactElement {
   const { t } = useTranslation();
   const { value: text, error, setValue } = useFormField<string>(name);
   const [mode, setMode] = useState('write');
@@ -55,7 +65,7 @@ export function MarkdownField({ name, label, hint }: FieldProps): ReactElement {
               setRequestedSelection(undefined);
             }}
             hasError={error !== undefined}
-            style={styles.input}
+            style={[styles.input, { height: inputHeight }]}
           />
         </>
       )}
@@ -72,7 +82,6 @@ export function MarkdownField({ name, label, hint }: FieldProps): ReactElement {
   );
 }
 
-// The input scrolls instead of growing, so that the toolbar stays in view above the keyboard.
 const styles = StyleSheet.create({
-  input: { height: 230, lineHeight: TEXT_STYLES.body.lineHeight },
+  input: { lineHeight: TEXT_STYLES.body.lineHeight },
 });

@@ -4,9 +4,18 @@ import type { OutboxEntry } from './types';
 const MAX_ATTEMPT_COUNT = 3;
 const BASE_RETRY_DELAY_MS = 1000;
 
+/** A prerequisite that a failed entry holds back does not count, since it may never be sent. */
 export function hasPendingPrerequisite(entry: OutboxEntry, entries: OutboxEntry[]): boolean {
-  const { prerequisiteIds = [] } = entry;
-  return entries.some(({ id, status }) => status === 'pending' && prerequisiteIds.includes(id));
+  const prerequisiteIds = new Set(entry.prerequisiteIds);
+  if (prerequisiteIds.size === 0) return false;
+
+  const failedKeys = entries
+    .filter(({ status }) => status === 'failed')
+    .map(({ orderingKey }) => orderingKey);
+  return entries.some(
+    ({ id, status, orderingKey }) =>
+      prerequisiteIds.has(id) && status === 'pending' && !failedKeys.includes(orderingKey),
+  );
 }
 
 /** The request body's `text`, for an entry whose summary has `hasBodyText`. */

@@ -1,4 +1,5 @@
 import { render, screen } from '@testing-library/react-native';
+import { View } from 'react-native';
 import { NativeWebView } from './WebView';
 
 jest.mock('react-native-webview', () => ({ WebView: jest.requireActual('react-native').View }));
@@ -26,6 +27,19 @@ it('reports a link to another page', () => {
   renderWebView({ onLinkPress }).onShouldStartLoadWithRequest({ url: 'tel:+14155550142' });
 
   expect(onLinkPress).toHaveBeenCalledWith('tel:+14155550142');
+});
+
+it.each([
+  [PAGE.uri, [['secret']]],
+  ['https://other.example.com/', []],
+])('after loading %s, posts the messages %j', (url, expectedCalls) => {
+  const { onLoad } = renderWebView({ initialMessage: 'secret' });
+  const postMessage = jest.fn();
+  Object.assign(screen.UNSAFE_getByType(View).instance, { postMessage });
+
+  onLoad({ nativeEvent: { url } });
+
+  expect(postMessage.mock.calls).toEqual(expectedCalls);
 });
 
 it('disables scripts by default', () => {

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { WebView } from 'react-native-webview';
 import type { WebViewProps } from './types';
@@ -15,9 +15,11 @@ export function NativeWebView({
   label,
   allowsScripts = false,
   onLinkPress,
+  initialMessage,
   onMessage,
   onError,
 }: WebViewProps): ReactElement {
+  const webViewRef = useRef<WebView>(null);
   const pageUrl = 'uri' in source ? removeFragment(source.uri) : INLINE_HTML_URL;
 
   function shouldLoadUrl({ url }: { url: string }): boolean {
@@ -26,8 +28,14 @@ export function NativeWebView({
     return false;
   }
 
+  // Android follows a link when `shouldLoadUrl` answers too late, so another page may have loaded.
+  function postInitialMessage(loadedUrl: string): void {
+    if (initialMessage && loadedUrl === pageUrl) webViewRef.current?.postMessage(initialMessage);
+  }
+
   return (
     <WebView
+      ref={webViewRef}
       aria-label={label}
       source={source}
       javaScriptEnabled={allowsScripts}
@@ -37,9 +45,12 @@ export function NativeWebView({
       originWhitelist={['*']}
       setSupportMultipleWindows={false}
       onShouldStartLoadWithRequest={shouldLoadUrl}
+      onLoad={({ nativeEvent }) => postInitialMessage(nativeEvent.url)}
       onMessage={onMessage && (({ nativeEvent }) => onMessage(nativeEvent.data))}
       onError={onError}
       onHttpError={onError}
+      onRenderProcessGone={onError}
+      onContentProcessDidTerminate={onError}
       style={styles.webView}
     />
   );

@@ -50,6 +50,8 @@ export const nativeFileStore: FileStore = {
     return file.exists ? file.text() : null;
   },
 
+  readBase64: (uri) => new File(uri).base64(),
+
   async writeText(path, text) {
     createParentDirectory(new File(Paths.document, path)).write(text);
   },

@@ -49,6 +49,8 @@ export interface FileStore {
   importFile(sourceUri: string, path: string): Promise<string>;
   listFiles(directoryPath: string): Promise<{ name: string; uri: string }[]>;
   readText(path: string): Promise<string | null>;
+  /** `uri` comes from `importFile` or `listFiles`. */
+  readBase64(uri: string): Promise<string>;
   writeText(path: string, text: string): Promise<void>;
   deleteFile(path: string): Promise<void>;
   deleteDirectory(directoryPath: string): Promise<void>;
@@ -165,7 +167,9 @@ export interface WebViewProps {
   label: string;
   allowsScripts?: boolean;
   onLinkPress: (url: string) => void;
-  /** Receives what the page passes to `ReactNativeWebView.postMessage`. */
+  /** Posted to the page once it has loaded. Unlike the URL, it may hold a secret. */
+  initialMessage?: string;
+  /** Receives the page's replies to `initialMessage`. */
   onMessage?: (message: string) => void;
   onError?: () => void;
 }
