@@ -65,7 +65,7 @@ test('file previews', async ({ page, openScreen, goBack, saveScreenshot, t }) =>
 
 test('attachment preview', async ({ page, saveScreenshot, t }) => {
   await selectTab(page, t('common.tabs.collaboration'));
-  await pressRow(page, 'Wei Zhang');
+  await pressRow(page, 'Sofia Rossi');
   await openPdf(page, 'Q1 budget.pdf');
   await saveScreenshot(page, 'files-attachment');
 });
@@ -89,9 +89,12 @@ test('file states', async ({ launchApp, saveScreenshot, t }) => {
   const contentPath = `${org.path}/file-items/${items[0].id}/content`;
   await callApi(members[0], 'PUT', contentPath, { text: 'Budget at 11:00', baseVersion: 1 });
   await fillField(page, t('files.content'), 'Budget at 10:00\nHiring at 10:30');
+  const toast = locateText(page, t('common.saved.sent'));
+  await toast.waitFor({ state: 'hidden' });
   await saveScreenshot(page, 'files-outdated');
   await pressButton(page, t('common.save'));
   await locateText(page, t('common.view')).waitFor();
+  await toast.waitFor({ state: 'hidden' });
   await saveScreenshot(page, 'files-conflict');
   await pressButton(page, t('common.back'));
 

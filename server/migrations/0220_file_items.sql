@@ -40,6 +40,7 @@ create index on file_items (org_id, parent_key, (not is_folder), sort_name, id)
 create index on file_items (org_id, parent_key, is_folder, updated_at, id) where deleted_at is null;
 create index on file_items (org_id, parent_key, is_folder, size, updated_at, id)
   where deleted_at is null;
+create index on file_items (org_id, updated_at, id) where deleted_at is null;
 create index on file_items (org_id, deleted_at, id) where trash_root_id = id;
 create index on file_items (trash_root_id) where trash_root_id is not null;
 create index on file_items (org_id, parent_id);

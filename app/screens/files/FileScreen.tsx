@@ -21,7 +21,7 @@ export function FileScreen({ navigation, route }: RootStackScreenProps<'File'>):
   const { fileItemId } = route.params;
   const { t } = useTranslation();
   const query = useFileItem(fileItemId);
-  const { showFileMenu, chatPicker } = useFileMenu(navigation.goBack);
+  const { showFileMenu, isSharing, chatPicker } = useFileMenu(navigation.goBack);
   const item = isAccessError(query.error) ? undefined : query.data;
   const attachment = item?.attachment && { ...item.attachment, name: item.name };
   const replacedVersion = item?.replacedVersion;
@@ -40,7 +40,7 @@ export function FileScreen({ navigation, route }: RootStackScreenProps<'File'>):
   return (
     <Screen
       title={item?.name ?? t('media.file')}
-      subtitle={item && describeVersion(t, item)}
+      subtitle={isSharing ? t('files.downloading') : item && describeVersion(t, item)}
       actions={[
         item && {
           icon: 'ellipsis-horizontal',

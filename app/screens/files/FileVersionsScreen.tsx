@@ -22,7 +22,7 @@ export function FileVersionsScreen({
   const query = usePagedQuery(api.endpoints.listFileVersions, { orgId, fileItemId });
 
   function describeVersion({ author, createdAt, restoredVersion }: FileVersion): string {
-    const authorship = `${author.displayName} · ${formatDateTime(createdAt)}`;
+    const authorship = `${author.displayName}\n${formatDateTime(createdAt)}`;
     if (restoredVersion === null) return authorship;
     return `${authorship}\n${t('files.versions.restoredFrom', { version: restoredVersion })}`;
   }

@@ -30,7 +30,7 @@ export function FilesScreen({ navigation, route }: RootStackScreenProps<'Files'>
   const searchText = typedText.trim();
   const searchQuery = useFileSearch(searchText);
   const { query, path } = useDirectory(route.params.path, sortBy);
-  const { showFileMenu, chatPicker } = useFileMenu();
+  const { showFileMenu, isSharing, chatPicker } = useFileMenu();
   const addButton = { label: t('files.add.title'), onPress: useAddMenu(path.at(-1)?.id ?? null) };
   const hasAddButton = !searchText && query.data?.length !== 0 && !isAccessError(query.error);
 
@@ -64,6 +64,7 @@ export function FilesScreen({ navigation, route }: RootStackScreenProps<'Files'>
   return (
     <Screen
       title={t('files.title')}
+      subtitle={isSharing ? t('files.downloading') : undefined}
       actions={[
         path.length === 0 && {
           icon: 'trash-outline',

@@ -18,6 +18,8 @@ import { useAppDispatch, useAppSelector } from '@/src/store/hooks';
 
 interface FileMenu {
   showFileMenu: (item: LocalFileItem) => void;
+  /** True while "Open in another app" downloads the file. */
+  isSharing: boolean;
   /** The sheet of the "Send to a chat" action, which the screen must render. */
   chatPicker: ReactElement;
 }
@@ -29,7 +31,7 @@ export function useFileMenu(onDelete?: () => void): FileMenu {
   const navigation = useRootNavigation();
   const { showActions, showToast } = useFeedback();
   const { confirmDeletion } = useWriteActions();
-  const { shareFile } = useShareFile();
+  const { isSharing, shareFile } = useShareFile();
   const isOnline = useAppSelector(selectIsOnline);
   const [sharedAttachment, setSharedAttachment] = useState<Attachment | null>(null);
 
@@ -103,5 +105,5 @@ export function useFileMenu(onDelete?: () => void): FileMenu {
       onPick={sendToChat}
     />
   );
-  return { showFileMenu, chatPicker };
+  return { showFileMenu, isSharing, chatPicker };
 }

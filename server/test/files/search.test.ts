@@ -97,17 +97,19 @@ it.each([
   expect(await searchItems('report')).toMatchObject([{ name, match: { text: null } }]);
 });
 
-it('pages matches of the name before matches of the text', async () => {
-  await createFolder(member, org, 'Budget');
-  server.clock.advanceTime(1000);
-  await createItem(member, org, { name: 'a.txt', text: 'budget' });
+it.each([1, 2, 3])('lists name matches first when the first page has %i', async (limit) => {
+  for (const name of ['Budget 1', 'Budget 2', 'Notes 1', 'Notes 2']) {
+    server.clock.advanceTime(1000);
+    await createItem(member, org, { name, text: 'budget' });
+  }
   await server.runQueuedJobs();
 
-  const query = { searchText: 'budget', limit: 1 };
-  const { body } = await member.get(`${org.path}/file-items`).query(query);
-  const laterItems = await listItems(member, org, { ...query, cursor: body.nextCursor });
+  const searchText = 'budget';
+  const { body } = await member.get(`${org.path}/file-items`).query({ searchText, limit });
+  const laterItems = await listItems(member, org, { searchText, cursor: body.nextCursor });
 
-  expect([...body.items, ...laterItems].map((item) => item.name)).toEqual(['Budget', 'a.txt']);
+  const names = [...body.items, ...laterItems].map((item) => item.name);
+  expect(names).toEqual(['Budget 2', 'Budget 1', 'Notes 2', 'Notes 1']);
 });
 
 it('returns the location of a result', async () => {

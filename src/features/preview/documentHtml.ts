@@ -37,7 +37,7 @@ markdownParser.renderer.rules.image = (
 /** `-apple-system-body` follows the text size of iOS. Android's web view scales text itself. */
 function buildStyleSheet(colors: ThemeColors): string {
   return `
-    html { font: 16px system-ui, sans-serif; font: -apple-system-body; -webkit-text-size-adjust: 100%; }
+    html { font: 16px Roboto, Helvetica, sans-serif; font: -apple-system-body; -webkit-text-size-adjust: 100%; }
     body { margin: ${SPACING.lg}px; line-height: 1.55; overflow-wrap: break-word; color: ${colors.text}; background: ${colors.surface}; }
     body > :first-child { margin-top: 0; }
     h1, h2, h3, h4, h5, h6 { margin: 1.2em 0 0.5em; line-height: 1.25; font-size: 1em; }

@@ -41,9 +41,13 @@ async function runWithLimits(task: ExtractionTask, limits: ExtractionLimits): Pr
     limits.timeoutMs,
   );
   // `resourceLimits` does not count buffers, which is where a compressed document expands.
-  const maxResidentBytes = process.memoryUsage.rss() + limits.maxMemoryGrowthBytes;
+  let baselineBytes = process.memoryUsage.rss();
   const memoryCheck = setInterval(() => {
-    if (process.memoryUsage.rss() <= maxResidentBytes) return;
+    const residentBytes = process.memoryUsage.rss();
+    // The previous document's memory may be released only after this one has started.
+    baselineBytes = Math.min(baselineBytes, residentBytes);
+    if (residentBytes - baselineBytes <= limits.maxMemoryGrowthBytes) return;
+
     const detail = `Extraction exceeded maxMemoryGrowthBytes ${limits.maxMemoryGrowthBytes}`;
     controller.abort(new Error(detail));
   }, MEMORY_CHECK_INTERVAL_MS);
