@@ -76,7 +76,8 @@ test('the second of two writers is warned and restores version 2', async ({ laun
 });
 
 test('a Chinese search finds the text of a PDF and opens it', async ({ launchApp }) => {
-  const page = await openFiles(launchApp, await getDemoUser('maya'));
+  // Sofia uploaded the PDF, so her results refresh if its text is still being extracted.
+  const page = await openFiles(launchApp, await getDemoUser('sofia'));
 
   await page.getByRole('searchbox').fill('报销');
   await pressRow(page, /请提交\s*报销\s*单据/);

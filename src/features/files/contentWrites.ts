@@ -57,7 +57,7 @@ export const startSavedFileCaching: SessionProcess = ({ dispatch, startListening
       if (!orgId || change.resource !== FILE_RESOURCE || !changesText) return;
 
       const args = { orgId, fileItemId: change.recordId };
-      dispatch(api.util.prefetch('getFileItem', args, { force: true }));
+      void dispatch(api.util.prefetch('getFileItem', args, { force: true }));
     },
   });
 };

@@ -1,5 +1,4 @@
-// Type-checked JavaScript, because a worker thread loads its file without a TypeScript loader.
-// Each parser is imported on first use, so that a text file does not wait for the others.
+// The worker thread of extractionProcess.js. It imports only the parser that its task needs.
 import { readFile } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
 import { TextDecoder } from 'node:util';
