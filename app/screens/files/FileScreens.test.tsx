@@ -56,6 +56,20 @@ async function uploadFiles(names, respondToUpload) {
   return app;
 }
 
+it('closes the screens of deeper folders when the breadcrumb is pressed', async () => {
+  const app = createTestApp();
+  const folder = { ...FILE, name: 'Plans', isFolder: true, attachment: null, childCount: 1 };
+  app.api.setResponse(`GET ${LIST_PATH}`, buildPage([folder]));
+  await app.launch();
+  await pressButton('Me', 'tab');
+  for (const name of ['Files', /^Plans/, /^Plans/]) await pressButton(name);
+
+  await pressButton(/All files/, 'link');
+  await pressButton('Back');
+
+  expect(screen.queryByLabelText('Search names and text')).toBeNull();
+});
+
 describe('uploads', () => {
   function stallUpload({ onUploadProgress }) {
     onUploadProgress({ progress: 0.64 });
@@ -96,6 +110,20 @@ describe('text', () => {
     await app.launch(FILE_PATH);
 
     expect(screen.getByLabelText('Plan.md').props.source.html).toContain('<h1>Revised</h1>');
+  });
+
+  it('previews an uploaded image offline once it has been shown', async () => {
+    const app = createTestApp();
+    const imageUrl = '/files/00000000-0000-4000-8000-0000000000b1';
+    const content = { status: 'editable', text: `![](${imageUrl})` };
+    app.api.setResponse(`GET ${FILE_PATH}`, { ...FILE, content });
+    app.api.setResponse(`GET ${ORG_PATH}${imageUrl}/inline-image`, { dataUri: 'data:image/webp' });
+    await app.launch(FILE_PATH);
+    await app.setOnline(false);
+
+    await app.launch(FILE_PATH);
+
+    expect(screen.getByLabelText('Plan.md').props.source.html).toContain('src="data:image/webp"');
   });
 
   it('previews a photo that was inserted offline', async () => {

@@ -4,7 +4,7 @@ import path from 'node:path';
 import { deflateSync } from 'node:zlib';
 import { PDFDocument } from 'pdf-lib';
 import { expect, it, onTestFinished } from 'vitest';
-import { extractText } from '../../src/modules/fileItems/extraction.js';
+import { extractText, isDocumentError } from '../../src/modules/fileItems/extraction.js';
 
 const MEGABYTE = 1024 * 1024;
 
@@ -29,6 +29,12 @@ it('returns at most maxTextLength characters', async () => {
   const filePath = await writeTemporaryFile('abcdef');
 
   expect(await extractText(filePath, 'text', { maxTextLength: 4 })).toBe('abcd');
+});
+
+it('rejects a damaged PDF with an error that is not retried', async () => {
+  const filePath = await writeTemporaryFile('%PDF-1.7 truncated');
+
+  await expect(extractText(filePath, 'pdf')).rejects.toSatisfy(isDocumentError);
 });
 
 it('rejects past maxMemoryMegabytes', async () => {

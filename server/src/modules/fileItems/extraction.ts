@@ -36,6 +36,11 @@ async function runExtractionProcess(task: ExtractionTask): Promise<string> {
   return stdout;
 }
 
+/** False when the process could not start or was killed, which a later attempt may not repeat. */
+export function isDocumentError(error: unknown): boolean {
+  return error instanceof Error && 'code' in error && error.code === 1;
+}
+
 /**
  * Extracts a document's text without blocking requests. Documents are processed one at a time, so
  * the limits also bound the total. Rejects for an unreadable document or an exceeded limit.

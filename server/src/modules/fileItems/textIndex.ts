@@ -6,7 +6,7 @@ import { defineQueuedJob } from '../../jobs/job.js';
 import { publishResourceChange } from '../../realtime/resourceChanges.js';
 import { collapseWhitespace } from '../../search/excerpts.js';
 import { getMediaPaths } from '../media/storage.js';
-import { extractText } from './extraction.js';
+import { extractText, isDocumentError } from './extraction.js';
 import { detectFormat, type DocumentFormat } from './formats.js';
 import { listShortTerms, splitIntoChunks } from './textChunks.js';
 
@@ -54,6 +54,7 @@ async function readFileText({ config, logger }: ServerContext, file: IndexedFile
   try {
     return await extractText(getMediaPaths(config, file.storageKey).contentPath, file.format);
   } catch (error) {
+    if (!isDocumentError(error)) throw error;
     logger.warn({ error, fileItemId: file.id }, 'Text extraction failed');
     return '';
   }
