@@ -94,6 +94,7 @@ export function mergeEntries(previous: OutboxEntry, next: OutboxEntry): OutboxEn
     id: previous.id,
     position: previous.position,
     prerequisiteIds: previous.prerequisiteIds,
+    summary: { ...previous.summary, ...next.summary },
     operation: {
       ...previous.operation,
       request: { ...request, body: { ...request.body, ...body } },
