@@ -13,6 +13,7 @@ import { departmentsFeature } from './screens/departments';
 import { employeeRecordsFeature } from './screens/employeeRecords';
 import { equipmentFeature } from './screens/equipment';
 import { eventsFeature } from './screens/events';
+import { filesFeature } from './screens/files';
 import { hrFeature } from './screens/hr';
 import { mediaFeature } from './screens/media';
 import { membersFeature } from './screens/members';
@@ -45,6 +46,7 @@ export const APP_FEATURES: AppFeature[] = [
   employeeRecordsFeature,
   equipmentFeature,
   eventsFeature,
+  filesFeature,
   hrFeature,
   mediaFeature,
   membersFeature,

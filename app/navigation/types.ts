@@ -18,6 +18,7 @@ import type { DepartmentsParamList } from '../screens/departments';
 import type { EmployeeRecordsParamList } from '../screens/employeeRecords';
 import type { EquipmentParamList } from '../screens/equipment';
 import type { EventsParamList } from '../screens/events';
+import type { FilesParamList } from '../screens/files';
 import type { HrParamList } from '../screens/hr';
 import type { MediaParamList } from '../screens/media';
 import type { MembersParamList } from '../screens/members';
@@ -61,6 +62,7 @@ export type RootStackParamList = ShellParamList &
   EmployeeRecordsParamList &
   EquipmentParamList &
   EventsParamList &
+  FilesParamList &
   HrParamList &
   MediaParamList &
   MembersParamList &

@@ -14,6 +14,7 @@ import customers from './customers.json';
 import departments from './departments.json';
 import equipment from './equipment.json';
 import events from './events.json';
+import files from './files.json';
 import hr from './hr.json';
 import markdown from './markdown.json';
 import media from './media.json';
@@ -52,6 +53,7 @@ export const zh = {
   departments,
   equipment,
   events,
+  files,
   hr,
   markdown,
   media,

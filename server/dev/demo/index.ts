@@ -11,6 +11,7 @@ import { seedEmployeeRecords } from './employeeRecords.js';
 import { seedEmployees } from './employees.js';
 import { seedEquipment } from './equipment.js';
 import { seedEvents } from './events.js';
+import { seedFiles } from './files.js';
 import { seedNotes } from './notes.js';
 import { seedOrgs } from './orgs.js';
 import { seedPayroll } from './payroll.js';
@@ -36,6 +37,7 @@ const SEEDERS = [
   seedCustomers,
   seedEquipment,
   seedEvents,
+  seedFiles,
   seedPayroll,
   seedRedPackets,
   seedWallet,

@@ -14,12 +14,14 @@ import { employeeRecordsModule } from './employeeRecords/index.js';
 import { employeesModule } from './employees/index.js';
 import { equipmentModule } from './equipment/index.js';
 import { eventsModule } from './events/index.js';
+import { fileItemsModule } from './fileItems/index.js';
 import { mediaModule } from './media/index.js';
 import { membersModule } from './members/index.js';
 import { notesModule } from './notes/index.js';
 import { notificationsModule } from './notifications/index.js';
 import { orgsModule } from './orgs/index.js';
 import { payrollModule } from './payroll/index.js';
+import { pdfViewerModule } from './pdfViewer/index.js';
 import { publicSiteModule } from './publicSite/index.js';
 import { recruitmentModule } from './recruitment/index.js';
 import { redPacketsModule } from './redPackets/index.js';
@@ -49,12 +51,14 @@ export const serverModules: ServerModule[] = [
   employeesModule,
   equipmentModule,
   eventsModule,
+  fileItemsModule,
   mediaModule,
   membersModule,
   notesModule,
   notificationsModule,
   orgsModule,
   payrollModule,
+  pdfViewerModule,
   publicSiteModule,
   recruitmentModule,
   redPacketsModule,

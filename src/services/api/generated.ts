@@ -25,6 +25,8 @@ export const addTagTypes = [
   "rooms",
   "room-bookings",
   "busy-members",
+  "fileItems",
+  "fileContents",
   "notes",
   "notifications",
   "notification-settings",
@@ -1421,6 +1423,124 @@ const injectedRtkApi = api
         }),
         providesTags: ["busy-members"],
       }),
+      listFileItems: build.query<ListFileItemsApiResponse, ListFileItemsApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/orgs/${queryArg.orgId}/file-items`,
+            params: {
+              cursor: queryArg.cursor,
+              limit: queryArg.limit,
+              searchText: queryArg.searchText,
+              parentId: queryArg.parentId,
+              sortBy: queryArg.sortBy,
+            },
+          }),
+          providesTags: ["fileItems"],
+        },
+      ),
+      createFileItem: build.mutation<
+        CreateFileItemApiResponse,
+        CreateFileItemApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/file-items`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["fileItems"],
+      }),
+      getFileItem: build.query<GetFileItemApiResponse, GetFileItemApiArg>({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/file-items/${queryArg.fileItemId}`,
+        }),
+        providesTags: ["fileItems"],
+      }),
+      updateFileItem: build.mutation<
+        UpdateFileItemApiResponse,
+        UpdateFileItemApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/file-items/${queryArg.fileItemId}`,
+          method: "PATCH",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["fileItems"],
+      }),
+      deleteFileItem: build.mutation<
+        DeleteFileItemApiResponse,
+        DeleteFileItemApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/file-items/${queryArg.fileItemId}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["fileItems"],
+      }),
+      listTrashedFileItems: build.query<
+        ListTrashedFileItemsApiResponse,
+        ListTrashedFileItemsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/trashed-file-items`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["fileItems"],
+      }),
+      restoreFileItem: build.mutation<
+        RestoreFileItemApiResponse,
+        RestoreFileItemApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/file-items/${queryArg.fileItemId}/restoration`,
+          method: "POST",
+        }),
+        invalidatesTags: ["fileItems"],
+      }),
+      saveFileText: build.mutation<SaveFileTextApiResponse, SaveFileTextApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/orgs/${queryArg.orgId}/file-items/${queryArg.fileItemId}/content`,
+            method: "PUT",
+            body: queryArg.body,
+          }),
+          invalidatesTags: ["fileItems"],
+        },
+      ),
+      listFileVersions: build.query<
+        ListFileVersionsApiResponse,
+        ListFileVersionsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/file-items/${queryArg.fileItemId}/versions`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["fileItems"],
+      }),
+      getFileVersion: build.query<
+        GetFileVersionApiResponse,
+        GetFileVersionApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/file-items/${queryArg.fileItemId}/versions/${queryArg.version}`,
+        }),
+        providesTags: ["fileItems"],
+      }),
+      restoreFileVersion: build.mutation<
+        RestoreFileVersionApiResponse,
+        RestoreFileVersionApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/file-items/${queryArg.fileItemId}/versions/${queryArg.version}/restoration`,
+          method: "POST",
+        }),
+        invalidatesTags: ["fileItems"],
+      }),
       uploadFile: build.mutation<UploadFileApiResponse, UploadFileApiArg>({
         query: (queryArg) => ({
           url: `/files`,
@@ -1439,6 +1559,21 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({ url: `/files/${queryArg.mediaId}/thumbnail` }),
         providesTags: [],
+      }),
+      getFileText: build.query<GetFileTextApiResponse, GetFileTextApiArg>({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/files/${queryArg.mediaId}/text`,
+        }),
+        providesTags: ["fileContents"],
+      }),
+      getInlineImage: build.query<
+        GetInlineImageApiResponse,
+        GetInlineImageApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/files/${queryArg.mediaId}/inline-image`,
+        }),
+        providesTags: ["fileContents"],
       }),
       listMembers: build.query<ListMembersApiResponse, ListMembersApiArg>({
         query: (queryArg) => ({
@@ -1821,6 +1956,15 @@ const injectedRtkApi = api
           method: "POST",
         }),
         invalidatesTags: ["salary-slips", "wallet"],
+      }),
+      getPdfViewerAsset: build.query<
+        GetPdfViewerAssetApiResponse,
+        GetPdfViewerAssetApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/pdf-viewer/${queryArg.directory}/${queryArg.fileName}`,
+        }),
+        providesTags: [],
       }),
       getSiteHomePage: build.query<
         GetSiteHomePageApiResponse,
@@ -3527,6 +3671,121 @@ export type ListBusyMembersApiArg = {
   /** An event that the caller owns. */
   excludedEventId?: string;
 };
+export type ListFileItemsApiResponse = /** status 200 Success */ {
+  items: {
+    id: string;
+    orgId: string;
+    parentId: string | null;
+    name: string;
+    isFolder: boolean;
+    url: string | null;
+    mime: string | null;
+    size: number;
+    attachment: Attachment | null;
+    childCount: number;
+    version: number;
+    updatedBy: string;
+    lastEditor: UserSummary;
+    updatedAt: string;
+    match?: FileMatch;
+  }[];
+  nextCursor: string | null;
+  /** From the top level to `parentId`. */
+  path: PathSegment[];
+};
+export type ListFileItemsApiArg = {
+  orgId: string;
+  cursor?: string;
+  limit?: number;
+  searchText?: string;
+  /** Absent for the top level. A search covers every level. */
+  parentId?: string;
+  sortBy?: "name" | "updatedAt" | "size";
+};
+export type CreateFileItemApiResponse = /** status 201 Success */ FileItem;
+export type CreateFileItemApiArg = {
+  orgId: string;
+  body: {
+    id?: string;
+    parentId?: string | null;
+    /** Defaults to the name of the upload. */
+    name?: string;
+    isFolder?: boolean;
+    /** An upload of the caller. */
+    url?: string;
+    /** The content of a new text file. */
+    text?: string;
+  };
+};
+export type GetFileItemApiResponse = /** status 200 Success */ FileItemDetail;
+export type GetFileItemApiArg = {
+  orgId: string;
+  fileItemId: string;
+};
+export type UpdateFileItemApiResponse = /** status 200 Success */ FileItem;
+export type UpdateFileItemApiArg = {
+  orgId: string;
+  fileItemId: string;
+  body: {
+    name?: string;
+    parentId?: string | null;
+  };
+};
+export type DeleteFileItemApiResponse = unknown;
+export type DeleteFileItemApiArg = {
+  orgId: string;
+  fileItemId: string;
+};
+export type ListTrashedFileItemsApiResponse = /** status 200 Success */ {
+  items: TrashedFileItem[];
+  nextCursor: string | null;
+};
+export type ListTrashedFileItemsApiArg = {
+  orgId: string;
+  cursor?: string;
+  limit?: number;
+};
+export type RestoreFileItemApiResponse = /** status 200 Success */ FileItem;
+export type RestoreFileItemApiArg = {
+  orgId: string;
+  fileItemId: string;
+};
+export type SaveFileTextApiResponse = /** status 200 Success */ FileItemDetail;
+export type SaveFileTextApiArg = {
+  orgId: string;
+  fileItemId: string;
+  body: {
+    text: string;
+    /** The version that the writer opened. */
+    baseVersion: number;
+    /** Consecutive saves with the same value never conflict. */
+    editSessionId?: string;
+  };
+};
+export type ListFileVersionsApiResponse = /** status 200 Success */ {
+  items: FileVersion[];
+  nextCursor: string | null;
+};
+export type ListFileVersionsApiArg = {
+  orgId: string;
+  fileItemId: string;
+  cursor?: string;
+  limit?: number;
+};
+export type GetFileVersionApiResponse =
+  /** status 200 Success */ FileVersionDetail;
+export type GetFileVersionApiArg = {
+  orgId: string;
+  fileItemId: string;
+  version: number;
+};
+export type RestoreFileVersionApiResponse =
+  /** status 200 Success */ FileItemDetail;
+export type RestoreFileVersionApiArg = {
+  orgId: string;
+  fileItemId: string;
+  version: number;
+};
 export type UploadFileApiResponse = /** status 201 Success */ Attachment;
 export type UploadFileApiArg = {
   body: {
@@ -3545,6 +3804,18 @@ export type DownloadFileApiArg = {
 };
 export type DownloadThumbnailApiResponse = /** status 200 Success */ Blob;
 export type DownloadThumbnailApiArg = {
+  mediaId: string;
+};
+export type GetFileTextApiResponse = /** status 200 Success */ TextContent;
+export type GetFileTextApiArg = {
+  orgId: string;
+  mediaId: string;
+};
+export type GetInlineImageApiResponse = /** status 200 Success */ {
+  dataUri: string;
+};
+export type GetInlineImageApiArg = {
+  orgId: string;
   mediaId: string;
 };
 export type ListMembersApiResponse = /** status 200 Success */ {
@@ -3868,6 +4139,11 @@ export type PublishPayrollMonthApiResponse =
 export type PublishPayrollMonthApiArg = {
   orgId: string;
   month: string;
+};
+export type GetPdfViewerAssetApiResponse = /** status 200 Success */ Blob;
+export type GetPdfViewerAssetApiArg = {
+  directory: string;
+  fileName: string;
 };
 export type GetSiteHomePageApiResponse = /** status 200 Success */ string;
 export type GetSiteHomePageApiArg = {
@@ -4987,6 +5263,95 @@ export type CalendarEvent = {
   }[];
   canEdit: boolean;
 };
+export type Excerpt = {
+  text: string;
+  isMatch: boolean;
+}[];
+export type PathSegment = {
+  id: string;
+  name: string;
+};
+export type FileMatch = {
+  name: Excerpt;
+  text: Excerpt | null;
+  parentPath: PathSegment[];
+};
+export type FileItem = {
+  id: string;
+  orgId: string;
+  parentId: string | null;
+  name: string;
+  isFolder: boolean;
+  url: string | null;
+  mime: string | null;
+  size: number;
+  attachment: Attachment | null;
+  childCount: number;
+  version: number;
+  updatedBy: string;
+  lastEditor: UserSummary;
+  updatedAt: string;
+};
+export type TextContent = {
+  status: "editable" | "too_large" | "not_utf8";
+  /** The first 1 MB when too large; empty when not UTF-8. */
+  text: string;
+};
+export type FileVersion = {
+  id: string;
+  version: number;
+  attachment: Attachment;
+  author: UserSummary;
+  restoredVersion: number | null;
+  createdAt: string;
+};
+export type FileItemDetail = {
+  id: string;
+  orgId: string;
+  parentId: string | null;
+  name: string;
+  isFolder: boolean;
+  url: string | null;
+  mime: string | null;
+  size: number;
+  attachment: Attachment | null;
+  childCount: number;
+  version: number;
+  updatedBy: string;
+  lastEditor: UserSummary;
+  updatedAt: string;
+  /** Set for text and Markdown. */
+  content: TextContent | null;
+  /** Set while the current version is a save of the caller over this unseen one. */
+  replacedVersion: FileVersion | null;
+};
+export type TrashedFileItem = {
+  id: string;
+  orgId: string;
+  parentId: string | null;
+  name: string;
+  isFolder: boolean;
+  url: string | null;
+  mime: string | null;
+  size: number;
+  attachment: Attachment | null;
+  childCount: number;
+  version: number;
+  updatedBy: string;
+  lastEditor: UserSummary;
+  updatedAt: string;
+  deletedBy: UserSummary;
+  deletedAt: string;
+};
+export type FileVersionDetail = {
+  id: string;
+  version: number;
+  attachment: Attachment;
+  author: UserSummary;
+  restoredVersion: number | null;
+  createdAt: string;
+  content: TextContent | null;
+};
 export type Member = {
   id: string;
   displayName: string;
@@ -5486,9 +5851,22 @@ export const {
   useRespondToFollowingEventsMutation,
   useExportFollowingEventsQuery,
   useListBusyMembersQuery,
+  useListFileItemsQuery,
+  useCreateFileItemMutation,
+  useGetFileItemQuery,
+  useUpdateFileItemMutation,
+  useDeleteFileItemMutation,
+  useListTrashedFileItemsQuery,
+  useRestoreFileItemMutation,
+  useSaveFileTextMutation,
+  useListFileVersionsQuery,
+  useGetFileVersionQuery,
+  useRestoreFileVersionMutation,
   useUploadFileMutation,
   useDownloadFileQuery,
   useDownloadThumbnailQuery,
+  useGetFileTextQuery,
+  useGetInlineImageQuery,
   useListMembersQuery,
   useGetMemberQuery,
   useUpdateMemberMutation,
@@ -5530,6 +5908,7 @@ export const {
   useGetOwnSalarySlipQuery,
   useCopyPayrollMonthMutation,
   usePublishPayrollMonthMutation,
+  useGetPdfViewerAssetQuery,
   useGetSiteHomePageQuery,
   useGetSiteBoardPageQuery,
   useSubmitSitePostMutation,

@@ -878,6 +878,115 @@ export interface components {
         };
         /** @enum {string} */
         EventResponse: "pending" | "accepted" | "declined";
+        FileMatch: {
+            name: components["schemas"]["Excerpt"];
+            text: components["schemas"]["Excerpt"] | null;
+            parentPath: components["schemas"]["PathSegment"][];
+        };
+        /** @description Consecutive segments of plain text around a match. */
+        Excerpt: {
+            text: string;
+            isMatch: boolean;
+        }[];
+        PathSegment: {
+            /** Format: uuid */
+            id: string;
+            name: string;
+        };
+        FileItem: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            orgId: string;
+            parentId: string | null;
+            name: string;
+            isFolder: boolean;
+            url: string | null;
+            mime: string | null;
+            size: number;
+            attachment: components["schemas"]["Attachment"] | null;
+            childCount: number;
+            version: number;
+            /** Format: uuid */
+            updatedBy: string;
+            lastEditor: components["schemas"]["UserSummary"];
+            /** Format: date-time */
+            updatedAt: string;
+        };
+        FileItemDetail: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            orgId: string;
+            parentId: string | null;
+            name: string;
+            isFolder: boolean;
+            url: string | null;
+            mime: string | null;
+            size: number;
+            attachment: components["schemas"]["Attachment"] | null;
+            childCount: number;
+            version: number;
+            /** Format: uuid */
+            updatedBy: string;
+            lastEditor: components["schemas"]["UserSummary"];
+            /** Format: date-time */
+            updatedAt: string;
+            /** @description Set for text and Markdown. */
+            content: components["schemas"]["TextContent"] | null;
+            /** @description Set while the current version is a save of the caller over this unseen one. */
+            replacedVersion: components["schemas"]["FileVersion"] | null;
+        };
+        TextContent: {
+            /** @enum {string} */
+            status: "editable" | "too_large" | "not_utf8";
+            /** @description The first 1 MB when too large; empty when not UTF-8. */
+            text: string;
+        };
+        FileVersion: {
+            /** Format: uuid */
+            id: string;
+            version: number;
+            attachment: components["schemas"]["Attachment"];
+            author: components["schemas"]["UserSummary"];
+            restoredVersion: number | null;
+            /** Format: date-time */
+            createdAt: string;
+        };
+        TrashedFileItem: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            orgId: string;
+            parentId: string | null;
+            name: string;
+            isFolder: boolean;
+            url: string | null;
+            mime: string | null;
+            size: number;
+            attachment: components["schemas"]["Attachment"] | null;
+            childCount: number;
+            version: number;
+            /** Format: uuid */
+            updatedBy: string;
+            lastEditor: components["schemas"]["UserSummary"];
+            /** Format: date-time */
+            updatedAt: string;
+            deletedBy: components["schemas"]["UserSummary"];
+            /** Format: date-time */
+            deletedAt: string;
+        };
+        FileVersionDetail: {
+            /** Format: uuid */
+            id: string;
+            version: number;
+            attachment: components["schemas"]["Attachment"];
+            author: components["schemas"]["UserSummary"];
+            restoredVersion: number | null;
+            /** Format: date-time */
+            createdAt: string;
+            content: components["schemas"]["TextContent"] | null;
+        };
         Member: {
             /** Format: uuid */
             id: string;
