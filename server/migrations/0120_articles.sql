@@ -4,6 +4,8 @@ create table articles (
   author_id uuid not null,
   title text not null,
   body_markdown text not null,
+  -- The body without Markdown syntax, for search.
+  body_text text not null,
   -- The start of the body as plain text, so that a list need not read the body.
   excerpt text not null,
   cover_url text,

@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import type { Endpoint } from '@/src/services/api/endpoints';
+import { getEndpointOptions, type Endpoint } from '@/src/services/api/endpoints';
 import { useListPagesInfiniteQuery, type Page } from '@/src/services/api/pagedApi';
 
 /** The part of an RTK Query result that `QueryView` needs. */
@@ -31,7 +31,10 @@ export function usePagedQuery<Args extends { cursor?: string }, Result extends P
   args: NoInfer<Args>,
   { skip, keepsPreviousData }: PagedQueryOptions = {},
 ): PagedQuery<Result> {
-  const query = useListPagesInfiniteQuery({ endpointName: endpoint.name, args }, { skip });
+  const query = useListPagesInfiniteQuery(
+    { endpointName: endpoint.name, args },
+    { skip, refetchOnMountOrArgChange: getEndpointOptions(endpoint.name)?.isCacheDisabled },
+  );
   const data = keepsPreviousData && !query.error ? query.data : query.currentData;
   // One infinite endpoint serves every list, so the page type comes from `endpoint`.
   const pages = data?.pages as Result[] | undefined;

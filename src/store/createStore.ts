@@ -14,6 +14,7 @@ import { orgsReducer } from '@/src/features/orgs/orgsSlice';
 import { outboxReducer } from '@/src/features/outbox/outboxSlice';
 import { preferencesReducer } from '@/src/features/preferences/preferencesSlice';
 import { profileReducer } from '@/src/features/profile/profileSlice';
+import { recentSearchesReducer } from '@/src/features/search/recentSearchesSlice';
 import { api } from '@/src/services/api/generated';
 import type { SessionServices } from '@/src/services/sessionServices';
 import type { AppDispatch, ProcessContext, RootState } from './types';
@@ -41,6 +42,7 @@ export async function createStore(
     profile: persistSlice('profile', storage, profileReducer),
     orgs: persistSlice('orgs', storage, orgsReducer),
     drafts: persistSlice('drafts', storage, draftsReducer),
+    recentSearches: persistSlice('recentSearches', storage, recentSearchesReducer),
     appLock: appLockReducer,
     connection: connectionReducer,
     outbox: outboxReducer,

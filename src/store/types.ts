@@ -12,6 +12,7 @@ import type { OrgsState } from '@/src/features/orgs/orgsSlice';
 import type { OutboxState } from '@/src/features/outbox/outboxSlice';
 import type { PreferencesState } from '@/src/features/preferences/preferencesSlice';
 import type { ProfileState } from '@/src/features/profile/profileSlice';
+import type { RecentSearchesState } from '@/src/features/search/recentSearchesSlice';
 import type { api } from '@/src/services/api/generated';
 import type { SessionServices } from '@/src/services/sessionServices';
 
@@ -22,6 +23,7 @@ export type RootState = {
   profile: ProfileState;
   orgs: OrgsState;
   drafts: DraftsState;
+  recentSearches: RecentSearchesState;
   connection: ConnectionState;
   outbox: OutboxState;
   chat: ChatState;

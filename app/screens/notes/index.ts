@@ -17,7 +17,7 @@ export type NotesParamList = {
 export const notesFeature: AppFeature = {
   screens: {
     NoteList: { component: NoteListScreen },
-    NoteEditor: { component: NoteEditorScreen },
+    NoteEditor: { component: NoteEditorScreen, path: 'notes/:noteId' },
     ShortenNote: { component: ShortenNoteScreen },
   },
   rootWidgets: [{ order: 30, Component: NoteConflictAlert }],

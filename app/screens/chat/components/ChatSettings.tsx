@@ -59,6 +59,18 @@ export function ChatSettings({ conversation }: { conversation: Conversation }): 
       </Column>
       <RowGroup>
         <ListRow
+          icon="search-outline"
+          title={t('search.inChat')}
+          hasChevron
+          onPress={() =>
+            navigation.push('SearchResults', {
+              type: 'messages',
+              searchText: '',
+              conversationId: conversation.id,
+            })
+          }
+        />
+        <ListRow
           icon="images-outline"
           title={t('chat.sharedMedia.title')}
           hasChevron

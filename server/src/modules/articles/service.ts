@@ -4,7 +4,7 @@ import { findMarkdownUploadUrls } from '../media/markdownUploads.js';
 import { deleteMediaReferences, requirePhotos, setMediaReferences } from '../media/service.js';
 import { listMemberIds, publishOrgChange } from '../members/service.js';
 import { notifyUsers } from '../notifications/service.js';
-import { buildExcerpt } from './excerpt.js';
+import { buildExcerpt, extractPlainText } from './excerpt.js';
 import { getArticle } from './queries.js';
 import type { Article, ArticleChanges, NewArticle } from './schemas.js';
 
@@ -58,6 +58,7 @@ export async function createArticle(
       orgId: context.orgId,
       authorId: context.userId,
       bodyMarkdown,
+      bodyText: extractPlainText(bodyMarkdown),
       excerpt: buildExcerpt(bodyMarkdown),
       publishedAt: isPublished ? now : null,
       isPinned: isPublished && isPinned,
@@ -92,6 +93,7 @@ export async function updateArticle(
     .updateTable('articles')
     .set({
       ...fields,
+      bodyText: extractPlainText(fields.bodyMarkdown ?? previous.bodyMarkdown),
       excerpt: buildExcerpt(fields.bodyMarkdown ?? previous.bodyMarkdown),
       publishedAt: isPublished ? (previous.publishedAt ?? now) : null,
       isPinned: isPublished && isPinned,

@@ -1,0 +1,52 @@
+import { useState, type ReactElement } from 'react';
+import type { RootStackScreenProps } from '@/app/navigation/types';
+import { EmptyState } from '@/src/components/states/EmptyState';
+import { NoResults } from '@/src/components/states/NoResults';
+import { QueryList } from '@/src/components/states/QueryList';
+import { useCurrentOrg } from '@/src/features/orgs/currentOrg';
+import { searchApi } from '@/src/features/search/searchApi';
+import { useDebouncedValue } from '@/src/hooks/useDebouncedValue';
+import { usePagedQuery } from '@/src/hooks/usePagedQuery';
+import { useTranslation } from '@/src/i18n';
+import { SearchFrame } from './components/SearchFrame';
+import { SearchResultRow } from './components/SearchResultRow';
+
+/** Every result of one type, or of one conversation. */
+export function SearchResultsScreen({
+  route,
+}: RootStackScreenProps<'SearchResults'>): ReactElement {
+  const { type, conversationId } = route.params;
+  const { t } = useTranslation();
+  const { id: orgId } = useCurrentOrg();
+  const [typedText, setTypedText] = useState(route.params.searchText);
+  const searchText = useDebouncedValue(typedText.trim());
+  const query = usePagedQuery(
+    searchApi.endpoints.searchRecords,
+    { orgId, type, conversationId, searchText },
+    { skip: searchText === '', keepsPreviousData: true },
+  );
+  const title = t(conversationId ? 'search.inChat' : `search.types.${type}`);
+
+  return (
+    <SearchFrame
+      title={title}
+      placeholder={t('common.search')}
+      text={typedText}
+      onChangeText={setTypedText}
+    >
+      {searchText ? (
+        <QueryList
+          query={query}
+          renderItem={({ item }) => <SearchResultRow result={item} searchText={searchText} />}
+          emptyState={<NoResults searchText={searchText} />}
+        />
+      ) : (
+        <EmptyState
+          icon="search"
+          title={t('search.start.title')}
+          hint={t('search.start.typeHint')}
+        />
+      )}
+    </SearchFrame>
+  );
+}
