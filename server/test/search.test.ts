@@ -17,7 +17,8 @@ const WRITERS = {
     await submitRequest(fixture.member, template, { reason });
   },
   posts: ({ org, member }, text) => member.post(`${org.path}/circle-posts`, { text }),
-  files: ({ org, member }, name) => member.post(`${org.path}/file-items`, { name, isFolder: true }),
+  files: ({ org, member }, name) =>
+    member.post(`${org.path}/file-items`, { name: `${name}.txt`, text: '' }),
   customers: ({ org, member }, name) => member.post(`${org.path}/customers`, { name }),
   events: ({ org, admin, member }, title) =>
     createEvent({ org, owner: member, attendee: admin }, { title }),
@@ -129,7 +130,7 @@ describe('messages', () => {
   it('omits what was sent before the caller joined the group', async () => {
     const { org, admin, otherMember, group } = await createOrgWithMessage();
 
-    await admin.post(`${group.path}/participants`, { memberIds: [otherMember.id] }).expect(200);
+    await admin.post(`${group.path}/members`, { memberIds: [otherMember.id] }).expect(204);
 
     expect(await searchOrg(otherMember, org, 'budget')).toEqual([]);
   });

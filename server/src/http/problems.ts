@@ -29,6 +29,9 @@ function convertDatabaseError({ code, message }: pg.DatabaseError): Problem | un
 function convertExpectedError(error: unknown): Problem | undefined {
   if (error instanceof HttpError) return error.problem;
   if (error instanceof pg.DatabaseError) return convertDatabaseError(error);
+  if (error instanceof Error && 'code' in error && error.code === 'ENOSPC') {
+    return { status: 507, code: 'storage_full', detail: 'MEDIA_DIRECTORY has no free space' };
+  }
 
   const { data: expressError } = expressErrorSchema.safeParse(error);
   if (!expressError) return undefined;

@@ -7,8 +7,6 @@ import { createThemedStyles } from '@/src/hooks/useTheme';
 import { Icon } from '../Icon';
 import { Typography } from '../Typography';
 
-const HEADER_CLEARANCE = 64;
-
 export interface ToastOptions {
   text: string;
   tone: 'success' | 'danger';
@@ -19,7 +17,7 @@ export function ToastMessage({ text, tone }: ToastOptions): ReactElement {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   return (
-    <View style={[styles.container, { top: top + HEADER_CLEARANCE }]}>
+    <View style={[styles.container, { top }]}>
       <Animated.View entering={FadeIn.duration(ANIMATION_DURATION_MS)} style={styles.toast}>
         <Icon name={tone === 'success' ? 'checkmark-circle' : 'alert-circle'} color={tone} />
         <Typography role="alert" variant="secondary" weight="medium" style={styles.text}>

@@ -10,10 +10,6 @@ function convertMultipartError(error: NodeJS.ErrnoException): Error {
     const detail = `file exceeds ${MAX_UPLOAD_BYTES} bytes`;
     return new HttpError({ status: 413, code: 'file_too_large', detail });
   }
-  if (error.code === 'ENOSPC') {
-    const detail = 'MEDIA_DIRECTORY has no free space';
-    return new HttpError({ status: 507, code: 'storage_full', detail });
-  }
   return error.syscall ? error : new BadRequestError('invalid_request', error.message);
 }
 

@@ -9,7 +9,8 @@ import { selectChatTitle, selectSearchableMessages } from '../chat/messageSearch
 import { selectReadablePosts } from '../circles/queries.js';
 import { selectCustomers } from '../customers/queries.js';
 import { selectReadableEvents } from '../events/queries.js';
-import { selectFirstMatchingChunk, selectMatchingFileItems } from '../fileItems/search.js';
+import { selectReadableFileItems } from '../fileItems/queries.js';
+import { fetchFileMatches } from '../fileItems/search.js';
 import { DIRECTORY_ORDER, selectMatchingMemberships, selectMembers } from '../members/service.js';
 import { selectOwnNotes } from '../notes/queries.js';
 import { selectReadableTasks } from '../tasks/queries.js';
@@ -78,13 +79,19 @@ export const SEARCH_SOURCES: Record<SearchType, SearchSource> = {
       at: sql.ref('createdAt'),
       path: sql`'circle-posts/' || id`,
     }),
-  files: (context, query) =>
-    fetchHits(selectMatchingFileItems(context, query.searchText), query, {
-      title: sql`name`,
-      text: selectFirstMatchingChunk(query.searchText),
-      at: sql.ref('updatedAt'),
-      path: sql`'file-items/' || id`,
-    }),
+  async files(context, query) {
+    const files = selectReadableFileItems(context).where('isFolder', '=', false);
+    const { items, nextCursor } = await fetchFileMatches(context, files, query);
+    const hits = items.map(({ id, name, chunkText, updatedAt }) => ({
+      id,
+      title: name,
+      text: chunkText ?? '',
+      person: null,
+      at: updatedAt,
+      path: `file-items/${id}`,
+    }));
+    return { items: hits, nextCursor };
+  },
   customers: (context, query) =>
     fetchHits(selectCustomers(context, query.searchText), query, {
       title: sql`name`,
