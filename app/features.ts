@@ -26,6 +26,7 @@ import { payrollFeature } from './screens/payroll';
 import { recruitmentFeature } from './screens/recruitment';
 import { redPacketsFeature } from './screens/redPackets';
 import { roomsFeature } from './screens/rooms';
+import { searchFeature } from './screens/search';
 import { settingsFeature } from './screens/settings';
 import { tasksFeature } from './screens/tasks';
 import { walletFeature } from './screens/wallet';
@@ -59,6 +60,7 @@ export const APP_FEATURES: AppFeature[] = [
   recruitmentFeature,
   redPacketsFeature,
   roomsFeature,
+  searchFeature,
   settingsFeature,
   tasksFeature,
   walletFeature,

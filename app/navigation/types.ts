@@ -31,6 +31,7 @@ import type { PayrollParamList } from '../screens/payroll';
 import type { RecruitmentParamList } from '../screens/recruitment';
 import type { RedPacketsParamList } from '../screens/redPackets';
 import type { RoomsParamList } from '../screens/rooms';
+import type { SearchParamList } from '../screens/search';
 import type { SettingsParamList } from '../screens/settings';
 import type { TasksParamList } from '../screens/tasks';
 import type { WalletParamList } from '../screens/wallet';
@@ -75,6 +76,7 @@ export type RootStackParamList = ShellParamList &
   RecruitmentParamList &
   RedPacketsParamList &
   RoomsParamList &
+  SearchParamList &
   SettingsParamList &
   TasksParamList &
   WalletParamList &

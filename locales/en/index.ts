@@ -31,6 +31,7 @@ import recruitment from './recruitment.json';
 import redPackets from './redPackets.json';
 import reminders from './reminders.json';
 import rooms from './rooms.json';
+import search from './search.json';
 import settings from './settings.json';
 import tasks from './tasks.json';
 import wallet from './wallet.json';
@@ -70,6 +71,7 @@ export const en = {
   redPackets,
   reminders,
   rooms,
+  search,
   settings,
   tasks,
   wallet,

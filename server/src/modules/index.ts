@@ -27,6 +27,7 @@ import { recruitmentModule } from './recruitment/index.js';
 import { redPacketsModule } from './redPackets/index.js';
 import { remindersModule } from './reminders/index.js';
 import { roomsModule } from './rooms/index.js';
+import { searchModule } from './search/index.js';
 import type { ServerModule } from './serverModule.js';
 import { systemModule } from './system/index.js';
 import { tasksModule } from './tasks/index.js';
@@ -64,6 +65,7 @@ export const serverModules: ServerModule[] = [
   redPacketsModule,
   remindersModule,
   roomsModule,
+  searchModule,
   systemModule,
   tasksModule,
   usersModule,

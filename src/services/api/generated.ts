@@ -35,6 +35,7 @@ export const addTagTypes = [
   "wallet",
   "recruitment",
   "red-packets",
+  "search",
   "tasks",
   "task-comments",
   "website",
@@ -2225,6 +2226,29 @@ const injectedRtkApi = api
         }),
         providesTags: ["room-bookings"],
       }),
+      searchOrg: build.query<SearchOrgApiResponse, SearchOrgApiArg>({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/search`,
+          params: {
+            searchText: queryArg.searchText,
+          },
+        }),
+        providesTags: ["search"],
+      }),
+      searchRecords: build.query<SearchRecordsApiResponse, SearchRecordsApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/orgs/${queryArg.orgId}/search/${queryArg["type"]}`,
+            params: {
+              cursor: queryArg.cursor,
+              limit: queryArg.limit,
+              searchText: queryArg.searchText,
+              conversationId: queryArg.conversationId,
+            },
+          }),
+          providesTags: ["search"],
+        },
+      ),
       getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
         query: () => ({ url: `/health` }),
         providesTags: [],
@@ -4359,6 +4383,26 @@ export type ListRoomBookingsApiArg = {
   from: string;
   to: string;
 };
+export type SearchOrgApiResponse = /** status 200 Success */ {
+  groups: SearchGroup[];
+};
+export type SearchOrgApiArg = {
+  orgId: string;
+  searchText: string;
+};
+export type SearchRecordsApiResponse = /** status 200 Success */ {
+  items: SearchResult[];
+  nextCursor: string | null;
+};
+export type SearchRecordsApiArg = {
+  orgId: string;
+  type: SearchType;
+  cursor?: string;
+  limit?: number;
+  searchText: string;
+  /** Limits messages to one conversation. */
+  conversationId?: string;
+};
 export type GetHealthApiResponse = /** status 200 Success */ {
   status: string;
 };
@@ -5593,6 +5637,32 @@ export type RoomBooking = {
   /** Null unless the caller can read the event. */
   eventId: string | null;
 };
+export type SearchType =
+  | "members"
+  | "messages"
+  | "tasks"
+  | "approvals"
+  | "articles"
+  | "posts"
+  | "files"
+  | "customers"
+  | "events"
+  | "notes";
+export type SearchResult = {
+  id: string;
+  type: SearchType;
+  title: Excerpt;
+  text: Excerpt;
+  person: UserSummary | null;
+  /** A timestamp, or the date of an all-day event. */
+  at: string | null;
+  link: string;
+};
+export type SearchGroup = {
+  items: SearchResult[];
+  nextCursor: string | null;
+  type: SearchType;
+};
 export type TaskStatus = "open" | "done" | "cancelled";
 export type Task = {
   id: string;
@@ -5934,6 +6004,8 @@ export const {
   useUpdateRoomMutation,
   useDeleteRoomMutation,
   useListRoomBookingsQuery,
+  useSearchOrgQuery,
+  useSearchRecordsQuery,
   useGetHealthQuery,
   useListTasksQuery,
   useCreateTaskMutation,

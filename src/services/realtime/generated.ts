@@ -50,6 +50,8 @@ export interface components {
         /** @enum {string} */
         RedPacketMode: "random" | "even";
         /** @enum {string} */
+        SearchType: "members" | "messages" | "tasks" | "approvals" | "articles" | "posts" | "files" | "customers" | "events" | "notes";
+        /** @enum {string} */
         TaskStatus: "open" | "done" | "cancelled";
         /** @enum {string} */
         LedgerDirection: "in" | "out";
@@ -1261,6 +1263,22 @@ export interface components {
             endAt: string;
             /** @description Null unless the caller can read the event. */
             eventId: string | null;
+        };
+        SearchGroup: {
+            items: components["schemas"]["SearchResult"][];
+            nextCursor: string | null;
+            type: components["schemas"]["SearchType"];
+        };
+        SearchResult: {
+            /** Format: uuid */
+            id: string;
+            type: components["schemas"]["SearchType"];
+            title: components["schemas"]["Excerpt"];
+            text: components["schemas"]["Excerpt"];
+            person: components["schemas"]["UserSummary"] | null;
+            /** @description A timestamp, or the date of an all-day event. */
+            at: string | null;
+            link: string;
         };
         Task: {
             /** Format: uuid */
