@@ -12,7 +12,7 @@ export interface ToastOptions {
   tone: 'success' | 'danger';
 }
 
-/** Appears under the header, where neither the keyboard nor a footer covers it. */
+/** Appears over the title, where it hides no content and the keyboard cannot cover it. */
 export function ToastMessage({ text, tone }: ToastOptions): ReactElement {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
