@@ -6,7 +6,7 @@ const PHONE_METRICS = {
   insets: { top: 47, bottom: 34, left: 0, right: 0 },
 };
 
-export function createFakeFileStore() {
+function createFakeFileStore() {
   const files = new Map();
   function listPaths(directoryPath) {
     return [...files.keys()].filter((path) => path.startsWith(`${directoryPath}/`));

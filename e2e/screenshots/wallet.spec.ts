@@ -89,7 +89,7 @@ test('payroll', async ({ launchApp, saveScreenshot, t }) => {
   await pressRow(page, 'Ana Silva');
   await saveScreenshot(page, 'payroll-slip-form');
   await pressButton(page, t('common.back'));
-  await pressButton(page, t('amount.nextMonth'));
+  await pressButton(page, t('common.next.month'));
   await saveScreenshot(page, 'payroll-empty');
   await pressRow(page, t('payroll.newSlip'));
   await saveScreenshot(page, 'payroll-new-slip');

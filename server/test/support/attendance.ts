@@ -7,7 +7,7 @@ export const MONDAY = '2027-01-04';
 export const TUESDAY = '2027-01-05';
 export const SATURDAY = '2027-01-09';
 
-export const OFFICE = { lat: 52.52, lng: 13.405 };
+const OFFICE = { lat: 52.52, lng: 13.405 };
 /** 300 m north of `OFFICE`. */
 export const DISTANT_POSITION = { lat: 52.5227, lng: 13.405 };
 export const RULE = {

@@ -30,7 +30,7 @@ export function compareConversations(first: Conversation, second: Conversation):
   );
 }
 
-export function countsAsUnread(message: Message, userId: string): boolean {
+function countsAsUnread(message: Message, userId: string): boolean {
   return message.senderId !== userId && message.kind !== 'notice' && !message.isRecalled;
 }
 

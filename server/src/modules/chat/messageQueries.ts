@@ -29,7 +29,7 @@ const REACTIONS = sql<Message['reactions']>`to_json(array(
 ))`;
 
 /** Applies no access check. Pass each row through `hideUnreadableQuote` before returning it. */
-export function selectMessages({ db }: ServerContext): SelectQueryBuilder<DB, 'messages', Message> {
+function selectMessages({ db }: ServerContext): SelectQueryBuilder<DB, 'messages', Message> {
   return db
     .selectFrom('messages')
     .select(['id', 'orgId', 'conversationId', 'senderId', 'clientId', 'sequenceNumber', 'revision'])

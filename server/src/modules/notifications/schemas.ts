@@ -8,7 +8,7 @@ import {
 import { localizedTextSchema } from '../../language.js';
 import { devicePlatformSchema } from '../auth/schemas.js';
 
-export const notificationCategorySchema = z
+const notificationCategorySchema = z
   .enum([
     'messages',
     'tasks',

@@ -12,7 +12,7 @@ const MAX_SHARE_COUNT = 100;
 
 const modeSchema = z.enum(['random', 'even']).meta({ id: 'RedPacketMode' });
 
-export const redPacketSchema = z
+const redPacketSchema = z
   .object({
     id: idSchema,
     orgId: idSchema,
