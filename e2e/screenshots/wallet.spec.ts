@@ -47,7 +47,7 @@ test('empty family wallet', async ({ launchApp, saveScreenshot, t }) => {
   await openWallet(page, t);
   await saveScreenshot(page, 'wallet-empty');
   await page.context().setOffline(true);
-  await locateText(page, t('amount.connectionNeeded')).waitFor();
+  await locateText(page, t('common.connectionNeeded')).waitFor();
   await saveScreenshot(page, 'wallet-offline');
 });
 

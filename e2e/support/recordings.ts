@@ -21,10 +21,11 @@ export function readRecordings() {
   );
 }
 
-/** One recording of each screen that a member of an org can open. */
+/** One recording of each screen that opens over the tabs. */
 export function readScreenRecordings() {
   const recordings = readRecordings().filter(
-    ({ user, routeNames }) => user && routeNames.includes('Tabs'),
+    ({ user, route, routeNames }) =>
+      user && ['Tabs', route.name].every((name) => routeNames.includes(name)),
   );
   return [...new Map(recordings.map((recording) => [recording.route.name, recording])).values()];
 }
