@@ -161,3 +161,16 @@ describe('with 10,000 messages loaded', () => {
     expect(describeEvent).not.toHaveBeenCalled();
   });
 });
+
+it('renders only the new row and its neighbour for an incoming message', async () => {
+  const describeEvent = jest.spyOn(messageText, 'describeEvent');
+  const app = await openChat({ messageCount: 8 });
+  describeEvent.mockClear();
+
+  await act(async () => app.realtime.emitEvent('message:new', app.storePeerMessage()));
+  await advanceTime(1000);
+
+  const renderedTexts = new Set(describeEvent.mock.calls.map(([message]) => message.text));
+  renderedTexts.delete('Message 8');
+  expect([...renderedTexts]).toEqual(['Message 9']);
+});
