@@ -11,12 +11,17 @@ import {
   createPost,
   MAX_POST_IMAGE_COUNT,
   MAX_POST_LENGTH,
-  updatePostText,
+  updatePost,
 } from '@/src/features/circles/postWrites';
 import { useCurrentOrg } from '@/src/features/orgs/currentOrg';
 import { useTranslation } from '@/src/i18n';
 import type { Attachment } from '@/src/services/api/generated';
 import { useAppDispatch } from '@/src/store/hooks';
+
+/** A post stores only the urls of its photos. `AttachmentField` needs no real size or dimensions. */
+function toPhotoAttachment(url: string, name: string): Attachment {
+  return { id: url, url, name, mime: 'image/jpeg', size: 0, width: 0, height: 0, isPhoto: true };
+}
 
 export function CirclePostFormScreen({
   navigation,
@@ -29,18 +34,20 @@ export function CirclePostFormScreen({
   const org = useCurrentOrg();
 
   const form = useForm<{ text: string; photos: Attachment[] }>({
-    initialValues: { text: post?.text ?? initialText, photos: [] },
+    initialValues: {
+      text: post?.text ?? initialText,
+      photos: post?.imageUrls.map((url) => toPhotoAttachment(url, `${t('media.photo')}.jpg`)) ?? [],
+    },
     validationSchema: object({
       text: createTextSchema(t, MAX_POST_LENGTH).when('photos', {
-        is: (photos: Attachment[]) => (post?.imageUrls ?? photos).length === 0,
+        is: (photos: Attachment[]) => photos.length === 0,
         then: (schema) => schema.required(t('circles.errors.post_empty')),
       }),
     }),
     async onSubmit(values) {
-      const text = values.text.trim();
-      const imageUrls = values.photos.map((photo) => photo.url);
+      const content = { text: values.text.trim(), imageUrls: values.photos.map(({ url }) => url) };
       const outcome = await dispatch(
-        post ? updatePostText(post, text) : createPost(org.id, { text, imageUrls }),
+        post ? updatePost(post, content) : createPost(org.id, content),
       );
       showToast(t(!post && outcome === 'sent' ? 'circles.posted' : `common.saved.${outcome}`));
       navigation.goBack();
@@ -61,15 +68,13 @@ export function CirclePostFormScreen({
         maxLength={MAX_POST_LENGTH}
         describeExcess={(count) => t('circles.form.tooLong', { count })}
       />
-      {!post && (
-        <AttachmentField
-          name="photos"
-          label={t('circles.form.photos')}
-          hint={t('circles.form.photosHint', { max: MAX_POST_IMAGE_COUNT })}
-          maxCount={MAX_POST_IMAGE_COUNT}
-          isPhotoOnly
-        />
-      )}
+      <AttachmentField
+        name="photos"
+        label={t('circles.form.photos')}
+        hint={t('circles.form.photosHint', { max: MAX_POST_IMAGE_COUNT })}
+        maxCount={MAX_POST_IMAGE_COUNT}
+        isPhotoOnly
+      />
     </FormScreen>
   );
 }

@@ -56,6 +56,42 @@ it('refuses a tenth image and names the limit', async () => {
   expect(await screen.findByText('You can add up to 9. Remove one first.')).toBeOnTheScreen();
 });
 
+describe('editing a post', () => {
+  async function openEditor(imageUrls) {
+    const app = await openFeed({ canEdit: true, imageUrls });
+    app.api.setResponse('POST /files', {});
+    app.api.setResponse(`PATCH ${POST_PATH}`, POST);
+    await pressButton('More');
+    await pressButton('Edit post');
+    return app;
+  }
+
+  async function saveImageUrls(app) {
+    await pressButton('Save');
+    await advanceTime(1000);
+    return app.api.listRequests(`PATCH ${POST_PATH}`)[0].body.imageUrls;
+  }
+
+  it('removes a photo', async () => {
+    const app = await openEditor(['/files/1']);
+
+    await pressButton('Remove Photo.jpg');
+
+    expect(await saveImageUrls(app)).toEqual([]);
+  });
+
+  it('appends a picked photo to the stored ones', async () => {
+    const app = await openEditor(['/files/1']);
+    app.device.mediaPicker.pickPhotos.mockResolvedValue([PHOTO]);
+
+    await pressButton('Add to Photos');
+    await pressButton('Choose photos');
+    await screen.findByRole('button', { name: PHOTO.name });
+
+    expect(await saveImageUrls(app)).toEqual(['/files/1', expect.stringMatching(/^\/files\//)]);
+  });
+});
+
 it('withholds another member’s new post until the reader asks for it', async () => {
   const app = await openFeed();
   const newPost = {

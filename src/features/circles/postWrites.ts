@@ -54,11 +54,14 @@ export function createPost(orgId: string, content: PostContent): AppThunk<Promis
   };
 }
 
-export function updatePostText(post: CirclePost, text: string): AppThunk<Promise<WriteOutcome>> {
+export function updatePost(
+  post: CirclePost,
+  content: PostContent,
+): AppThunk<Promise<WriteOutcome>> {
   return submitWrite(
     api.endpoints.updateCirclePost,
-    { orgId: post.orgId, postId: post.id, body: { text } },
-    describeUpdate(post, 'circles.edit', { text }),
+    { orgId: post.orgId, postId: post.id, body: content },
+    describeUpdate(post, 'circles.edit', content),
   );
 }
 
