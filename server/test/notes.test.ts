@@ -61,6 +61,29 @@ describe('conflicts', () => {
       .expect(200);
   }
 
+  it('recreates a deleted note from a save with its title and body', async () => {
+    const { user, notePath } = await createUserWithNote();
+    await user.delete(notePath).expect(204);
+
+    await saveBody(user, notePath, 'edited offline', { title: 'Plan' });
+
+    expect(await listBodies(user)).toEqual(['edited offline']);
+  });
+
+  it('returns 404 for a partial save of a deleted note', async () => {
+    const { user, notePath } = await createUserWithNote();
+    await user.delete(notePath).expect(204);
+
+    expect((await user.patch(notePath, { tags: ['Work'] })).status).toBe(404);
+  });
+
+  it('returns 404 for a complete save of another user’s note', async () => {
+    const { notePath } = await createUserWithNote();
+    const otherUser = await createUser(server);
+
+    expect((await otherUser.patch(notePath, { title: 'Mine', body: '' })).status).toBe(404);
+  });
+
   it('returns the id of the copy that keeps the overwritten text', async () => {
     const { user, notePath } = await createUserWithNote();
     await saveBody(user, notePath, 'tablet');

@@ -1,4 +1,3 @@
-import { toApiError } from '@/src/services/api/apiError';
 import { api, type Message } from '@/src/services/api/generated';
 import type { AppThunk } from '@/src/store/types';
 import type { ConversationKey } from '../chat/chatFetching';
@@ -34,23 +33,14 @@ export function createNote(userId: string, draft: NoteDraft): AppThunk<Promise<W
   );
 }
 
-/** Creates the note again when another device has deleted it, so that the typed text survives. */
+/** Sends the whole content, from which the server recreates a note that another device deleted. */
 export function updateNote(userId: string, draft: NoteDraft): AppThunk<Promise<WriteOutcome>> {
-  return async (dispatch) => {
-    const { id: noteId, version: baseVersion, ...fields } = draft;
-    try {
-      return await dispatch(
-        submitWrite(
-          api.endpoints.updateNote,
-          { noteId, body: { ...fields, baseVersion } },
-          describeSave('update', userId, draft),
-        ),
-      );
-    } catch (error) {
-      if (toApiError(error).code !== 'not_found') throw error;
-      return dispatch(createNote(userId, draft));
-    }
-  };
+  const { id: noteId, version: baseVersion, ...fields } = draft;
+  return submitWrite(
+    api.endpoints.updateNote,
+    { noteId, body: { ...fields, baseVersion } },
+    describeSave('update', userId, draft),
+  );
 }
 
 export function deleteNote(noteId: string, title: string): AppThunk<Promise<WriteOutcome>> {

@@ -37,11 +37,26 @@ export async function createNote(
   return getNote(context, id);
 }
 
+/** A save with both `title` and `body` outlives a deletion on another device. */
+async function recreateDeletedNote(
+  { db, userId, clock }: UserContext,
+  noteId: string,
+  { title, body }: NoteChanges,
+): Promise<void> {
+  if (title === undefined || body === undefined) return;
+  await db
+    .insertInto('notes')
+    .values({ id: noteId, userId, title, body, tags: [], updatedAt: clock.now() })
+    .onConflict((conflict) => conflict.column('id').doNothing())
+    .execute();
+}
+
 export async function updateNote(
   context: UserContext,
   noteId: string,
   changes: NoteChanges,
 ): Promise<UpdatedNote> {
+  await recreateDeletedNote(context, noteId, changes);
   // The row lock makes the second of two concurrent saves detect the first.
   const note = await getNote(context, noteId, { isLocked: true });
   const { title, body, tags } = note;
