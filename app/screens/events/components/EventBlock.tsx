@@ -11,6 +11,7 @@ import {
   formatTimeRange,
 } from '@/src/features/events/eventText';
 import type { PendingEvent } from '@/src/features/events/pendingEvents';
+import { splitTitle } from '@/src/features/events/titleLines';
 import { useThemeColors } from '@/src/hooks/useTheme';
 import { useTranslation } from '@/src/i18n';
 import { findEventStatus } from '../eventStatus';
@@ -33,6 +34,7 @@ export function EventBlock({ event, isCompact, lineCount, style }: EventBlockPro
   const statusText = status && localization.t(status.labelKey);
   const { foreground, background } = TONES[status?.tone ?? (event.recurrence ? 'success' : 'info')];
   const description = appendLocation(describeEventTime(localization, event), event);
+  const titleSegments = splitTitle(event.title, isCompact ? Math.max(lineCount, 1) : 1);
 
   return (
     <Touchable
@@ -48,19 +50,23 @@ export function EventBlock({ event, isCompact, lineCount, style }: EventBlockPro
         ]}
       >
         <Row gap="xs">
-          <Typography
-            variant={isCompact ? 'caption' : 'secondary'}
-            weight={isCompact ? 'medium' : 'semibold'}
-            color={foreground}
-            numberOfLines={isCompact ? lineCount : 1}
-            style={[
-              styles.title,
-              isCompact && styles.compactTitle,
-              event.ownResponse === 'declined' && styles.declinedTitle,
-            ]}
-          >
-            {event.title}
-          </Typography>
+          <View style={styles.title}>
+            {titleSegments.map((segment, index) => (
+              <Typography
+                key={index}
+                variant={isCompact ? 'caption' : 'secondary'}
+                weight={isCompact ? 'medium' : 'semibold'}
+                color={foreground}
+                numberOfLines={segment.lineCount}
+                style={[
+                  isCompact && styles.compactTitle,
+                  event.ownResponse === 'declined' && styles.declinedTitle,
+                ]}
+              >
+                {segment.text}
+              </Typography>
+            ))}
+          </View>
           {status && !isCompact && <Icon name={status.icon} size={15} color={foreground} />}
         </Row>
         {!isCompact && lineCount > 1 && (
