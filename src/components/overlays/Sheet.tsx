@@ -42,6 +42,7 @@ function SheetPanel({
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      pointerEvents="box-none"
       style={[styles.container, { paddingTop: top + SPACING.xxl }]}
     >
       <Animated.View style={[styles.panel, isTall && styles.tallPanel, slideStyle]}>
@@ -78,7 +79,7 @@ export function Sheet(props: SheetProps): ReactElement {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none', overflow: 'hidden' },
+  container: { flex: 1, justifyContent: 'flex-end', overflow: 'hidden' },
   panel: {
     flexShrink: 1,
     borderTopStartRadius: RADII.sheet,
