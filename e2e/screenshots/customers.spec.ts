@@ -62,5 +62,5 @@ test('empty and limited customer book', async ({ launchApp, saveScreenshot, t })
   await saveScreenshot(page, 'customers-denied');
   await pressButton(page, t('common.back'));
   await selectTab(page, t('common.tabs.management'));
-  await saveScreenshot(page, 'customers-locked-tile');
+  await saveScreenshot(page, 'customers-hidden-tile');
 });

@@ -1,4 +1,4 @@
-import type { AppFeature } from '@/app/appFeature';
+import type { AppFeature, Shortcut } from '@/app/appFeature';
 import { isAdmin } from '@/src/features/orgs/currentOrg';
 import type { ApprovalRequest, ApprovalTemplate } from '@/src/services/api/generated';
 import { ApprovalFormScreen } from './ApprovalFormScreen';
@@ -16,6 +16,13 @@ export type ApprovalsParamList = {
   ApprovalTemplateForm: { template: ApprovalTemplate } | undefined;
 };
 
+const REQUEST_SHORTCUT: Omit<Shortcut, 'order'> = {
+  labelKey: 'approvals.request',
+  icon: 'checkmark-done',
+  color: 'amber',
+  onPress: (navigation) => navigation.navigate('ApprovalTemplatePicker'),
+};
+
 export const approvalsFeature: AppFeature = {
   screens: {
     ApprovalRequest: { component: ApprovalRequestScreen, path: 'approval-requests/:requestId' },
@@ -24,15 +31,7 @@ export const approvalsFeature: AppFeature = {
     ApprovalTemplates: { component: TemplateListScreen },
     ApprovalTemplateForm: { component: TemplateFormScreen },
   },
-  quickActions: [
-    {
-      order: 40,
-      labelKey: 'approvals.request',
-      icon: 'checkmark-done',
-      color: 'amber',
-      onPress: (navigation) => navigation.navigate('ApprovalTemplatePicker'),
-    },
-  ],
+  quickActions: [{ ...REQUEST_SHORTCUT, order: 40 }],
   managementTools: [
     {
       order: 30,
@@ -42,5 +41,6 @@ export const approvalsFeature: AppFeature = {
       isVisible: isAdmin,
       onPress: (navigation) => navigation.navigate('ApprovalTemplates'),
     },
+    { ...REQUEST_SHORTCUT, order: 35, isVisible: (org) => !isAdmin(org) },
   ],
 };

@@ -28,7 +28,9 @@ export function ScheduleScreen({
   const { DatePicker } = useServices().device;
   const linkedDate = dayjs(route.params?.date);
   const [date, setDate] = useState(toIsoDate(linkedDate.isValid() ? linkedDate : undefined));
-  const [view, setView] = useState<(typeof VIEWS)[number]>('day');
+  const [view, setView] = useState<(typeof VIEWS)[number]>(
+    route.params?.showsRooms ? 'rooms' : 'day',
+  );
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   // These fill the cache from which the event form offers people and rooms offline.
   useMemberSearch('');

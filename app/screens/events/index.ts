@@ -10,7 +10,7 @@ import { EventScreen } from './EventScreen';
 import { ScheduleScreen } from './ScheduleScreen';
 
 export type EventsParamList = {
-  Schedule: { date: string } | undefined;
+  Schedule: { date?: string; showsRooms?: boolean } | undefined;
   Event: { eventId: string; listedEvent?: CalendarEvent };
   /** Edits `event` within `scope`, or else creates an event that starts from `range` and `room`. */
   EventForm: { event?: PendingEvent; scope?: EventScope; range?: TimeRange; room?: RoomChoice };

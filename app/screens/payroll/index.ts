@@ -1,6 +1,6 @@
 import type { AppFeature } from '@/app/appFeature';
 import { restrictToAdmins } from '@/app/components/restrictToAdmins';
-import { hasHrFeatures } from '@/src/features/orgs/currentOrg';
+import { hasHrFeatures, isAdmin } from '@/src/features/orgs/currentOrg';
 import { PayrollTile } from './components/PayrollTile';
 import { OwnSalarySlipScreen } from './OwnSalarySlipScreen';
 import { OwnSalarySlipsScreen } from './OwnSalarySlipsScreen';
@@ -23,5 +23,7 @@ export const payrollFeature: AppFeature = {
     OwnSalarySlips: { component: OwnSalarySlipsScreen },
     OwnSalarySlip: { component: OwnSalarySlipScreen, path: 'salary-slips/:month' },
   },
-  managementTiles: [{ order: 40, isVisible: hasHrFeatures, Component: PayrollTile }],
+  managementTiles: [
+    { order: 40, isVisible: (org) => hasHrFeatures(org) && isAdmin(org), Component: PayrollTile },
+  ],
 };

@@ -21,5 +21,13 @@ export const roomsFeature: AppFeature = {
       isVisible: isAdmin,
       onPress: (navigation) => navigation.navigate('Rooms'),
     },
+    {
+      order: 45,
+      labelKey: 'rooms.book',
+      icon: 'easel',
+      color: 'indigo',
+      isVisible: (org) => !isAdmin(org),
+      onPress: (navigation) => navigation.navigate('Schedule', { showsRooms: true }),
+    },
   ],
 };

@@ -1,5 +1,6 @@
 import type { AppFeature } from '@/app/appFeature';
 import { restrictToAdmins } from '@/app/components/restrictToAdmins';
+import { isAdmin } from '@/src/features/orgs/currentOrg';
 import type { Website } from '@/src/services/api/generated';
 import { PromotionTile } from './components/PromotionTile';
 import { PromotionScreen } from './PromotionScreen';
@@ -27,5 +28,5 @@ export const websiteFeature: AppFeature = {
     WebsitePreview: { component: restrictToAdmins(WebsitePreviewScreen, 'website.title') },
     WebsiteLink: { component: restrictToAdmins(WebsiteLinkScreen, 'website.title') },
   },
-  managementTiles: [{ order: 30, Component: PromotionTile }],
+  managementTiles: [{ order: 30, isVisible: isAdmin, Component: PromotionTile }],
 };

@@ -4,11 +4,12 @@ import { ManagementTile } from '@/src/components/ManagementTile';
 import { useCustomerBook } from '@/src/features/customers/useCustomers';
 import { useTranslation } from '@/src/i18n';
 
-export function SalesTile(): ReactElement {
+export function SalesTile(): ReactElement | null {
   const navigation = useRootNavigation();
   const { t, formatNumber } = useTranslation();
   const book = useCustomerBook();
-  const isLocked = book?.scope === 'none';
+  if (book?.scope === 'none') return null;
+
   const count = book?.customerCount;
   const figures = count
     ? t('customers.count', { count, number: formatNumber(count) })
@@ -17,10 +18,9 @@ export function SalesTile(): ReactElement {
   return (
     <ManagementTile
       title={t('customers.sales')}
-      caption={isLocked ? t('customers.access.limited') : figures}
+      caption={figures}
       icon="briefcase"
       color="green"
-      isLocked={isLocked}
       onPress={() => navigation.navigate('CustomerList')}
     />
   );

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useRootNavigation } from '@/app/navigation/useRootNavigation';
 import { ManagementTile } from '@/src/components/ManagementTile';
-import { isAdmin, useCurrentOrg } from '@/src/features/orgs/currentOrg';
+import { useCurrentOrg } from '@/src/features/orgs/currentOrg';
 import { payrollApi } from '@/src/features/payroll/payrollApi';
 import { useTranslation } from '@/src/i18n';
 
@@ -9,12 +9,10 @@ export function PayrollTile(): ReactElement {
   const navigation = useRootNavigation();
   const { t, formatWithOptions } = useTranslation();
   const org = useCurrentOrg();
-  const isLocked = !isAdmin(org);
-  const { currentData } = payrollApi.useGetPayrollQuery({ orgId: org.id }, { skip: isLocked });
+  const { currentData } = payrollApi.useGetPayrollQuery({ orgId: org.id });
   const latestMonth = currentData?.latestMonth;
 
   function describeStatus(): string {
-    if (isLocked) return t('hr.adminsOnly');
     if (!latestMonth) return t('payroll.own.title');
     const month = formatWithOptions(latestMonth.month, { month: 'long' });
     return t(latestMonth.draftCount > 0 ? 'payroll.tile.draft' : 'payroll.tile.published', {
@@ -28,7 +26,6 @@ export function PayrollTile(): ReactElement {
       caption={describeStatus()}
       icon="cash"
       color="steel"
-      isLocked={isLocked}
       onPress={() => navigation.navigate('Payroll', { month: latestMonth?.month })}
     />
   );
