@@ -1,17 +1,13 @@
 import type { ReactElement } from 'react';
 import { shallowEqual } from 'react-redux';
 import { QuickActionButton } from '@/app/components/QuickActionButton';
-import { useRootNavigation } from '@/app/navigation/useRootNavigation';
-import { EmptyState } from '@/src/components/states/EmptyState';
 import { QueryList } from '@/src/components/states/QueryList';
 import { useConversationList } from '@/src/features/chat/useConversations';
-import { useTranslation } from '@/src/i18n';
 import { useAppSelector } from '@/src/store/hooks';
 import { ConversationRow } from './components/ConversationRow';
+import { NoChats } from './components/NoChats';
 
 export function MessagesSection(): ReactElement {
-  const navigation = useRootNavigation();
-  const { t } = useTranslation();
   const query = useConversationList();
   const draftIds = useAppSelector(
     (state) => Object.keys(state.drafts.byConversationId),
@@ -27,14 +23,7 @@ export function MessagesSection(): ReactElement {
       <QueryList
         query={{ ...query, data }}
         renderItem={({ item }) => <ConversationRow conversation={item} />}
-        emptyState={
-          <EmptyState
-            icon="chatbubbles"
-            title={t('chat.empty.title')}
-            hint={t('chat.empty.hint')}
-            action={{ label: t('chat.newChat'), onPress: () => navigation.navigate('NewChat') }}
-          />
-        }
+        emptyState={<NoChats />}
       />
       <QuickActionButton />
     </>

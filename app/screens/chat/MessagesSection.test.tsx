@@ -1,0 +1,13 @@
+import { screen } from '@testing-library/react-native';
+import { buildMember, buildPage, ORG_PATH, USER } from '@/dev/testing/fixtures';
+import { createTestApp, pressButton } from '@/dev/testing/testApp';
+
+it('leads the only member of an org to the invitation', async () => {
+  const app = createTestApp();
+  app.api.setResponse(`GET ${ORG_PATH}/members`, buildPage([buildMember(USER)]));
+  await app.launch();
+
+  await pressButton('Invite people');
+
+  expect(await screen.findByRole('button', { name: 'Share invitation' })).toBeOnTheScreen();
+});
