@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { object } from 'yup';
+import { AddPeopleSheet } from '@/app/components/departments/AddPeopleSheet';
 import { DepartmentField } from '@/app/components/departments/DepartmentField';
 import { MemberField } from '@/app/components/members/MemberField';
 import { useWriteActions } from '@/app/hooks/useWriteActions';
@@ -24,6 +25,7 @@ export function DepartmentFormScreen({
   const org = useCurrentOrg();
   const { saveAndClose, createDeleteButton } = useWriteActions();
   const { department } = route.params;
+  const [isAddingPeople, setIsAddingPeople] = useState(false);
   const form = useForm({
     initialValues: {
       name: department?.name ?? '',
@@ -74,6 +76,21 @@ export function DepartmentFormScreen({
           label={t('departments.removeHead')}
           onPress={() => form.setFieldValue('heads', [])}
         />
+      )}
+      {department && (
+        <>
+          <Button
+            variant="surface"
+            icon="person-add-outline"
+            label={t('departments.addPeople')}
+            onPress={() => setIsAddingPeople(true)}
+          />
+          <AddPeopleSheet
+            department={department}
+            isVisible={isAddingPeople}
+            onClose={() => setIsAddingPeople(false)}
+          />
+        </>
       )}
     </FormScreen>
   );

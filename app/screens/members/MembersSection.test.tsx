@@ -110,3 +110,19 @@ it('lists the members of an opened department', async () => {
 
   expect(await screen.findByText('Leonard Martin')).toBeOnTheScreen();
 });
+
+it('moves the chosen member into the open department', async () => {
+  const app = createTestApp();
+  const updateRoute = `PATCH ${ORG_PATH}/members/${PEER.id}`;
+  app.api.setResponse(`GET ${ORG_PATH}/departments`, buildPage([buildDepartment('Design')]));
+  app.api.setResponse(updateRoute, buildMember(PEER));
+  await openMembers(app);
+  await pressButton(/Design/);
+
+  await pressButton('Add people');
+  await pressButton(/Leo Martin/, 'checkbox');
+  await pressButton('Done (1)');
+
+  await screen.findByText('1 person is now in Design');
+  expect(app.api.listRequests(updateRoute)).toMatchObject([{ body: { departmentId: 'design' } }]);
+});

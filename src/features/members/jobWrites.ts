@@ -1,22 +1,25 @@
 import {
   api,
+  type Department,
   type Employee,
   type Member,
   type UpdateEmployeeApiArg,
+  type UserSummary,
 } from '@/src/services/api/generated';
 import type { AppThunk } from '@/src/store/types';
 import { pickChangedFields } from '@/src/utils/changedFields';
 import type { DepartmentNode } from '../departments/departmentTree';
+import type { PendingRecord } from '../outbox/pendingChanges';
 import { submitWrite, type WriteOutcome } from '../outbox/submitWrite';
 
-/** `department` is the one that `fields` names. While it is unsent, the write is queued behind it. */
-export function updateMemberJob(
-  member: Member,
-  fields: Pick<Member, 'departmentId' | 'position'>,
-  department?: DepartmentNode,
+type JobValues = Pick<Member, 'departmentId' | 'position'>;
+
+/** `department` is the member's after the write. While it is unsent, the write is queued behind it. */
+function submitJobChanges(
+  { orgId, userId, displayName }: Pick<Member, 'orgId' | 'userId' | 'displayName'>,
+  body: Partial<JobValues>,
+  department?: PendingRecord<Department>,
 ): AppThunk<Promise<WriteOutcome>> {
-  const { orgId, userId, displayName } = member;
-  const body = pickChangedFields(member, fields);
   return submitWrite(
     api.endpoints.updateMember,
     { orgId, userId, body },
@@ -31,6 +34,22 @@ export function updateMemberJob(
       },
     },
   );
+}
+
+export function updateMemberJob(
+  member: Member,
+  values: JobValues,
+  department?: DepartmentNode,
+): AppThunk<Promise<WriteOutcome>> {
+  return submitJobChanges(member, pickChangedFields(member, values), department);
+}
+
+export function moveToDepartment(
+  { id: userId, displayName }: UserSummary,
+  department: PendingRecord<Department>,
+): AppThunk<Promise<WriteOutcome>> {
+  const { id: departmentId, orgId } = department;
+  return submitJobChanges({ orgId, userId, displayName }, { departmentId }, department);
 }
 
 /** Not for a change to or from status `left`, which changes access and needs a connection. */
