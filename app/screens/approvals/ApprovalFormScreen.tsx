@@ -26,6 +26,8 @@ import { RequestField } from './components/RequestField';
 import { ChainPreview } from './components/RequestTimeline';
 import { useFieldRules } from './useFieldRules';
 
+const DEFAULT_LEAVE_VALUES: ApprovalRequest['values'] = { portion: 'full' };
+
 interface ApprovalFormProps {
   template: ApprovalTemplateDetail;
   initialValues?: ApprovalRequest['values'];
@@ -46,10 +48,12 @@ function ApprovalForm({ template, initialValues }: ApprovalFormProps): ReactElem
   const { showToast } = useFeedback();
   const { createFieldSchema, toFieldInput, toFieldValue } = useFieldRules();
   const [requestId] = useState(generateId);
+  const isLeave = template.kind === 'leave';
+  const prefilledValues = initialValues ?? (isLeave ? DEFAULT_LEAVE_VALUES : {});
 
   const form = useForm({
     initialValues: {
-      values: mapFieldsByKey(fields, (field) => toFieldInput(field, initialValues?.[field.key])),
+      values: mapFieldsByKey(fields, (field) => toFieldInput(field, prefilledValues[field.key])),
     },
     validationSchema: object({ values: object(mapFieldsByKey(fields, createFieldSchema)) }),
     async onSubmit({ values: inputs }) {
@@ -60,6 +64,13 @@ function ApprovalForm({ template, initialValues }: ApprovalFormProps): ReactElem
     },
   });
 
+  function setLeaveStart(startDate: string): void {
+    const inputs = form.values.values;
+    const isEndValid = typeof inputs.endDate === 'string' && inputs.endDate >= startDate;
+    const endDate = isEndValid ? inputs.endDate : startDate;
+    void form.setFieldValue('values', { ...inputs, startDate, endDate });
+  }
+
   return (
     <FormScreen title={template.name} form={form} submitLabel={t('approvals.form.submit')}>
       <ConnectionNotice />
@@ -67,7 +78,11 @@ function ApprovalForm({ template, initialValues }: ApprovalFormProps): ReactElem
         <Notice tone="warning" text={t('approvals.errors.template_archived')} />
       )}
       {fields.map((field) => (
-        <RequestField key={field.key} field={field} />
+        <RequestField
+          key={field.key}
+          field={field}
+          onPickDate={isLeave && field.key === 'startDate' ? setLeaveStart : undefined}
+        />
       ))}
       <FieldFrame label={t('approvals.approvers')}>
         <ChainPreview approvers={template.resolvedApprovers} />

@@ -9,8 +9,14 @@ import type { ApprovalField } from '@/src/services/api/generated';
 
 const MAX_ATTACHMENT_COUNT = 9;
 
+interface RequestFieldProps {
+  field: ApprovalField;
+  /** Replaces storing the value of a date field. */
+  onPickDate?: (date: string) => void;
+}
+
 /** The control of one template field. Its form path matches the server's field errors. */
-export function RequestField({ field }: { field: ApprovalField }): ReactElement {
+export function RequestField({ field, onPickDate }: RequestFieldProps): ReactElement {
   const { t } = useTranslation();
   const { key, label, type, isRequired } = field;
   const fieldProps = {
@@ -31,7 +37,7 @@ export function RequestField({ field }: { field: ApprovalField }): ReactElement 
       return <AmountField {...fieldProps} />;
     case 'date':
     case 'time':
-      return <DateField {...fieldProps} mode={type} isOptional={!isRequired} />;
+      return <DateField {...fieldProps} mode={type} isOptional={!isRequired} onPick={onPickDate} />;
     case 'choice':
       return (
         <SelectField
