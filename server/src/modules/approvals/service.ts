@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { MemberContext } from '../../context.js';
 import { ConflictError, ForbiddenError } from '../../http/errors.js';
+import { markRecordNotificationsRead } from '../notifications/service.js';
 import { lockOrgForShare } from '../orgs/orgLock.js';
 import { findBuiltInTemplate } from './builtInTemplates.js';
 import { resolveApproverChain } from './chain.js';
@@ -68,6 +69,8 @@ export async function decideRequest(
       `Expected the approver of step ${request.step}`,
     );
   }
+  // Precedes the transition, which notifies the caller again if they hold the next step too.
+  await markRecordNotificationsRead(context, `approval-requests/${requestId}`);
   await applyTransition(context, request, getNextProgress(request, action), {
     userId,
     action,

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import type { MemberContext } from '../../context.js';
 import { matchesAnyId } from '../../db/expressions.js';
 import { ForbiddenError } from '../../http/errors.js';
+import { markRecordNotificationsRead } from '../notifications/service.js';
 import { announceResponse } from './notifications.js';
 import { getEvent, listScopedOccurrences } from './queries.js';
 import { lockSchedule } from './scheduleLock.js';
@@ -65,6 +66,7 @@ export async function respondToEvent(
     .where(matchesAnyId('eventId', changedIds))
     .where('userId', '=', context.userId)
     .execute();
+  await markRecordNotificationsRead(context, `events/${eventId}`);
   await announceResponse(context, event, changedOccurrences, { user: attendee.user, response });
   return getEvent(context, eventId);
 }

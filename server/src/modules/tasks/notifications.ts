@@ -2,7 +2,7 @@ import type { MemberContext, ServerContext } from '../../context.js';
 import { toLocalizedText, type LocalizedText } from '../../language.js';
 import { publishResourceChange } from '../../realtime/resourceChanges.js';
 import { filterActiveMemberIds } from '../members/activeMemberIds.js';
-import { notifyUsers } from '../notifications/service.js';
+import { markRecordNotificationsRead, notifyUsers } from '../notifications/service.js';
 import type { Task } from './schemas.js';
 
 export function notifyAboutTask(
@@ -63,6 +63,7 @@ export async function announceSavedTask(
     { ...task, assigneeIds: [...task.assigneeIds, ...previousIds] },
     'tasks',
   );
+  if (previousTask) await markRecordNotificationsRead(context, `tasks/${task.id}`);
 
   const addedIds = task.assigneeIds.filter((userId) => !previousIds.includes(userId));
   await notifyOtherUsers(context, task, addedIds, {
