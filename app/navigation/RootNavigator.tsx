@@ -17,6 +17,7 @@ import { DisplayNameScreen } from '../screens/auth/DisplayNameScreen';
 import { ServerAddressScreen } from '../screens/auth/ServerAddressScreen';
 import { SignInCodeScreen } from '../screens/auth/SignInCodeScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
+import { OrgLossAlert } from '../screens/orgs/components/OrgLossAlert';
 import { CreateOrgScreen } from '../screens/orgs/CreateOrgScreen';
 import { JoinOrgScreen } from '../screens/orgs/JoinOrgScreen';
 import { WelcomeScreen } from '../screens/orgs/WelcomeScreen';
@@ -88,6 +89,7 @@ function SignedInNavigator(): ReactElement {
     <ScreenSlotsContext value={org ? SCREEN_SLOTS : {}}>
       <ScreenStack screens={org ? orgScreens : NO_ORG_SCREENS} orgId={org?.id} />
       <LinkOpener screens={orgScreens} />
+      <OrgLossAlert />
       {org && <Widgets slot="rootWidgets" />}
     </ScreenSlotsContext>
   );

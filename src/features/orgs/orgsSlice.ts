@@ -6,17 +6,21 @@ export interface OrgsState {
   /** Null until the list has loaded once. */
   orgs: Org[] | null;
   selectedOrgId: string | null;
+  /** The org that the user is leaving or deleting, whose loss needs no explanation. */
+  leavingOrgId?: string;
+  /** An org that left the list through another user’s action, until `orgLossReported`. */
+  lostOrgName?: string;
 }
 
 const initialState: OrgsState = { orgs: null, selectedOrgId: null };
-const { listOrgs, createOrg, joinOrg } = api.endpoints;
+const { listOrgs, createOrg, joinOrg, leaveOrg, deleteOrg } = api.endpoints;
 
 /** Dispatched when the user is no longer a member of an org, so that its data is dropped. */
 export const orgAccessLost = createAction<string>('orgs/orgAccessLost');
 
 export const {
   reducer: orgsReducer,
-  actions: { orgSelected },
+  actions: { orgSelected, orgLossReported },
 } = createSlice({
   name: 'orgs',
   initialState,
@@ -24,11 +28,26 @@ export const {
     orgSelected(state, { payload }: PayloadAction<string>) {
       state.selectedOrgId = payload;
     },
+    orgLossReported(state) {
+      state.lostOrgName = undefined;
+    },
   },
   extraReducers(builder) {
     builder.addMatcher(listOrgs.matchFulfilled, (state, { payload }) => {
+      const lostOrg = state.orgs?.find(({ id }) => !payload.items.some((org) => org.id === id));
       state.orgs = payload.items;
+      if (!lostOrg) return;
+
+      if (lostOrg.id !== state.leavingOrgId) state.lostOrgName = lostOrg.name;
+      state.leavingOrgId = undefined;
     });
+    // The socket event that refreshes the list can arrive before these requests are answered.
+    builder.addMatcher(
+      isAnyOf(leaveOrg.matchPending, deleteOrg.matchPending),
+      (state, { meta }) => {
+        state.leavingOrgId = meta.arg.originalArgs.orgId;
+      },
+    );
     builder.addMatcher(
       isAnyOf(createOrg.matchFulfilled, joinOrg.matchFulfilled),
       (state, { payload }) => {
