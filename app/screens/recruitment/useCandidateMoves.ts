@@ -33,6 +33,7 @@ export function useCandidateMoves(): CandidateMoves {
       title: t('recruitment.invite.title', { name }),
       message: t('recruitment.invite.message'),
       confirmLabel: t('recruitment.invite.confirm'),
+      cancelLabel: t('recruitment.invite.later'),
     });
     if (isAccepted) navigation.navigate('Invite');
   }

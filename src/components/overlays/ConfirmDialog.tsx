@@ -15,6 +15,7 @@ export interface ConfirmOptions {
   title: string;
   message: string;
   confirmLabel: string;
+  cancelLabel?: string;
   isDestructive?: boolean;
 }
 
@@ -55,7 +56,11 @@ function DialogPanel({
           variant={props.isDestructive ? 'danger' : 'primary'}
           onPress={props.onConfirm}
         />
-        <Button label={t('common.cancel')} variant="plain" onPress={props.onClose} />
+        <Button
+          label={props.cancelLabel ?? t('common.cancel')}
+          variant="plain"
+          onPress={props.onClose}
+        />
       </Animated.View>
     </View>
   );
