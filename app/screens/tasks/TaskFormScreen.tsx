@@ -65,7 +65,10 @@ export function TaskFormScreen({
       const outcome = await dispatch(
         task ? editTask(task, values) : createTask(org.id, user, values),
       );
-      showToast(t(`common.saved.${outcome}`));
+      const isDelegated = !task && values.assignees.every(({ id }) => id !== user.id);
+      showToast(
+        t(isDelegated && outcome === 'sent' ? 'tasks.form.assigned' : `common.saved.${outcome}`),
+      );
       navigation.goBack();
     },
   });
