@@ -22,7 +22,7 @@ function StateProviders({ children }: { children: ReactNode }): ReactElement {
 
   return (
     <ColorSchemeContext value={appearance === 'system' ? systemScheme : appearance}>
-      <LocalizationProvider preference={language}>
+      <LocalizationProvider preference={language} orgType={currentOrg?.type}>
         <CurrentOrgContext value={currentOrg ?? null}>{children}</CurrentOrgContext>
       </LocalizationProvider>
     </ColorSchemeContext>

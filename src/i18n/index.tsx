@@ -1,7 +1,7 @@
 import { useCalendars, useLocales } from 'expo-localization';
 import { createContext, useMemo, type ReactElement, type ReactNode } from 'react';
 import { useRequiredContext } from '@/src/hooks/useRequiredContext';
-import type { Language } from '@/src/services/api/generated';
+import type { Language, OrgType } from '@/src/services/api/generated';
 import { createFormatters, type Formatters } from './formatters';
 import { createTranslator, type Translator } from './translator';
 
@@ -13,11 +13,13 @@ const LocalizationContext = createContext<Localization | null>(null);
 
 interface LocalizationProviderProps {
   preference: LanguagePreference;
+  orgType?: OrgType;
   children: ReactNode;
 }
 
 export function LocalizationProvider({
   preference,
+  orgType,
   children,
 }: LocalizationProviderProps): ReactElement {
   const [{ languageCode, languageTag, decimalSeparator }] = useLocales();
@@ -25,14 +27,15 @@ export function LocalizationProvider({
 
   const localization = useMemo(() => {
     const systemLanguage = languageCode === 'zh' ? 'zh' : 'en';
-    const translator = createTranslator(preference === 'system' ? systemLanguage : preference);
+    const language = preference === 'system' ? systemLanguage : preference;
+    const translator = createTranslator(language, orgType);
     const locale = translator.language === languageCode ? languageTag : translator.language;
     return {
       ...translator,
       ...createFormatters(locale, calendar.uses24hourClock ?? true, translator.t),
       decimalSeparator: decimalSeparator ?? '.',
     };
-  }, [preference, languageCode, languageTag, decimalSeparator, calendar]);
+  }, [preference, orgType, languageCode, languageTag, decimalSeparator, calendar]);
 
   return <LocalizationContext value={localization}>{children}</LocalizationContext>;
 }

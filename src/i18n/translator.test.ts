@@ -24,6 +24,23 @@ it.each([
   expect(createTranslator(language).t('members.count', { count: 1 })).toBe(expectedText);
 });
 
+describe('family wording', () => {
+  it('replaces only existing keys and keeps their placeholders', () => {
+    expect(listPlaceholders(en)).toEqual(expect.arrayContaining(listPlaceholders(en.family)));
+  });
+
+  it.each([
+    ['family', 'Contacts'],
+    ['company', 'Customers'],
+  ])('names the customer list of a %s "%s"', (orgType, expectedText) => {
+    expect(createTranslator('en', orgType).t('customers.title')).toBe(expectedText);
+  });
+
+  it('falls back on the general text', () => {
+    expect(createTranslator('en', 'family').t('common.save')).toBe('Save');
+  });
+});
+
 it("inserts users' text literally", () => {
   const text = createTranslator('en').t('chat.preview', {
     name: '$& %{content}',

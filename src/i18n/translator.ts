@@ -1,8 +1,8 @@
-import { I18n } from 'i18n-js';
+import { I18n, type TranslateOptions } from 'i18n-js';
 import { en } from '@/locales/en';
 import { zh } from '@/locales/zh';
 import { toApiError } from '@/src/services/api/apiError';
-import type { Language } from '@/src/services/api/generated';
+import type { Language, OrgType } from '@/src/services/api/generated';
 
 type KeyPaths<Tree> = {
   [Key in keyof Tree & string]: Tree[Key] extends string | { one: string; other: string }
@@ -28,12 +28,19 @@ const STATUS_KEYS: Record<number, TranslationKey> = {
   413: 'common.errors.body_too_large',
 };
 
-export function createTranslator(language: Language): Translator {
+/** In a family org, the text at `family.<key>` replaces the one at `<key>`. */
+export function createTranslator(language: Language, orgType?: OrgType): Translator {
   const i18n = new I18n({ en, zh }, { locale: language });
   i18n.pluralization.register('zh', () => ['other']);
   // The default makes one pass per value, which would expand placeholders inside users' text.
   i18n.interpolate = (_i18n, message, values) =>
     message.replace(/%\{(\w+)\}/g, (_match, name: string) => String(values[name] ?? ''));
+
+  function translateKey(key: string, values?: TranslateOptions): string {
+    const familyKey = `family.${key}`;
+    const isReplaced = orgType === 'family' && i18n.get(familyKey) !== undefined;
+    return i18n.t(isReplaced ? familyKey : key, values);
+  }
 
   function describeError(error: unknown): string {
     const { code, status, params, retryAfterSeconds = 60 } = toApiError(error);
@@ -41,8 +48,8 @@ export function createTranslator(language: Language): Translator {
       .map((namespace) => `${namespace}.errors.${code}`)
       .find((key) => i18n.get(key) !== undefined);
     const key = codeKey ?? STATUS_KEYS[status] ?? 'common.errors.unknown';
-    return i18n.t(key, { minutes: Math.ceil(retryAfterSeconds / 60), ...params });
+    return translateKey(key, { minutes: Math.ceil(retryAfterSeconds / 60), ...params });
   }
 
-  return { language, t: (key, values) => i18n.t(key, values), describeError };
+  return { language, t: translateKey, describeError };
 }
