@@ -105,3 +105,17 @@ it('says that a listed task is gone when it has been deleted', async () => {
 
   expect(await screen.findByText('This is gone')).toBeOnTheScreen();
 });
+
+it('names the tab that lists a task assigned only to others', async () => {
+  const app = createAffairsApp();
+  app.api.setResponse(`POST ${ORG_PATH}/tasks`, {});
+  await app.launch();
+  for (const name of ['Quick actions', 'Assign a task', 'Assignees']) await pressButton(name);
+  await pressButton(/Leo Martin/, 'checkbox');
+  await pressButton('Done (1)');
+  await fillField('Title', 'Order badges');
+
+  await pressButton('Create task');
+
+  expect(await screen.findByText(/under Affairs › Assigned by me/)).toBeOnTheScreen();
+});
