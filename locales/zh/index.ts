@@ -14,6 +14,7 @@ import customers from './customers.json';
 import departments from './departments.json';
 import equipment from './equipment.json';
 import events from './events.json';
+import family from './family.json';
 import files from './files.json';
 import hr from './hr.json';
 import markdown from './markdown.json';
@@ -54,6 +55,7 @@ export const zh = {
   departments,
   equipment,
   events,
+  family,
   files,
   hr,
   markdown,
