@@ -1,19 +1,27 @@
 import type { ReactElement } from 'react';
 import { RADII, SHADOWS, SIZES, SPACING } from '@/src/constants/theme';
 import { useBottomInset } from '@/src/hooks/useBottomInset';
+import type { ListQuery } from '@/src/hooks/usePagedQuery';
 import { createThemedStyles } from '@/src/hooks/useTheme';
 import { Icon } from './Icon';
+import { isAccessError } from './states/ErrorState';
 import { Touchable } from './Touchable';
+
+interface FloatingButtonProps {
+  label: string;
+  onPress: () => void;
+  /** Hides the button while this list is denied, or shows an empty state with its own button. */
+  listQuery?: ListQuery<unknown>;
+}
 
 export function FloatingButton({
   label,
   onPress,
-}: {
-  label: string;
-  onPress: () => void;
-}): ReactElement {
+  listQuery,
+}: FloatingButtonProps): ReactElement | null {
   const styles = useStyles();
   const bottom = useBottomInset() + SPACING.lg;
+  if (listQuery?.data?.length === 0 || isAccessError(listQuery?.error)) return null;
   return (
     <Touchable aria-label={label} onPress={() => onPress()} style={[styles.button, { bottom }]}>
       <Icon name="add" size={30} color="onPrimary" />

@@ -53,7 +53,7 @@ export function CalendarExceptionsScreen({
           />
         }
       />
-      {query.data?.length !== 0 && <FloatingButton {...addButton} />}
+      <FloatingButton {...addButton} listQuery={query} />
     </Screen>
   );
 }

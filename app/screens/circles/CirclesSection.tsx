@@ -58,7 +58,7 @@ function PostFeed(): ReactElement {
           />
         </View>
       )}
-      {query.data?.length !== 0 && <FloatingButton {...createButton} />}
+      <FloatingButton {...createButton} listQuery={query} />
     </Column>
   );
 }

@@ -4,7 +4,7 @@ import { SyncTag } from '@/app/components/SyncTag';
 import type { RootStackScreenProps } from '@/app/navigation/types';
 import { Card } from '@/src/components/Card';
 import { DetailRow } from '@/src/components/DetailRow';
-import { OverlappingAvatar, ProfileHeading } from '@/src/components/screen/ProfileHeading';
+import { ProfileHeading } from '@/src/components/screen/ProfileHeading';
 import { Screen } from '@/src/components/screen/Screen';
 import { ScrollContent } from '@/src/components/screen/ScrollContent';
 import { isAccessError } from '@/src/components/states/ErrorState';
@@ -66,9 +66,7 @@ export function CustomerScreen({
   return (
     <Screen
       title={t('customers.customer')}
-      headerContent={
-        customer && <OverlappingAvatar person={{ id: customer.id, displayName: customer.name }} />
-      }
+      headerPerson={customer && { id: customer.id, displayName: customer.name }}
       actions={[
         customer?.canEdit && {
           icon: 'create-outline',

@@ -53,7 +53,7 @@ export function DepartmentsScreen({
           />
         }
       />
-      {query.data?.length !== 0 && <FloatingButton {...addButton} />}
+      <FloatingButton {...addButton} listQuery={query} />
     </Screen>
   );
 }

@@ -55,7 +55,7 @@ export function PerformanceRecordsScreen({
           />
         }
       />
-      {query.data?.length !== 0 && <FloatingButton {...addButton} />}
+      <FloatingButton {...addButton} listQuery={query} />
     </Screen>
   );
 }

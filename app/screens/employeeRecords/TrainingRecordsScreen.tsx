@@ -51,7 +51,7 @@ export function TrainingRecordsScreen({
           />
         }
       />
-      {query.data?.length !== 0 && <FloatingButton {...addButton} />}
+      <FloatingButton {...addButton} listQuery={query} />
     </Screen>
   );
 }

@@ -64,7 +64,7 @@ export function EquipmentListScreen({
           )
         }
       />
-      {addButton && query.data?.length !== 0 && <FloatingButton {...addButton} />}
+      {addButton && <FloatingButton {...addButton} listQuery={query} />}
     </Screen>
   );
 }

@@ -6,7 +6,7 @@ import type { RootStackScreenProps } from '@/app/navigation/types';
 import { Button } from '@/src/components/Button';
 import { Card } from '@/src/components/Card';
 import { DetailRow } from '@/src/components/DetailRow';
-import { OverlappingAvatar, ProfileHeading } from '@/src/components/screen/ProfileHeading';
+import { ProfileHeading } from '@/src/components/screen/ProfileHeading';
 import { Screen } from '@/src/components/screen/Screen';
 import { ScrollContent } from '@/src/components/screen/ScrollContent';
 import { QueryView } from '@/src/components/states/QueryView';
@@ -43,7 +43,7 @@ export function MemberProfileScreen({
           onPress: () => showMemberActions(editableMember),
         },
       ]}
-      headerContent={query.data && <OverlappingAvatar person={query.data} />}
+      headerPerson={query.data && query.data}
       footer={
         peer && (
           <Button

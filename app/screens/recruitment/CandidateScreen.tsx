@@ -7,7 +7,7 @@ import { Button } from '@/src/components/Button';
 import { Card, SectionTitle } from '@/src/components/Card';
 import { DetailRow } from '@/src/components/DetailRow';
 import { useFeedback } from '@/src/components/overlays/FeedbackProvider';
-import { OverlappingAvatar, ProfileHeading } from '@/src/components/screen/ProfileHeading';
+import { ProfileHeading } from '@/src/components/screen/ProfileHeading';
 import { Screen } from '@/src/components/screen/Screen';
 import { ScrollContent } from '@/src/components/screen/ScrollContent';
 import { isAccessError } from '@/src/components/states/ErrorState';
@@ -76,11 +76,7 @@ export function CandidateScreen({
   return (
     <Screen
       title={t('recruitment.candidate')}
-      headerContent={
-        candidate && (
-          <OverlappingAvatar person={{ id: candidate.id, displayName: candidate.name }} />
-        )
-      }
+      headerPerson={candidate && { id: candidate.id, displayName: candidate.name }}
       actions={[
         candidate && {
           icon: 'create-outline',

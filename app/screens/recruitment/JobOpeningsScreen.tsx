@@ -60,7 +60,7 @@ export function JobOpeningsScreen({
           />
         }
       />
-      {query.data?.length !== 0 && <FloatingButton {...addButton} />}
+      <FloatingButton {...addButton} listQuery={query} />
     </Screen>
   );
 }

@@ -36,12 +36,11 @@ export function RoomsScreen({ navigation }: RootStackScreenProps<'Rooms'>): Reac
         )}
         emptyState={<NoRooms />}
       />
-      {query.data?.length !== 0 && (
-        <FloatingButton
-          label={t('rooms.add')}
-          onPress={() => navigation.navigate('RoomForm', {})}
-        />
-      )}
+      <FloatingButton
+        label={t('rooms.add')}
+        onPress={() => navigation.navigate('RoomForm', {})}
+        listQuery={query}
+      />
     </Screen>
   );
 }

@@ -7,9 +7,9 @@ import { Row } from '../Layout';
 import { Typography } from '../Typography';
 
 const AVATAR_SIZE = 80;
-const OVERHANG = 42;
+export const AVATAR_OVERHANG = 42;
 
-/** A screen's `headerContent`: an avatar that overlaps the header's bottom edge. */
+/** An avatar that overlaps the header's bottom edge. */
 export function OverlappingAvatar({ person }: { person: AvatarPerson }): ReactElement {
   const styles = useStyles();
   return (
@@ -51,11 +51,11 @@ const useStyles = createThemedStyles((colors) => ({
   ring: {
     alignSelf: 'center',
     marginTop: SPACING.xs,
-    marginBottom: -OVERHANG - 10,
+    marginBottom: -AVATAR_OVERHANG - 10,
     padding: SPACING.xs,
     borderRadius: RADII.pill,
     backgroundColor: colors.background,
   },
-  heading: { marginTop: OVERHANG - SPACING.md, marginBottom: SPACING.xs },
+  heading: { marginTop: -SPACING.md, marginBottom: SPACING.xs },
   tags: { justifyContent: 'center', marginTop: SPACING.sm },
 }));

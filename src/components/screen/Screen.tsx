@@ -4,14 +4,18 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '@/src/constants/theme';
 import { createThemedStyles } from '@/src/hooks/useTheme';
+import type { AvatarPerson } from '../Avatar';
 import { Column } from '../Layout';
 import { HeaderPanel } from './HeaderPanel';
+import { AVATAR_OVERHANG, OverlappingAvatar } from './ProfileHeading';
 import { ScreenSlotsContext } from './ScreenSlots';
 import { TitleBar, type TitleBarProps } from './TitleBar';
 
 export interface ScreenProps extends TitleBarProps {
   /** Shown in the header panel, under the title. */
   headerContent?: ReactNode;
+  /** Their avatar overlaps the header's bottom edge. */
+  headerPerson?: AvatarPerson;
   /** A fixed bar of buttons, which stays above the keyboard. */
   footer?: ReactNode;
   children: ReactNode;
@@ -20,6 +24,7 @@ export interface ScreenProps extends TitleBarProps {
 /** A screen that is pushed over the tabs. Its child is a `ScrollContent`, `QueryView` or `QueryList`. */
 export function Screen({
   headerContent,
+  headerPerson,
   footer,
   children,
   ...titleBarProps
@@ -33,7 +38,9 @@ export function Screen({
       <HeaderPanel>
         <TitleBar {...titleBarProps} />
         {headerContent}
+        {headerPerson && <OverlappingAvatar person={headerPerson} />}
       </HeaderPanel>
+      {headerPerson && <View style={styles.avatarClearance} />}
       {banner}
       <Column isFlexible>{children}</Column>
       {footer && (
@@ -48,6 +55,7 @@ export function Screen({
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  avatarClearance: { height: AVATAR_OVERHANG },
   footer: {
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,

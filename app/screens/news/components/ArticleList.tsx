@@ -54,7 +54,7 @@ export function ArticleList({ status, header, hasLeadArticle }: ArticleListProps
           />
         }
       />
-      {canCreate && query.data?.length !== 0 && <FloatingButton {...createButton} />}
+      {canCreate && <FloatingButton {...createButton} listQuery={query} />}
     </>
   );
 }
