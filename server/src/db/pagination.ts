@@ -53,10 +53,11 @@ export async function fetchPage<Tables, Table extends keyof Tables, Row>(
 export async function* iterateRows<Tables, Table extends keyof Tables, Row>(
   query: SelectQueryBuilder<Tables, Table, Row>,
   order: PageOrder,
+  pageSize = ITERATION_PAGE_SIZE,
 ): AsyncIterable<Row> {
   let cursor: string | undefined;
   do {
-    const page = await fetchPage(query, { cursor, limit: ITERATION_PAGE_SIZE }, order);
+    const page = await fetchPage(query, { cursor, limit: pageSize }, order);
     yield* page.items;
     cursor = page.nextCursor ?? undefined;
   } while (cursor);

@@ -11,6 +11,7 @@ import {
   type ReadMark,
   type TypingEvent,
 } from '../modules/chat/messageSchemas.js';
+import { importProgressSchema, type ImportProgress } from '../modules/imports/schemas.js';
 import { socketFailureSchema } from './socketEvent.js';
 
 const resourceChangeSchema = z.object({
@@ -26,6 +27,7 @@ export interface ServerEventPayloads {
   'read:mark': ReadMark;
   'typing:start': TypingEvent;
   'resource:changed': ResourceChange;
+  'import:progress': ImportProgress;
 }
 
 export const clientPayloadSchemas = {
@@ -40,4 +42,5 @@ export const serverPayloadSchemas = {
   ReadMark: readMarkSchema,
   TypingEvent: typingEventSchema,
   ResourceChange: resourceChangeSchema,
+  ImportProgress: importProgressSchema,
 };

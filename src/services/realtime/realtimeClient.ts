@@ -13,6 +13,7 @@ export interface IncomingEvents {
   'read:mark': Schemas['ReadMark'];
   'typing:start': Schemas['TypingEvent'];
   'resource:changed': ResourceChange;
+  'import:progress': Schemas['ImportProgress'];
 }
 
 export interface OutgoingEvents {

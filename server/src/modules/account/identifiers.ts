@@ -1,7 +1,9 @@
 import type { UserContext } from '../../context.js';
+import { listMemberContexts } from '../../http/authorization.js';
 import { ConflictError } from '../../http/errors.js';
 import { publishResourceChange } from '../../realtime/resourceChanges.js';
 import type { Identifier } from '../auth/identifiers.js';
+import { redeemInvitations } from '../invitations/redemption.js';
 import { refreshMemberProfiles } from '../members/service.js';
 import type { User } from '../users/schemas.js';
 
@@ -25,6 +27,9 @@ export async function setIdentifier(
     .where('id', '=', userId)
     .returningAll()
     .executeTakeFirstOrThrow();
+  for (const memberContext of await listMemberContexts(context)) {
+    await redeemInvitations(memberContext);
+  }
   await refreshMemberProfiles(context, userId);
   publishResourceChange(context, [userId], { orgId: null, resource: 'me', id: userId });
   return user;

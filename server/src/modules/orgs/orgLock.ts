@@ -1,18 +1,18 @@
-import type { MemberContext } from '../../context.js';
+import type { MemberContext, ServerContext } from '../../context.js';
 import { requireMemberContext } from '../../http/authorization.js';
 import { ForbiddenError } from '../../http/errors.js';
+
+/** The lock of `lockOrg`, for a caller who is not a member yet. */
+export async function lockOrgRow({ db }: ServerContext, orgId: string): Promise<void> {
+  await db.selectFrom('orgs').select('id').where('id', '=', orgId).forNoKeyUpdate().execute();
+}
 
 /**
  * Serializes changes to an org's settings, memberships and departments. Returns the caller's
  * context as of the lock, since a concurrent change may have replaced the role or the owner.
  */
 export async function lockOrg(context: MemberContext): Promise<MemberContext> {
-  await context.db
-    .selectFrom('orgs')
-    .select('id')
-    .where('id', '=', context.orgId)
-    .forNoKeyUpdate()
-    .execute();
+  await lockOrgRow(context, context.orgId);
   const lockedContext = await requireMemberContext(context, context.orgId);
   for (const module of context.modules) await module.beforeOrgChange?.(lockedContext);
   return lockedContext;

@@ -7,8 +7,10 @@ import { ForbiddenError, HttpError } from '../../http/errors.js';
 import type { RateLimit } from '../../http/rateLimiter.js';
 import type { Page, PageQuery } from '../../http/schemas.js';
 import { selectOrgUnreadCount } from '../chat/unreadCounts.js';
+import { redeemInvitations } from '../invitations/redemption.js';
 import { addMember } from '../members/service.js';
 import { generateInviteCode } from './inviteCodes.js';
+import { lockOrgRow } from './orgLock.js';
 import type { NewOrg, Org } from './schemas.js';
 
 const WRONG_CODE_LIMIT: RateLimit = {
@@ -58,6 +60,21 @@ export async function createOrg(context: UserContext, newOrg: NewOrg): Promise<O
   return getOrg(context, orgId);
 }
 
+/** Makes the caller a member. The org lock keeps a concurrent import from inviting them too. */
+export async function admitCaller(context: UserContext, orgId: string): Promise<Org> {
+  await lockOrgRow(context, orgId);
+  await addMember(context, { orgId, userId: context.userId, role: 'member' });
+  const memberContext = await findMemberContext(context, orgId);
+  if (!memberContext) {
+    throw new ForbiddenError(
+      'membership_ended',
+      'A former member needs an admin to reinstate them',
+    );
+  }
+  await redeemInvitations(memberContext);
+  return getOrg(context, orgId);
+}
+
 export async function joinOrg(context: UserContext, inviteCode: string): Promise<Org> {
   // Counted before the lookup and refunded on success, so that parallel guesses are limited too.
   await context.rateLimiter.consumeAttempt(WRONG_CODE_LIMIT, context.userId);
@@ -71,13 +88,5 @@ export async function joinOrg(context: UserContext, inviteCode: string): Promise
     throw new HttpError({ status: 404, code: 'invite_code_invalid', detail });
   }
   await context.rateLimiter.refundAttempt(WRONG_CODE_LIMIT, context.userId);
-
-  await addMember(context, { orgId: org.id, userId: context.userId, role: 'member' });
-  if (!(await findMemberContext(context, org.id))) {
-    throw new ForbiddenError(
-      'membership_ended',
-      'A former member needs an admin to reinstate them',
-    );
-  }
-  return getOrg(context, org.id);
+  return admitCaller(context, org.id);
 }

@@ -1,0 +1,52 @@
+import { runIdempotentWrite } from '../../http/idempotency.js';
+import { defineRoute } from '../../http/route.js';
+import { orgParamsSchema } from '../../http/schemas.js';
+import {
+  importCountsSchema,
+  importLayoutSchema,
+  importPreviewSchema,
+  importRequestSchema,
+  importSourceSchema,
+  previewQuerySchema,
+} from './schemas.js';
+import { applyImport, getImportLayout, loadUnambiguousTable, previewImport } from './service.js';
+
+/** The importer of the requested `kind` checks the caller's access to it. */
+const importRoute = { access: 'member' as const, tags: ['imports'], params: orgParamsSchema };
+
+export const importRoutes = [
+  defineRoute({
+    ...importRoute,
+    method: 'get',
+    path: '/orgs/{orgId}/imports/layout',
+    operationId: 'getImportLayout',
+    query: importSourceSchema,
+    response: { status: 200, schema: importLayoutSchema },
+    handler: (context, { query }) => getImportLayout(context, query),
+  }),
+  defineRoute({
+    ...importRoute,
+    method: 'get',
+    path: '/orgs/{orgId}/imports/preview',
+    operationId: 'previewImport',
+    query: previewQuerySchema,
+    response: { status: 200, schema: importPreviewSchema },
+    handler: (context, { query }) => previewImport(context, query),
+  }),
+  defineRoute({
+    ...importRoute,
+    method: 'post',
+    path: '/orgs/{orgId}/imports',
+    operationId: 'applyImport',
+    tags: ['members', 'salary-slips', 'wallet', 'customers'],
+    body: importRequestSchema,
+    response: { status: 200, schema: importCountsSchema },
+    managesTransaction: true,
+    async handler(context, { body, request }) {
+      const table = await loadUnambiguousTable(context, body);
+      return runIdempotentWrite(context, request, (transactionContext) =>
+        applyImport(transactionContext, table, body),
+      );
+    },
+  }),
+];
