@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { DepartmentFilter } from '@/app/components/departments/DepartmentFilter';
+import { useExport } from '@/app/hooks/useExport';
 import type { RootStackScreenProps } from '@/app/navigation/types';
 import { parsePickerValue } from '@/src/components/form/DateField';
 import { MonthStepper } from '@/src/components/MonthStepper';
@@ -24,6 +25,7 @@ export function AttendanceReportScreen({
   const { DatePicker } = useServices().device;
   const { today } = useOrgClock();
   const ruleQuery = useAttendanceRules();
+  const { exportFile, progressDialog } = useExport();
   const [tab, setTab] = useState<(typeof TABS)[number]>('daily');
   const [selectedDate, setSelectedDate] = useState(route.params?.date);
   const [selectedMonth, setSelectedMonth] = useState<string>();
@@ -31,6 +33,11 @@ export function AttendanceReportScreen({
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const date = selectedDate ?? today;
   const month = selectedMonth ?? date.slice(0, 7);
+
+  function exportReport(): void {
+    if (tab === 'daily') exportFile({ kind: 'dailyAttendance', date, departmentId });
+    else exportFile({ kind: 'monthlyAttendance', month, departmentId });
+  }
 
   const tabs = (
     <SegmentedControl
@@ -61,6 +68,11 @@ export function AttendanceReportScreen({
           label: t('attendance.report.chooseDate'),
           onPress: () => setIsPickerOpen(true),
         },
+        tab !== 'rules' && {
+          icon: 'share-outline',
+          label: t('exports.action'),
+          onPress: exportReport,
+        },
       ]}
     >
       {tab === 'daily' && (
@@ -78,6 +90,7 @@ export function AttendanceReportScreen({
           setSelectedDate(toIsoDate(pickedDate));
         }}
       />
+      {progressDialog}
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { AccessDenied } from '@/app/components/AccessDenied';
 import { MemberFilter } from '@/app/components/members/MemberFilter';
+import { useExport } from '@/app/hooks/useExport';
 import type { RootStackScreenProps } from '@/app/navigation/types';
 import { useRootNavigation } from '@/app/navigation/useRootNavigation';
 import { FilterMenu } from '@/src/components/FilterMenu';
@@ -132,11 +133,14 @@ export function CustomerListScreen({
   const { t } = useTranslation();
   const org = useCurrentOrg();
   const scope = useCustomerBook()?.scope;
+  const { createMenuButton, progressDialog } = useExport();
 
   return (
     <Screen
       title={t('customers.title')}
       actions={[
+        scope !== 'none' &&
+          createMenuButton({ kind: 'customers' }, scope === 'all' && { kind: 'customers' }),
         isAdmin(org) && {
           icon: 'lock-closed-outline',
           label: t('customers.access.title'),
@@ -149,6 +153,7 @@ export function CustomerListScreen({
       ) : (
         <CustomerList isOwnOnly={scope === 'own'} />
       )}
+      {progressDialog}
     </Screen>
   );
 }

@@ -1,7 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { NoMatchingMembers } from '@/app/components/members/NoMatchingMembers';
 import { SyncTag } from '@/app/components/SyncTag';
+import { useExport } from '@/app/hooks/useExport';
 import type { RootStackScreenProps } from '@/app/navigation/types';
+import { InvitedPeopleRow } from '@/app/screens/invitations/components/InvitedPeopleRow';
 import { Avatar } from '@/src/components/Avatar';
 import { ListRow } from '@/src/components/ListRow';
 import { Screen } from '@/src/components/screen/Screen';
@@ -43,11 +45,13 @@ export function RosterScreen({ navigation }: RootStackScreenProps<'Roster'>): Re
     { keepsPreviousData: true },
   );
   const query = usePendingList('employees', pagedQuery);
+  const { createMenuButton, progressDialog } = useExport();
 
   return (
     <Screen
       title={t('hr.roster.title')}
       actions={[
+        createMenuButton({ kind: 'roster' }, { kind: 'roster' }),
         {
           icon: 'person-add-outline',
           label: t('members.invite'),
@@ -65,6 +69,7 @@ export function RosterScreen({ navigation }: RootStackScreenProps<'Roster'>): Re
               placeholder={t('members.searchByName')}
             />
             {typedText === '' && <HeadcountCard />}
+            <InvitedPeopleRow searchText={searchText} />
             <RosterFilters filter={filter} onChange={setFilter} />
           </>
         }
@@ -82,6 +87,7 @@ export function RosterScreen({ navigation }: RootStackScreenProps<'Roster'>): Re
         )}
         emptyState={<NoMatchingMembers searchText={searchText} />}
       />
+      {progressDialog}
     </Screen>
   );
 }

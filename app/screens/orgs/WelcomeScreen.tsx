@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { BrandScreen } from '@/app/components/BrandScreen';
 import { SignOutButton } from '@/app/components/SignOutButton';
 import type { RootStackScreenProps } from '@/app/navigation/types';
+import { OwnInvitationCards } from '@/app/screens/invitations/components/OwnInvitationCards';
 import { Button } from '@/src/components/Button';
 import { RowGroup } from '@/src/components/Card';
 import { IconTile } from '@/src/components/IconTile';
@@ -28,6 +29,7 @@ export function WelcomeScreen({ navigation }: RootStackScreenProps<'Welcome'>): 
         </>
       }
     >
+      <OwnInvitationCards />
       <RowGroup>
         <ListRow
           leading={<IconTile icon="add" color="blue" />}

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { ConnectionNotice } from '@/app/components/ConnectionNotice';
+import { useExport } from '@/app/hooks/useExport';
 import type { RootStackScreenProps } from '@/app/navigation/types';
 import { MonthStepper } from '@/src/components/MonthStepper';
 import { Screen } from '@/src/components/screen/Screen';
@@ -48,6 +49,7 @@ export function PayrollScreen({
     month,
     searchText,
   });
+  const { createMenuButton, progressDialog } = useExport();
   const hasSlips = summary !== undefined && summary.slipCount > 0;
 
   const createAction = {
@@ -75,7 +77,10 @@ export function PayrollScreen({
     <Screen
       title={t('payroll.title')}
       headerContent={<MonthStepper month={month} onChange={setMonth} />}
-      actions={[{ ...createAction, icon: 'add' }]}
+      actions={[
+        createMenuButton({ kind: 'payroll', month }, { kind: 'salarySlips', month }),
+        { ...createAction, icon: 'add' },
+      ]}
       footer={summary && renderFooter(summary)}
     >
       <QueryList
@@ -99,6 +104,7 @@ export function PayrollScreen({
         renderItem={({ item }) => <SlipRow slip={item} />}
         emptyState={emptyState}
       />
+      {progressDialog}
     </Screen>
   );
 }

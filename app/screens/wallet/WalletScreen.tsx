@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { ConnectionNotice } from '@/app/components/ConnectionNotice';
+import { useExport } from '@/app/hooks/useExport';
 import type { RootStackScreenProps } from '@/app/navigation/types';
 import { Screen } from '@/src/components/screen/Screen';
 import { EmptyState } from '@/src/components/states/EmptyState';
@@ -22,6 +23,7 @@ export function WalletScreen({ navigation }: RootStackScreenProps<'Wallet'>): Re
   const { id: orgId } = useCurrentOrg();
   const [filter, setFilter] = useState<LedgerFilter>({});
   const query = usePagedQuery(api.endpoints.listLedgerEntries, { orgId, ...filter });
+  const { exportFile, progressDialog } = useExport();
   const isFiltered = Object.values(filter).some(Boolean);
 
   const emptyState = isFiltered ? (
@@ -46,6 +48,11 @@ export function WalletScreen({ navigation }: RootStackScreenProps<'Wallet'>): Re
       headerContent={<BalanceHeading />}
       actions={[
         {
+          icon: 'share-outline',
+          label: t('exports.action'),
+          onPress: () => exportFile({ kind: 'ledger' }),
+        },
+        {
           icon: 'stats-chart-outline',
           label: t('wallet.cashFlow.title'),
           onPress: () => navigation.navigate('CashFlow'),
@@ -68,6 +75,7 @@ export function WalletScreen({ navigation }: RootStackScreenProps<'Wallet'>): Re
         renderItem={({ item }) => <LedgerRow entry={item} />}
         emptyState={emptyState}
       />
+      {progressDialog}
     </Screen>
   );
 }

@@ -13,7 +13,7 @@ export interface OrgsState {
 }
 
 const initialState: OrgsState = { orgs: null, selectedOrgId: null };
-const { listOrgs, createOrg, joinOrg, leaveOrg, deleteOrg } = api.endpoints;
+const { listOrgs, createOrg, joinOrg, acceptInvitation, leaveOrg, deleteOrg } = api.endpoints;
 
 /** Dispatched when the user is no longer a member of an org, so that its data is dropped. */
 export const orgAccessLost = createAction<string>('orgs/orgAccessLost');
@@ -49,7 +49,7 @@ export const {
       },
     );
     builder.addMatcher(
-      isAnyOf(createOrg.matchFulfilled, joinOrg.matchFulfilled),
+      isAnyOf(createOrg.matchFulfilled, joinOrg.matchFulfilled, acceptInvitation.matchFulfilled),
       (state, { payload }) => {
         const orgs = state.orgs ?? [];
         state.orgs = orgs.some((org) => org.id === payload.id) ? orgs : [...orgs, payload];

@@ -1,5 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
+import { useExport } from '@/app/hooks/useExport';
 import { useRootNavigation } from '@/app/navigation/useRootNavigation';
+import { Button } from '@/src/components/Button';
 import { FilterChips } from '@/src/components/FilterChips';
 import { Column } from '@/src/components/Layout';
 import { EmptyState } from '@/src/components/states/EmptyState';
@@ -50,6 +52,7 @@ export function SubmittedRequestList({ header }: { header: ReactNode }): ReactEl
 
 export function ApproverRequestList({ header }: { header: ReactNode }): ReactElement {
   const { t } = useTranslation();
+  const { chooseMonthAndExport, progressDialog } = useExport();
   const [scope, setScope] = useState<ApproverScope>('waiting');
   const scopes: ApproverScope[] = isAdmin(useCurrentOrg())
     ? ['waiting', 'decided', 'all']
@@ -66,6 +69,16 @@ export function ApproverRequestList({ header }: { header: ReactNode }): ReactEle
             onChange={setScope}
             options={scopes.map((value) => ({ value, label: t(`approvals.filters.${value}`) }))}
           />
+          {scope === 'all' && (
+            <Button
+              isCompact
+              variant="surface"
+              icon="share-outline"
+              label={t('exports.action')}
+              onPress={() => chooseMonthAndExport('approvals')}
+            />
+          )}
+          {progressDialog}
         </Column>
       }
     />

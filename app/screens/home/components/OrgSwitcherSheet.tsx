@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useRootNavigation } from '@/app/navigation/useRootNavigation';
+import { OwnInvitationCards } from '@/app/screens/invitations/components/OwnInvitationCards';
 import { OrgLogo } from '@/app/screens/orgs/components/OrgLogo';
 import { Badge } from '@/src/components/Badge';
 import { Button } from '@/src/components/Button';
@@ -57,6 +58,7 @@ export function OrgSwitcherSheet({ isVisible, onClose }: OverlayProps): ReactEle
           />
         ))}
       </RowGroup>
+      <OwnInvitationCards onAccept={onClose} />
       <Row gap="md" style={styles.buttons}>
         <Button
           isFlexible

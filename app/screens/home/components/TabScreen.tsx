@@ -11,6 +11,7 @@ import { Touchable } from '@/src/components/Touchable';
 import { Typography } from '@/src/components/Typography';
 import { MAX_BAR_FONT_SCALE, SPACING } from '@/src/constants/theme';
 import { selectUnreadCounts } from '@/src/features/chat/useConversations';
+import { useOwnInvitations } from '@/src/features/invitations/useOwnInvitations';
 import { usePendingOrg } from '@/src/features/orgs/orgDetails';
 import { createThemedStyles } from '@/src/hooks/useTheme';
 import { useTranslation } from '@/src/i18n';
@@ -28,6 +29,7 @@ export function TabScreen({ headerContent, children }: TabScreenProps): ReactEle
   const { t } = useTranslation();
   const org = usePendingOrg();
   const [isSwitcherOpen, setIsSwitcherOpen] = useState(false);
+  const hasInvitation = useOwnInvitations().length > 0;
   const hasUnreadElsewhere = useAppSelector((state) =>
     Object.entries(selectUnreadCounts(state)).some(
       ([orgId, count]) => orgId !== org.id && count > 0,
@@ -48,7 +50,7 @@ export function TabScreen({ headerContent, children }: TabScreenProps): ReactEle
                 {Array.from(org.name)[0]?.toUpperCase()}
               </Typography>
               {org.logoUrl ? <MediaImage url={org.logoUrl} style={styles.logo} /> : null}
-              {hasUnreadElsewhere && <AttentionDot style={styles.dot} />}
+              {(hasUnreadElsewhere || hasInvitation) && <AttentionDot style={styles.dot} />}
             </View>
             <Typography
               variant="title"
