@@ -67,7 +67,7 @@ export function useExport(): Exporting {
       });
     },
     createMenuButton: (request, importTarget) => ({
-      icon: 'swap-vertical-outline',
+      icon: 'download-outline',
       label: t('exports.title'),
       onPress: () =>
         showActions({

@@ -1,6 +1,6 @@
 import { SERVER_URL } from '../support/addresses';
 import { callApi, signInUser } from '../support/api';
-import { pressButton, pressRow } from '../support/app';
+import { pressButton, pressRow, selectTab } from '../support/app';
 import { getDemoUser, managementTest as test } from '../support/screenshots';
 import { chooseSpreadsheet } from '../support/spreadsheets';
 
@@ -46,6 +46,15 @@ test('salary slip import', async ({ page, openScreen, t }) => {
   ]);
   await openScreen(t('imports.columns.continue'), 'import-question');
   await openScreen(t('imports.question.notations.comma'), 'import-slips');
+});
+
+test('approval request export', async ({ page, openScreen, saveScreenshot, t }) => {
+  await selectTab(page, t('common.tabs.collaboration'));
+  await selectTab(page, t('affairs.title'));
+  await selectTab(page, t('affairs.tabs.approvals'));
+  await selectTab(page, t('approvals.filters.all'));
+  await saveScreenshot(page, 'export-approvals');
+  await openScreen(t('exports.action'), 'export-months');
 });
 
 test('invited people', async ({ page, openScreen, t }) => {

@@ -1,4 +1,5 @@
-import { useState, type ReactElement } from 'react';
+import dayjs from 'dayjs';
+import type { ReactElement } from 'react';
 import { ConnectionNotice } from '@/app/components/ConnectionNotice';
 import { useExport } from '@/app/hooks/useExport';
 import type { RootStackScreenProps } from '@/app/navigation/types';
@@ -6,15 +7,17 @@ import { RowGroup, SectionTitle } from '@/src/components/Card';
 import { Icon, type IconName } from '@/src/components/Icon';
 import { IconTile } from '@/src/components/IconTile';
 import { ListRow } from '@/src/components/ListRow';
+import { useFeedback } from '@/src/components/overlays/FeedbackProvider';
 import { Screen } from '@/src/components/screen/Screen';
 import { ScrollContent } from '@/src/components/screen/ScrollContent';
 import type { TileColor } from '@/src/constants/theme';
 import type { ExportRequest } from '@/src/features/exports/exportFiles';
 import { hasHrFeatures, useCurrentOrg } from '@/src/features/orgs/currentOrg';
-import { useServices } from '@/src/hooks/useServices';
 import { useTranslation } from '@/src/i18n';
 import type { ImportKind } from '@/src/services/api/generated';
 import { toIsoDate } from '@/src/utils/dates';
+
+const OFFERED_DAY_COUNT = 7;
 
 interface Entry<Kind> {
   kind: Kind;
@@ -41,18 +44,29 @@ const EXPORTS: Entry<ExportRequest['kind']>[] = [
 export function SpreadsheetsScreen({
   navigation,
 }: RootStackScreenProps<'Spreadsheets'>): ReactElement {
-  const { t } = useTranslation();
+  const { t, formatDay } = useTranslation();
   const org = useCurrentOrg();
-  const { DatePicker } = useServices().device;
+  const { showActions } = useFeedback();
   const { exportFile, chooseMonthAndExport, progressDialog } = useExport();
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   function isAvailable({ isHrFeature }: Entry<string>): boolean {
     return !isHrFeature || hasHrFeatures(org);
   }
 
+  function chooseDayAndExport(kind: 'dailyAttendance'): void {
+    const actions = Array.from({ length: OFFERED_DAY_COUNT }, (_, index) => {
+      const date = toIsoDate(dayjs().subtract(index, 'day').toDate());
+      return {
+        label: formatDay(date),
+        icon: 'calendar-outline' as const,
+        onPress: () => exportFile({ kind, date }),
+      };
+    });
+    showActions({ title: t(`exports.kinds.${kind}`), actions });
+  }
+
   function startExport(kind: ExportRequest['kind']): void {
-    if (kind === 'dailyAttendance') setIsPickerOpen(true);
+    if (kind === 'dailyAttendance') chooseDayAndExport(kind);
     else if (kind === 'roster' || kind === 'customers' || kind === 'ledger') exportFile({ kind });
     else chooseMonthAndExport(kind);
   }
@@ -88,16 +102,6 @@ export function SpreadsheetsScreen({
           ))}
         </RowGroup>
       </ScrollContent>
-      <DatePicker
-        isVisible={isPickerOpen}
-        mode="date"
-        value={new Date()}
-        onCancel={() => setIsPickerOpen(false)}
-        onConfirm={(date) => {
-          setIsPickerOpen(false);
-          exportFile({ kind: 'dailyAttendance', date: toIsoDate(date) });
-        }}
-      />
       {progressDialog}
     </Screen>
   );

@@ -185,7 +185,7 @@ describe('approval requests', () => {
 
     const [record] = await exportRecords(fixture, 'approval-requests', { language: 'zh' });
 
-    expect(Object.values(record)).toContain('上午');
+    expect(Object.values(record)).toContain('上午（前半天）');
   });
 });
 

@@ -39,6 +39,7 @@ describe('files as people save them', () => {
     ['CR', () => `${HEADER}\r${ROW}\r`],
     ['a title', () => `Staff; March, 2024\n\n${HEADER}\n${ROW}`],
     ['empty rows', () => `${HEADER}\n\n,,,\n  \n${ROW}\n,,,`],
+    ['200,000 trailing empty rows', () => `${HEADER}\n${ROW}${'\n,,,'.repeat(200_000)}`],
     ['header case and spaces', () => ` NAME , phone,E-Mail ,hire_date\n${ROW}`],
     [
       'Chinese headers',
@@ -138,6 +139,17 @@ describe('row errors', () => {
     expect(preview.items[0].reason.code).toBe('extra_cells');
   });
 
+  it.each([
+    [ROW.replace('2024-03-15', '45366'), 'date_unformatted'],
+    [ROW.replace('ë', '\uFFFD'), 'text_damaged'],
+    ['---,---,---,---', 'not_data'],
+    [HEADER, 'not_data'],
+  ])('leaves out the row %s as %s', async (line, code) => {
+    const preview = await previewFile(fixture, 'roster', [HEADER, line]);
+
+    expect(preview.items[0].reason.code).toBe(code);
+  });
+
   it('reports an error cell of a workbook', async () => {
     const workbook = await editSheetXml(
       [
@@ -170,12 +182,26 @@ describe('refusals', () => {
     ],
     [
       'import_too_many_cells',
-      () => editSheetXml([['Name']], (xml) => xml.replace('r="A1"', 'r="XFD1048576"')),
+      () => editSheetXml([['Name']], (xml) => xml.replace('r="A1"', 'r="Z1048576"')),
     ],
   ])('returns 413 %s', async (code, createContent) => {
     const response = await getLayoutResponse(await createContent());
 
     expect(response.body).toMatchObject({ status: 413, code });
+  });
+
+  it('returns 400 for a workbook that understates its unpacked size', async () => {
+    const workbook = Buffer.from(
+      await editSheetXml([['Name']], (xml) =>
+        xml.replace('</sheetData>', `${' '.repeat(MEGABYTE)}</sheetData>`),
+      ),
+    );
+    // A central directory record has the unpacked size 22 bytes before the entry's name.
+    workbook.writeUInt32LE(5000, workbook.lastIndexOf(SHEET_PATH) - 22);
+
+    const response = await getLayoutResponse(workbook);
+
+    expect(response.body).toMatchObject({ status: 400, code: 'import_file_unreadable' });
   });
 
   it('accepts 20,000 rows', async () => {

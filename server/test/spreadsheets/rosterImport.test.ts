@@ -239,6 +239,17 @@ describe('pipeline', () => {
     expect(await importRoster(lines)).toEqual({ added: 0, updated: 0, skipped: 3, invalid: 1 });
   });
 
+  it('changes nothing on a second import when an invalid row shares an address', async () => {
+    const sharedLines = [
+      'Name,Email,Position',
+      ',zoe@example.org,Lead',
+      'Zoë,zoe@example.org,Intern',
+    ];
+    await importRoster(sharedLines);
+
+    expect(await importRoster(sharedLines)).toMatchObject({ added: 0, updated: 0 });
+  });
+
   it('applies one of two concurrent imports', async () => {
     const results = await Promise.all([importRoster(lines), importRoster(lines)]);
 

@@ -1,17 +1,13 @@
 import { sql } from 'kysely';
 import type { MemberContext } from '../../context.js';
-import { iterateRows } from '../../db/pagination.js';
 import { toLocalizedText, type Language, type LocalizedText } from '../../language.js';
 import { findBuiltInTemplate, localizeField } from '../approvals/builtInTemplates.js';
 import { selectReadableRequests } from '../approvals/requestQueries.js';
 import type { ApprovalRequest } from '../approvals/requestSchemas.js';
 import type { ApprovalField } from '../approvals/templateSchemas.js';
 import { FIELD_LABELS } from '../spreadsheets/labels.js';
-import { iterateInTimeSlices } from '../spreadsheets/timeSlices.js';
+import { iterateInTimeSlices, iterateRowsInTimeSlices } from '../spreadsheets/timeSlices.js';
 import { collectRows, type Column, type ColumnType, type Report } from './workbook.js';
-
-/** A request embeds its fields, approvers and history, so a larger page is slow to parse. */
-const PAGE_SIZE = 200;
 
 type RequestRow = ApprovalRequest & { valuesByColumnKey: Map<string, string | number | undefined> };
 
@@ -92,7 +88,7 @@ export async function loadApprovalReport(
       month,
     );
   const requests = await collectRows(
-    iterateRows(query, { keys: ['createdAt', 'id'], direction: 'asc' }, PAGE_SIZE),
+    iterateRowsInTimeSlices(query, { keys: ['createdAt', 'id'], direction: 'asc' }),
   );
 
   const fieldColumns = new Map<string, Column<RequestRow>>();

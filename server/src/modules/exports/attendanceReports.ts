@@ -15,7 +15,7 @@ import { FIELD_LABELS } from '../spreadsheets/labels.js';
 import { collectRows, type Column, type Report } from './workbook.js';
 
 /** A page of the monthly report reads up to 31 days per member, which blocks the event loop. */
-const PAGE_SIZES = { daily: 200, monthly: 50 };
+const PAGE_SIZES = { daily: 200, monthly: 25 };
 
 const FLAG_LABELS: Record<Flag, LocalizedText> = {
   normal: { en: 'On time', zh: '正常' },

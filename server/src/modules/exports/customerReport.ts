@@ -1,8 +1,8 @@
 import type { MemberContext } from '../../context.js';
-import { iterateRows } from '../../db/pagination.js';
 import { requireBookScope, selectVisibleCustomers } from '../customers/access.js';
 import type { Customer } from '../customers/schemas.js';
 import { FIELD_LABELS, TAG_SEPARATOR } from '../spreadsheets/labels.js';
+import { iterateRowsInTimeSlices } from '../spreadsheets/timeSlices.js';
 import { selectUserSummary } from '../users/queries.js';
 import { collectRows, type Report } from './workbook.js';
 
@@ -32,6 +32,8 @@ export async function loadCustomerReport(
       { header: FIELD_LABELS.owner, getValue: (row) => row.owner.displayName },
       { header: FIELD_LABELS.customerId, getValue: (row) => row.id },
     ],
-    rows: await collectRows(iterateRows(query, { keys: ['sortName', 'id'], direction: 'asc' })),
+    rows: await collectRows(
+      iterateRowsInTimeSlices(query, { keys: ['sortName', 'id'], direction: 'asc' }),
+    ),
   };
 }

@@ -1,7 +1,7 @@
 import type { MemberContext } from '../../context.js';
-import { iterateRows } from '../../db/pagination.js';
 import type { LocalizedText } from '../../language.js';
 import { FIELD_LABELS } from '../spreadsheets/labels.js';
+import { iterateRowsInTimeSlices } from '../spreadsheets/timeSlices.js';
 import { selectOwnEntries } from '../wallet/queries.js';
 import type { LedgerEntry } from '../wallet/schemas.js';
 import { collectRows, type Report } from './workbook.js';
@@ -29,7 +29,7 @@ function getSignedCents({ direction, amountCents }: LedgerEntry): number {
 
 /** The caller's own entries, oldest first. The balance changes sum to the wallet's balance. */
 export async function loadLedgerReport(context: MemberContext): Promise<Report<LedgerEntry>> {
-  const entries = iterateRows(selectOwnEntries(context), {
+  const entries = iterateRowsInTimeSlices(selectOwnEntries(context), {
     keys: ['at', 'position'],
     direction: 'asc',
   });

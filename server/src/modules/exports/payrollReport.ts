@@ -1,10 +1,10 @@
 import { sql } from 'kysely';
 import type { MemberContext } from '../../context.js';
-import { iterateRows } from '../../db/pagination.js';
 import { selectOrgSlips } from '../payroll/queries.js';
 import type { SalarySlip } from '../payroll/schemas.js';
 import { describeCurrency } from '../spreadsheets/currency.js';
 import { FIELD_LABELS } from '../spreadsheets/labels.js';
+import { iterateRowsInTimeSlices } from '../spreadsheets/timeSlices.js';
 import { collectRows, type Report } from './workbook.js';
 
 type PayrollRow = SalarySlip & { hasLeft: boolean; email: string | null; phone: string | null };
@@ -62,7 +62,10 @@ export async function loadPayrollReport(
       { header: FIELD_LABELS.memberId, getValue: (row) => (row.hasLeft ? row.userId : null) },
     ],
     rows: await collectRows(
-      iterateRows(query, { keys: ['searchName', 'memberships.userId'], direction: 'asc' }),
+      iterateRowsInTimeSlices(query, {
+        keys: ['searchName', 'memberships.userId'],
+        direction: 'asc',
+      }),
     ),
   };
 }

@@ -18,6 +18,8 @@ const PLACEHOLDER = /^(\p{Pd}+|\/|n\/a|无)$/iu;
 const FIELDS_WITHOUT_PLACEHOLDER: ImportField[] = ['name', 'gross', 'deductions', 'net'];
 /** A spreadsheet program saves a long number this way, without its last digits. */
 const SCIENTIFIC_NOTATION = /^\d([.,]\d+)?e\+\d+$/i;
+/** A date cell that lost its format. It counts from 1900 or 1904, and does not say which. */
+const DATE_SERIAL_NUMBER = /^\d{5}$/;
 
 interface CellInput extends Notations {
   field: ImportField;
@@ -43,6 +45,19 @@ function parseShortText({ text, field }: CellInput): string {
 function parsePhoneText(input: CellInput): string {
   if (SCIENTIFIC_NOTATION.test(input.text)) throw new RowError('phone_invalid', input.field);
   return parseShortText(input);
+}
+
+function parseCalendarValue(
+  { text, field, dateOrders }: CellInput,
+  parseText: typeof parseDate,
+  code: ReasonCode,
+): string {
+  if (DATE_SERIAL_NUMBER.test(text)) throw new RowError('date_unformatted', field);
+  return requireValue(
+    dateOrders.map((order) => parseText(text, order)),
+    code,
+    field,
+  );
 }
 
 /** A number cell is rounded, as its sheet shows it. A typed amount must be exact. */
@@ -71,18 +86,8 @@ const CELL_PARSERS: { [Field in ImportField]: (input: CellInput) => RowValues[Fi
   department: ({ text }) => text,
   tags: ({ text }) => text,
   owner: ({ text }) => text,
-  hireDate: ({ text, field, dateOrders }) =>
-    requireValue(
-      dateOrders.map((order) => parseDate(text, order)),
-      'date_invalid',
-      field,
-    ),
-  month: ({ text, field, dateOrders }) =>
-    requireValue(
-      dateOrders.map((order) => parseMonth(text, order)),
-      'month_invalid',
-      field,
-    ),
+  hireDate: (input) => parseCalendarValue(input, parseDate, 'date_invalid'),
+  month: (input) => parseCalendarValue(input, parseMonth, 'month_invalid'),
   employmentType: ({ text, field }) =>
     requireValue([EMPLOYMENT_TYPES.get(toKeyword(text))], 'employment_type_invalid', field),
   status: ({ text, field }) =>

@@ -1,8 +1,7 @@
 import type { MemberContext } from '../../context.js';
-import { iterateRows } from '../../db/pagination.js';
 import { selectOrgCustomers } from '../customers/access.js';
 import { EDITABLE_COLUMNS, type CustomerRow } from '../customers/bulkUpsert.js';
-import { iterateInTimeSlices } from '../spreadsheets/timeSlices.js';
+import { iterateRowsInTimeSlices } from '../spreadsheets/timeSlices.js';
 import { addToGroup, RowError } from './importer.js';
 import { toNameKey } from './text.js';
 
@@ -33,9 +32,10 @@ export class CustomerIndex {
   static async load(context: MemberContext): Promise<CustomerIndex> {
     const index = new CustomerIndex();
     const query = selectOrgCustomers(context).select(EDITABLE_COLUMNS);
-    for await (const customer of iterateInTimeSlices(
-      iterateRows(query, { keys: ['id'], direction: 'asc' }),
-    )) {
+    for await (const customer of iterateRowsInTimeSlices(query, {
+      keys: ['id'],
+      direction: 'asc',
+    })) {
       const { id, name, company, email, phoneKey } = customer;
       index.customersById.set(id, customer);
       if (phoneKey) index.customersByPhoneKey.set(phoneKey, customer);

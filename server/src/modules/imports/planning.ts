@@ -19,6 +19,7 @@ import { describeCell, toExcerpt, type Table } from './table.js';
 import { toKeyword } from './text.js';
 
 const TOTAL_KEYWORDS = ['total', 'totals', 'subtotal', 'grandtotal', 'sum', '合计', '总计', '小计'];
+const DIVIDER = /^[\p{P}\s`=~+|]+$/u;
 
 export interface MappedTable extends Table {
   columnIndexes: ColumnIndexes;
@@ -53,7 +54,8 @@ function getRowTitle({ columnIndexes }: MappedTable, { cells }: SheetRow): strin
 /** Returns a plan for a row whose cells must not be read as a record. */
 function planExcludedRow(table: MappedTable, row: SheetRow): RowPlan | undefined {
   const { headerCells } = table;
-  if (isTotalRow(table, row) || isDeepStrictEqual(row.cells, headerCells)) {
+  const isDivider = DIVIDER.test(row.cells.join(''));
+  if (isDivider || isTotalRow(table, row) || isDeepStrictEqual(row.cells, headerCells)) {
     return planSkip(getRowTitle(table, row), 'not_data');
   }
 

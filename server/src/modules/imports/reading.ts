@@ -4,7 +4,7 @@ import { HttpError, NotFoundError } from '../../http/errors.js';
 import { getReadableMedia } from '../media/service.js';
 import { getMediaPaths } from '../media/storage.js';
 import { runInWorker } from '../spreadsheets/workerPool.js';
-import type runReadingTask from './readingWorker.js';
+import type runReadingTask from './worker/readingWorker.js';
 import { IMPORT_LIMITS, type ImportLayout, type ImportSource } from './schemas.js';
 
 /** An empty cell is `''` and a date cell is `YYYY-MM-DD`. Only .xlsx files have number cells. */
@@ -96,7 +96,7 @@ export async function readSpreadsheet(
   if (media.size > fileBytes) throw new RefusedFileError({ code: 'import_file_too_large' });
 
   const result = await runInWorker<typeof runReadingTask>(
-    new URL('./readingWorker.js', import.meta.url),
+    new URL('./worker/readingWorker.js', import.meta.url),
     {
       filePath: getMediaPaths(context.config, media.storageKey).contentPath,
       extension: path.extname(media.name).toLowerCase(),

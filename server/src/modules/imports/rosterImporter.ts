@@ -1,19 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import type { MemberContext } from '../../context.js';
-import { iterateRows } from '../../db/pagination.js';
 import { writeAuditEntry } from '../audit/service.js';
 import { insertDepartments } from '../departments/bulkInsert.js';
 import { updateEmployments, type Employment } from '../employees/bulkUpdate.js';
 import type { Employee } from '../employees/schemas.js';
-import {
-  INVITATION_ORDER,
-  saveInvitations,
-  selectInvitations,
-  type InvitationInput,
-} from '../invitations/service.js';
+import { saveInvitations, type InvitationInput } from '../invitations/service.js';
 import { publishOrgChange } from '../members/service.js';
 import { lockOrgAsAdmin } from '../orgs/orgLock.js';
-import { iterateInTimeSlices } from '../spreadsheets/timeSlices.js';
 import { DepartmentResolver } from './departmentResolver.js';
 import {
   listChanges,
@@ -30,6 +23,7 @@ import {
   type RowPlan,
   type RowValues,
 } from './importer.js';
+import { InvitationIndex } from './invitationIndex.js';
 import { ROSTER_FIELDS } from './keywords.js';
 import {
   findByIdentifiers,
@@ -56,8 +50,7 @@ function getStatus({ isOnProbation }: Employment): string {
 }
 
 class RosterPlanner implements Planner {
-  private readonly invitationsByIdentifier = new Map<string, InvitationInput>();
-  private readonly rowNumbersByRecordId = new Map<string, number>();
+  private readonly rowNumbersByMemberId = new Map<string, number>();
   private readonly changedMembers: (Employment & { userId: string })[] = [];
   private readonly changedInvitations: InvitationInput[] = [];
   private invitedCount = 0;
@@ -65,13 +58,9 @@ class RosterPlanner implements Planner {
   constructor(
     private readonly context: MemberContext,
     private readonly directory: MemberDirectory,
+    private readonly invitations: InvitationIndex,
     private readonly departments: DepartmentResolver,
   ) {}
-
-  indexInvitation(invitation: InvitationInput): void {
-    if (invitation.email) this.invitationsByIdentifier.set(invitation.email, invitation);
-    if (invitation.phone) this.invitationsByIdentifier.set(invitation.phone, invitation);
-  }
 
   planRow(row: ParsedRow): RowPlan {
     const { name, status } = row.values;
@@ -150,12 +139,12 @@ class RosterPlanner implements Planner {
   ): RowPlan {
     if (member.status === 'left')
       return planSkip(values.name ?? values.email ?? values.phone, 'former_member');
-    requireFirstUse(this.rowNumbersByRecordId, member.id, matchedField);
+    requireFirstUse(this.rowNumbersByMemberId, member.id, matchedField);
 
     const stored = { ...member, isOnProbation: member.status === 'probation' };
     const employment = this.mergeEmployment(stored, values);
     const changes = this.listEmploymentChanges(stored, employment);
-    this.rowNumbersByRecordId.set(member.id, rowNumber);
+    this.rowNumbersByMemberId.set(member.id, rowNumber);
     if (changes.length > 0) this.changedMembers.push({ ...employment, userId: member.id });
     return {
       ...planWrite(member.displayName, changes, { isNew: false }),
@@ -164,13 +153,8 @@ class RosterPlanner implements Planner {
   }
 
   private planInvitation({ rowNumber, values }: ParsedRow, { email, phone }: Identifiers): RowPlan {
-    const existing = findByIdentifiers(this.invitationsByIdentifier, { email, phone });
+    const existing = this.invitations.reserveMatch(rowNumber, { email, phone });
     const stored = existing ?? { ...BLANK_INVITATION, id: randomUUID() };
-    requireFirstUse(
-      this.rowNumbersByRecordId,
-      stored.id,
-      stored.email === email ? 'email' : 'phone',
-    );
     const name = mergeText(stored.name, values.name);
     if (!name) throw new RowError('required', 'name');
 
@@ -187,10 +171,7 @@ class RosterPlanner implements Planner {
       ['phone', stored.phone, invitation.phone],
     ]).concat(this.listEmploymentChanges(stored, invitation));
 
-    this.rowNumbersByRecordId.set(invitation.id, rowNumber);
-    if (stored.email) this.invitationsByIdentifier.delete(stored.email);
-    if (stored.phone) this.invitationsByIdentifier.delete(stored.phone);
-    this.indexInvitation(invitation);
+    this.invitations.recordChange(existing, invitation);
     if (changes.length > 0) this.changedInvitations.push(invitation);
     if (!existing) this.invitedCount += 1;
     return planWrite(name, changes, { isNew: !existing });
@@ -204,10 +185,12 @@ export const rosterImporter: Importer = {
   lockRecords: lockOrgAsAdmin,
   async createPlanner(context) {
     const directory = await loadMemberDirectory(context);
-    const planner = new RosterPlanner(context, directory, await DepartmentResolver.load(context));
-    const invitations = iterateRows(selectInvitations(context), INVITATION_ORDER);
-    for await (const invitation of iterateInTimeSlices(invitations))
-      planner.indexInvitation(invitation);
-    return planner;
+    const invitations = await InvitationIndex.load(context);
+    return new RosterPlanner(
+      context,
+      directory,
+      invitations,
+      await DepartmentResolver.load(context),
+    );
   },
 };

@@ -158,6 +158,7 @@ const reasonCodeSchema = z
     'phone_invalid',
     'date_invalid',
     'month_invalid',
+    'date_unformatted',
     'amount_invalid',
     'amount_too_precise',
     'amount_too_large',

@@ -143,8 +143,6 @@ export async function loadTable(
     );
   }
   const { sheet } = header;
-  if (sheet.columnCount > IMPORT_LIMITS.columnCount)
-    throw new RefusedFileError({ code: 'import_too_many_columns' });
 
   const headerRowNumber = source.headerRowNumber ?? header.rowNumber;
   const leadingRows = listLeadingRows(sheet);
