@@ -94,6 +94,22 @@ it('needs a connection for a removal', async () => {
   expect(await screen.findByText(/Connection needed/)).toBeOnTheScreen();
 });
 
+it('withdraws the invitation of an invited person', async () => {
+  const app = createTestApp();
+  const invitation = { id: 'zoe', orgId: ORG.id, name: 'Zoë Li', position: 'Animator' };
+  app.api.setResponse(`GET ${ORG_PATH}/employees`, buildPage([]));
+  app.api.setResponse(`GET ${ORG_PATH}/invitations`, buildPage([invitation], { totalCount: 1 }));
+  app.api.setResponse(`DELETE ${ORG_PATH}/invitations/zoe`, null);
+  await app.launch(`${ORG_PATH}/employees`);
+  await pressButton(/Invited people/);
+  await pressButton(/Animator/);
+
+  await pressButton('Withdraw invitation');
+  await pressButton('Withdraw');
+
+  expect(await screen.findByText('Invitation withdrawn')).toBeOnTheScreen();
+});
+
 it('denies access as soon as the admin is demoted', async () => {
   const app = await openEmployee();
   app.api.setResponse('GET /orgs', buildPage([{ ...ORG, role: 'member' }]));
