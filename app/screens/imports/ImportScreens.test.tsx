@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
-import { buildPage, ORG_PATH } from '@/dev/testing/fixtures';
 import { rejectWith } from '@/dev/testing/fakeApi';
+import { buildPage, ORG_PATH } from '@/dev/testing/fixtures';
 import { createTestApp, pressButton, SERVER_URL } from '@/dev/testing/testApp';
 
 const LAYOUT_ROUTE = `GET ${ORG_PATH}/imports/layout`;

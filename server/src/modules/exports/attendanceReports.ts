@@ -3,7 +3,6 @@ import type { Page, PageQuery } from '../../http/schemas.js';
 import type { LocalizedText } from '../../language.js';
 import type { CheckIn } from '../attendance/checkInSchemas.js';
 import { KIND_NAMES } from '../attendance/descriptions.js';
-import { listDailyReportRows, listMonthlyReportRows } from '../attendance/reports.js';
 import type {
   DailyCountsQuery,
   DailyReportRow,
@@ -11,6 +10,7 @@ import type {
   MonthlyReportQuery,
   MonthlyReportRow,
 } from '../attendance/reportSchemas.js';
+import { listDailyReportRows, listMonthlyReportRows } from '../attendance/reports.js';
 import { FIELD_LABELS } from '../spreadsheets/labels.js';
 import { collectRows, type Column, type Report } from './workbook.js';
 

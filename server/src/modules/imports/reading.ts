@@ -4,8 +4,8 @@ import { HttpError } from '../../http/errors.js';
 import { getOrgMedia } from '../media/service.js';
 import { getMediaPaths } from '../media/storage.js';
 import { runInWorker } from '../spreadsheets/workerPool.js';
-import type runReadingTask from './worker/readingWorker.js';
 import { IMPORT_LIMITS, type ImportLayout, type ImportSource } from './schemas.js';
+import type runReadingTask from './worker/readingWorker.js';
 
 /** An empty cell is `''` and a date cell is `YYYY-MM-DD`. Only .xlsx files have number cells. */
 export type Cell = string | number;

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { createPageSchema, idSchema, pageQuerySchema } from '../../http/schemas.js';
 import { monthSchema } from '../wallet/schemas.js';
+import { reasonCodeSchema } from './reasonCodes.js';
 
 export const IMPORT_LIMITS = {
   fileBytes: 10 * 1024 * 1024,
@@ -141,45 +142,6 @@ const questionSchema = z
   .meta({ id: 'ImportQuestion' });
 export type ImportQuestion = z.infer<typeof questionSchema>;
 
-const reasonCodeSchema = z
-  .enum([
-    'unchanged',
-    'not_data',
-    'former_member',
-    'marked_as_left',
-    'slip_published',
-    'required',
-    'too_long',
-    'extra_cells',
-    'formula_error',
-    'text_damaged',
-    'duplicate',
-    'email_invalid',
-    'phone_invalid',
-    'date_invalid',
-    'month_invalid',
-    'date_unformatted',
-    'amount_invalid',
-    'amount_too_precise',
-    'amount_too_large',
-    'employment_type_invalid',
-    'status_invalid',
-    'tags_invalid',
-    'identifier_required',
-    'identifier_conflict',
-    'member_not_found',
-    'member_ambiguous',
-    'department_ambiguous',
-    'department_too_deep',
-    'deductions_exceed_gross',
-    'net_mismatch',
-    'slip_itemized',
-    'customer_ambiguous',
-    'customer_read_only',
-    'phone_taken',
-    'owner_excluded',
-  ])
-  .meta({ id: 'ImportReasonCode' });
 export type ReasonCode = z.infer<typeof reasonCodeSchema>;
 
 export const importCountsSchema = z

@@ -1,0 +1,42 @@
+import { z } from 'zod';
+
+/** Why a row is skipped or invalid. `slip_published` is a warning on an updated row. */
+export const reasonCodeSchema = z
+  .enum([
+    'unchanged',
+    'not_data',
+    'former_member',
+    'marked_as_left',
+    'slip_published',
+    'required',
+    'too_long',
+    'extra_cells',
+    'formula_error',
+    'text_damaged',
+    'duplicate',
+    'email_invalid',
+    'phone_invalid',
+    'date_invalid',
+    'month_invalid',
+    'date_unformatted',
+    'amount_invalid',
+    'amount_too_precise',
+    'amount_too_large',
+    'employment_type_invalid',
+    'status_invalid',
+    'tags_invalid',
+    'identifier_required',
+    'identifier_conflict',
+    'member_not_found',
+    'member_ambiguous',
+    'department_ambiguous',
+    'department_too_deep',
+    'deductions_exceed_gross',
+    'net_mismatch',
+    'slip_itemized',
+    'customer_ambiguous',
+    'customer_read_only',
+    'phone_taken',
+    'owner_excluded',
+  ])
+  .meta({ id: 'ImportReasonCode' });
