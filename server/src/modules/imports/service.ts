@@ -21,7 +21,7 @@ import type {
 } from './schemas.js';
 import { loadTable, type Table } from './table.js';
 
-const BATCH_SIZE = 500;
+const BATCH_SIZE = 250;
 
 const IMPORTERS: Record<ImportKind, Importer> = {
   roster: rosterImporter,

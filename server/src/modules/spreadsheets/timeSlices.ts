@@ -3,8 +3,8 @@ import type { SelectQueryBuilder } from 'kysely';
 import { iterateRows, type PageOrder } from '../../db/pagination.js';
 
 /** Short, because a chat message waits for one slice at each of its database round trips. */
-const SLICE_DURATION_MS = 2;
-/** Parsing a page of this size takes about one slice. */
+const SLICE_DURATION_MS = 1;
+/** A page is parsed in one step, so it must be small too. */
 const PAGE_SIZE = 200;
 
 /** Yields `items`, and lets the event loop run whenever the consumer has used up a time slice. */
