@@ -13,8 +13,11 @@ import { departmentsFeature } from './screens/departments';
 import { employeeRecordsFeature } from './screens/employeeRecords';
 import { equipmentFeature } from './screens/equipment';
 import { eventsFeature } from './screens/events';
+import { exportsFeature } from './screens/exports';
 import { filesFeature } from './screens/files';
 import { hrFeature } from './screens/hr';
+import { importsFeature } from './screens/imports';
+import { invitationsFeature } from './screens/invitations';
 import { mediaFeature } from './screens/media';
 import { membersFeature } from './screens/members';
 import { newsFeature } from './screens/news';
@@ -47,8 +50,11 @@ export const APP_FEATURES: AppFeature[] = [
   employeeRecordsFeature,
   equipmentFeature,
   eventsFeature,
+  exportsFeature,
   filesFeature,
   hrFeature,
+  importsFeature,
+  invitationsFeature,
   mediaFeature,
   membersFeature,
   newsFeature,

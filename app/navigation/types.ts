@@ -18,8 +18,11 @@ import type { DepartmentsParamList } from '../screens/departments';
 import type { EmployeeRecordsParamList } from '../screens/employeeRecords';
 import type { EquipmentParamList } from '../screens/equipment';
 import type { EventsParamList } from '../screens/events';
+import type { ExportsParamList } from '../screens/exports';
 import type { FilesParamList } from '../screens/files';
 import type { HrParamList } from '../screens/hr';
+import type { ImportsParamList } from '../screens/imports';
+import type { InvitationsParamList } from '../screens/invitations';
 import type { MediaParamList } from '../screens/media';
 import type { MembersParamList } from '../screens/members';
 import type { NewsParamList } from '../screens/news';
@@ -63,8 +66,11 @@ export type RootStackParamList = ShellParamList &
   EmployeeRecordsParamList &
   EquipmentParamList &
   EventsParamList &
+  ExportsParamList &
   FilesParamList &
   HrParamList &
+  ImportsParamList &
+  InvitationsParamList &
   MediaParamList &
   MembersParamList &
   NewsParamList &

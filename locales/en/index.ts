@@ -14,9 +14,12 @@ import customers from './customers.json';
 import departments from './departments.json';
 import equipment from './equipment.json';
 import events from './events.json';
+import exports from './exports.json';
 import family from './family.json';
 import files from './files.json';
 import hr from './hr.json';
+import imports from './imports.json';
+import invitations from './invitations.json';
 import markdown from './markdown.json';
 import media from './media.json';
 import members from './members.json';
@@ -55,9 +58,12 @@ export const en = {
   departments,
   equipment,
   events,
+  exports,
   family,
   files,
   hr,
+  imports,
+  invitations,
   markdown,
   media,
   members,

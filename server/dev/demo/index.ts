@@ -12,6 +12,7 @@ import { seedEmployees } from './employees.js';
 import { seedEquipment } from './equipment.js';
 import { seedEvents } from './events.js';
 import { seedFiles } from './files.js';
+import { seedInvitations } from './invitations.js';
 import { seedNotes } from './notes.js';
 import { seedOrgs } from './orgs.js';
 import { seedPayroll } from './payroll.js';
@@ -38,6 +39,7 @@ const SEEDERS = [
   seedEquipment,
   seedEvents,
   seedFiles,
+  seedInvitations,
   seedPayroll,
   seedRedPackets,
   seedWallet,

@@ -14,7 +14,10 @@ import { employeeRecordsModule } from './employeeRecords/index.js';
 import { employeesModule } from './employees/index.js';
 import { equipmentModule } from './equipment/index.js';
 import { eventsModule } from './events/index.js';
+import { exportsModule } from './exports/index.js';
 import { fileItemsModule } from './fileItems/index.js';
+import { importsModule } from './imports/index.js';
+import { invitationsModule } from './invitations/index.js';
 import { mediaModule } from './media/index.js';
 import { membersModule } from './members/index.js';
 import { notesModule } from './notes/index.js';
@@ -52,7 +55,10 @@ export const serverModules: ServerModule[] = [
   employeesModule,
   equipmentModule,
   eventsModule,
+  exportsModule,
   fileItemsModule,
+  importsModule,
+  invitationsModule,
   mediaModule,
   membersModule,
   notesModule,

@@ -26,13 +26,16 @@ export const addTagTypes = [
   "room-bookings",
   "busy-members",
   "fileItems",
+  "imports",
+  "salary-slips",
+  "wallet",
+  "invitations",
+  "own-invitations",
   "fileContents",
   "notes",
   "notifications",
   "notification-settings",
   "own-orgs",
-  "salary-slips",
-  "wallet",
   "recruitment",
   "red-packets",
   "search",
@@ -1424,6 +1427,89 @@ const injectedRtkApi = api
         }),
         providesTags: ["busy-members"],
       }),
+      exportRoster: build.query<ExportRosterApiResponse, ExportRosterApiArg>({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/exports/roster`,
+          params: {
+            language: queryArg.language,
+          },
+        }),
+        providesTags: [],
+      }),
+      exportDailyAttendance: build.query<
+        ExportDailyAttendanceApiResponse,
+        ExportDailyAttendanceApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/exports/daily-attendance`,
+          params: {
+            language: queryArg.language,
+            date: queryArg.date,
+            departmentId: queryArg.departmentId,
+          },
+        }),
+        providesTags: [],
+      }),
+      exportMonthlyAttendance: build.query<
+        ExportMonthlyAttendanceApiResponse,
+        ExportMonthlyAttendanceApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/exports/monthly-attendance`,
+          params: {
+            language: queryArg.language,
+            month: queryArg.month,
+            departmentId: queryArg.departmentId,
+          },
+        }),
+        providesTags: [],
+      }),
+      exportPayroll: build.query<ExportPayrollApiResponse, ExportPayrollApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/orgs/${queryArg.orgId}/exports/payroll`,
+            params: {
+              language: queryArg.language,
+              month: queryArg.month,
+            },
+          }),
+          providesTags: [],
+        },
+      ),
+      exportApprovalRequests: build.query<
+        ExportApprovalRequestsApiResponse,
+        ExportApprovalRequestsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/exports/approval-requests`,
+          params: {
+            language: queryArg.language,
+            month: queryArg.month,
+          },
+        }),
+        providesTags: [],
+      }),
+      exportCustomers: build.query<
+        ExportCustomersApiResponse,
+        ExportCustomersApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/exports/customers`,
+          params: {
+            language: queryArg.language,
+          },
+        }),
+        providesTags: [],
+      }),
+      exportLedger: build.query<ExportLedgerApiResponse, ExportLedgerApiArg>({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/exports/ledger`,
+          params: {
+            language: queryArg.language,
+          },
+        }),
+        providesTags: [],
+      }),
       listFileItems: build.query<ListFileItemsApiResponse, ListFileItemsApiArg>(
         {
           query: (queryArg) => ({
@@ -1541,6 +1627,109 @@ const injectedRtkApi = api
           method: "POST",
         }),
         invalidatesTags: ["fileItems"],
+      }),
+      getImportLayout: build.query<
+        GetImportLayoutApiResponse,
+        GetImportLayoutApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/imports/layout`,
+          params: {
+            kind: queryArg.kind,
+            fileId: queryArg.fileId,
+            encoding: queryArg.encoding,
+            sheetIndex: queryArg.sheetIndex,
+            headerRowNumber: queryArg.headerRowNumber,
+          },
+        }),
+        providesTags: ["imports"],
+      }),
+      previewImport: build.query<PreviewImportApiResponse, PreviewImportApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/orgs/${queryArg.orgId}/imports/preview`,
+            params: {
+              kind: queryArg.kind,
+              fileId: queryArg.fileId,
+              encoding: queryArg.encoding,
+              sheetIndex: queryArg.sheetIndex,
+              headerRowNumber: queryArg.headerRowNumber,
+              dateOrder: queryArg.dateOrder,
+              decimalSeparator: queryArg.decimalSeparator,
+              mapping: queryArg.mapping,
+              month: queryArg.month,
+              cursor: queryArg.cursor,
+              limit: queryArg.limit,
+              outcome: queryArg.outcome,
+            },
+          }),
+          providesTags: ["imports"],
+        },
+      ),
+      applyImport: build.mutation<ApplyImportApiResponse, ApplyImportApiArg>({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/imports`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["members", "salary-slips", "wallet", "customers"],
+      }),
+      listInvitations: build.query<
+        ListInvitationsApiResponse,
+        ListInvitationsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/invitations`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            searchText: queryArg.searchText,
+          },
+        }),
+        providesTags: ["invitations", "members"],
+      }),
+      withdrawInvitation: build.mutation<
+        WithdrawInvitationApiResponse,
+        WithdrawInvitationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/invitations/${queryArg.invitationId}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["invitations"],
+      }),
+      listOwnInvitations: build.query<
+        ListOwnInvitationsApiResponse,
+        ListOwnInvitationsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/invitations`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["own-invitations", "orgs", "me"],
+      }),
+      acceptInvitation: build.mutation<
+        AcceptInvitationApiResponse,
+        AcceptInvitationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/invitations/${queryArg.invitationId}/acceptance`,
+          method: "POST",
+        }),
+        invalidatesTags: ["own-invitations", "orgs"],
+      }),
+      declineInvitation: build.mutation<
+        DeclineInvitationApiResponse,
+        DeclineInvitationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/invitations/${queryArg.invitationId}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["own-invitations"],
       }),
       uploadFile: build.mutation<UploadFileApiResponse, UploadFileApiArg>({
         query: (queryArg) => ({
@@ -3695,6 +3884,56 @@ export type ListBusyMembersApiArg = {
   /** An event that the caller owns. */
   excludedEventId?: string;
 };
+export type ExportRosterApiResponse = /** status 200 Success */ Blob;
+export type ExportRosterApiArg = {
+  orgId: string;
+  /** Defaults to the caller’s. */
+  language?: Language;
+};
+export type ExportDailyAttendanceApiResponse = /** status 200 Success */ Blob;
+export type ExportDailyAttendanceApiArg = {
+  orgId: string;
+  /** Defaults to the caller’s. */
+  language?: Language;
+  date: string;
+  /** Includes its sub-departments. */
+  departmentId?: string;
+};
+export type ExportMonthlyAttendanceApiResponse = /** status 200 Success */ Blob;
+export type ExportMonthlyAttendanceApiArg = {
+  orgId: string;
+  /** Defaults to the caller’s. */
+  language?: Language;
+  month: string;
+  /** Includes its sub-departments. */
+  departmentId?: string;
+};
+export type ExportPayrollApiResponse = /** status 200 Success */ Blob;
+export type ExportPayrollApiArg = {
+  orgId: string;
+  /** Defaults to the caller’s. */
+  language?: Language;
+  month: string;
+};
+export type ExportApprovalRequestsApiResponse = /** status 200 Success */ Blob;
+export type ExportApprovalRequestsApiArg = {
+  orgId: string;
+  /** Defaults to the caller’s. */
+  language?: Language;
+  month?: string;
+};
+export type ExportCustomersApiResponse = /** status 200 Success */ Blob;
+export type ExportCustomersApiArg = {
+  orgId: string;
+  /** Defaults to the caller’s. */
+  language?: Language;
+};
+export type ExportLedgerApiResponse = /** status 200 Success */ Blob;
+export type ExportLedgerApiArg = {
+  orgId: string;
+  /** Defaults to the caller’s. */
+  language?: Language;
+};
 export type ListFileItemsApiResponse = /** status 200 Success */ {
   items: {
     id: string;
@@ -3809,6 +4048,93 @@ export type RestoreFileVersionApiArg = {
   orgId: string;
   fileItemId: string;
   version: number;
+};
+export type GetImportLayoutApiResponse = /** status 200 Success */ ImportLayout;
+export type GetImportLayoutApiArg = {
+  orgId: string;
+  kind: ImportKind;
+  /** An upload of this org: a CSV or .xlsx file. */
+  fileId: string;
+  /** Of a CSV file. Defaults to UTF-8. */
+  encoding?: ImportEncoding;
+  sheetIndex?: number;
+  /** Counted from 1. 0 means that the sheet has no header. */
+  headerRowNumber?: number;
+};
+export type PreviewImportApiResponse = /** status 200 Success */ ImportPreview;
+export type PreviewImportApiArg = {
+  orgId: string;
+  kind: ImportKind;
+  /** An upload of this org: a CSV or .xlsx file. */
+  fileId: string;
+  /** Of a CSV file. Defaults to UTF-8. */
+  encoding?: ImportEncoding;
+  sheetIndex?: number;
+  /** Counted from 1. 0 means that the sheet has no header. */
+  headerRowNumber?: number;
+  dateOrder?: "dayFirst" | "monthFirst" | "yearFirst";
+  decimalSeparator?: "point" | "comma";
+  /** One target per column. Defaults to the proposed mapping. */
+  mapping?: ImportColumnTarget[];
+  /** For salary slips without a month column. */
+  month?: string;
+  cursor?: string;
+  limit?: number;
+  outcome?: ImportOutcome;
+};
+export type ApplyImportApiResponse = /** status 200 Success */ ImportCounts;
+export type ApplyImportApiArg = {
+  orgId: string;
+  body: {
+    kind: ImportKind;
+    /** An upload of this org: a CSV or .xlsx file. */
+    fileId: string;
+    /** Of a CSV file. Defaults to UTF-8. */
+    encoding?: ImportEncoding;
+    sheetIndex?: number;
+    /** Counted from 1. 0 means that the sheet has no header. */
+    headerRowNumber?: number;
+    dateOrder?: "dayFirst" | "monthFirst" | "yearFirst";
+    decimalSeparator?: "point" | "comma";
+    /** One target per column. Defaults to the proposed mapping. */
+    mapping?: ImportColumnTarget[];
+    /** For salary slips without a month column. */
+    month?: string;
+    /** Refuses the import unless it does what that preview showed. */
+    expectedDigest?: string;
+  };
+};
+export type ListInvitationsApiResponse = /** status 200 Success */ {
+  items: Invitation[];
+  nextCursor: string | null;
+  totalCount: number;
+};
+export type ListInvitationsApiArg = {
+  orgId: string;
+  cursor?: string;
+  limit?: number;
+  searchText?: string;
+};
+export type WithdrawInvitationApiResponse = unknown;
+export type WithdrawInvitationApiArg = {
+  orgId: string;
+  invitationId: string;
+};
+export type ListOwnInvitationsApiResponse = /** status 200 Success */ {
+  items: OwnInvitation[];
+  nextCursor: string | null;
+};
+export type ListOwnInvitationsApiArg = {
+  cursor?: string;
+  limit?: number;
+};
+export type AcceptInvitationApiResponse = /** status 200 Success */ Org;
+export type AcceptInvitationApiArg = {
+  invitationId: string;
+};
+export type DeclineInvitationApiResponse = unknown;
+export type DeclineInvitationApiArg = {
+  invitationId: string;
 };
 export type UploadFileApiResponse = /** status 201 Success */ Attachment;
 export type UploadFileApiArg = {
@@ -5396,6 +5722,203 @@ export type FileVersionDetail = {
   createdAt: string;
   content: TextContent | null;
 };
+export type ImportColumnTarget =
+  | "name"
+  | "email"
+  | "phone"
+  | "department"
+  | "position"
+  | "hireDate"
+  | "employmentType"
+  | "status"
+  | "month"
+  | "gross"
+  | "deductions"
+  | "net"
+  | "memberId"
+  | "company"
+  | "tags"
+  | "owner"
+  | "customerId"
+  | "ignored";
+export type ImportColumn = {
+  letter: string;
+  header: string;
+  examples: string[];
+  target: ImportColumnTarget;
+};
+export type ImportField =
+  | "name"
+  | "email"
+  | "phone"
+  | "department"
+  | "position"
+  | "hireDate"
+  | "employmentType"
+  | "status"
+  | "month"
+  | "gross"
+  | "deductions"
+  | "net"
+  | "memberId"
+  | "company"
+  | "tags"
+  | "owner"
+  | "customerId";
+export type ImportLayout = {
+  format: "csv" | "xlsx";
+  sheetNames: string[];
+  sheetIndex: number;
+  headerRowNumber: number;
+  leadingRows: {
+    rowNumber: number;
+    text: string;
+  }[];
+  rowCount: number;
+  columns: ImportColumn[];
+  fields: ImportField[];
+  /** A mapping needs one field of each group. */
+  requiredFields: ImportField[][];
+};
+export type ImportKind = "roster" | "salarySlips" | "customers";
+export type ImportEncoding =
+  | "utf-8"
+  | "windows-1252"
+  | "gb18030"
+  | "big5"
+  | "shift_jis"
+  | "euc-kr"
+  | "windows-1250"
+  | "windows-1251"
+  | "macintosh"
+  | "utf-16le"
+  | "utf-16be";
+export type ImportOutcome = "added" | "updated" | "skipped" | "invalid";
+export type ImportChange = {
+  field: ImportField;
+  previousValue: string | number | null;
+  value: string | number;
+};
+export type ImportReasonCode =
+  | "unchanged"
+  | "not_data"
+  | "former_member"
+  | "marked_as_left"
+  | "slip_published"
+  | "required"
+  | "too_long"
+  | "extra_cells"
+  | "formula_error"
+  | "text_damaged"
+  | "duplicate"
+  | "email_invalid"
+  | "phone_invalid"
+  | "date_invalid"
+  | "month_invalid"
+  | "date_unformatted"
+  | "amount_invalid"
+  | "amount_too_precise"
+  | "amount_too_large"
+  | "employment_type_invalid"
+  | "status_invalid"
+  | "tags_invalid"
+  | "identifier_required"
+  | "identifier_conflict"
+  | "member_not_found"
+  | "member_ambiguous"
+  | "department_ambiguous"
+  | "department_too_deep"
+  | "deductions_exceed_gross"
+  | "net_mismatch"
+  | "slip_itemized"
+  | "customer_ambiguous"
+  | "customer_read_only"
+  | "phone_taken"
+  | "owner_excluded";
+export type ImportCell = {
+  rowNumber: number;
+  letter: string;
+  header: string;
+  text: string;
+};
+export type ImportRow = {
+  rowNumber: number;
+  outcome: ImportOutcome;
+  title: string;
+  /** The email address or phone number of the matched member. */
+  identifier?: string | null;
+  changes: ImportChange[];
+  reason?: {
+    code: ImportReasonCode;
+    field?: ImportField;
+    cell?: ImportCell;
+    otherRowNumber?: number;
+  };
+};
+export type ImportAnswers = {
+  dateOrder?: "dayFirst" | "monthFirst" | "yearFirst";
+  decimalSeparator?: "point" | "comma";
+};
+export type ImportQuestion = {
+  field: ImportField;
+  cell: ImportCell;
+  options: {
+    answer: ImportAnswers;
+    value: string | number;
+  }[];
+};
+export type ImportCounts = {
+  added: number;
+  updated: number;
+  skipped: number;
+  invalid: number;
+};
+export type ImportPreview = {
+  items: ImportRow[];
+  nextCursor: string | null;
+  /** While set, the preview is empty. Repeat the request with an answer. */
+  question: ImportQuestion | null;
+  counts: ImportCounts;
+  newDepartmentCount: number;
+  /** Identifies the additions and updates. */
+  digest: string;
+};
+export type Invitation = {
+  id: string;
+  orgId: string;
+  email: string | null;
+  phone: string | null;
+  departmentId: string | null;
+  departmentName: string | null;
+  position: string | null;
+  employmentType: EmploymentType;
+  name: string;
+  hireDate: string | null;
+  isOnProbation: boolean;
+};
+export type OwnInvitation = {
+  id: string;
+  departmentName: string | null;
+  position: string | null;
+  orgName: string;
+  orgType: OrgType;
+};
+export type Org = {
+  id: string;
+  name: string;
+  logoUrl: string | null;
+  type: OrgType;
+  /** Null unless the caller is an admin. */
+  inviteCode: string | null;
+  ownerId: string;
+  timeZone: string;
+  currencyCode: string;
+  regionCode: string;
+  createdAt: string;
+  role: Role;
+  /** In a muted conversation only mentions count. */
+  unreadCount: number;
+};
 export type Member = {
   id: string;
   displayName: string;
@@ -5471,22 +5994,6 @@ export type NotificationSettings = {
   quietStartTime: string;
   quietEndTime: string;
   showsMessageText: boolean;
-};
-export type Org = {
-  id: string;
-  name: string;
-  logoUrl: string | null;
-  type: OrgType;
-  /** Null unless the caller is an admin. */
-  inviteCode: string | null;
-  ownerId: string;
-  timeZone: string;
-  currencyCode: string;
-  regionCode: string;
-  createdAt: string;
-  role: Role;
-  /** In a muted conversation only mentions count. */
-  unreadCount: number;
 };
 export type NamedCode = {
   code: string;
@@ -5921,6 +6428,13 @@ export const {
   useRespondToFollowingEventsMutation,
   useExportFollowingEventsQuery,
   useListBusyMembersQuery,
+  useExportRosterQuery,
+  useExportDailyAttendanceQuery,
+  useExportMonthlyAttendanceQuery,
+  useExportPayrollQuery,
+  useExportApprovalRequestsQuery,
+  useExportCustomersQuery,
+  useExportLedgerQuery,
   useListFileItemsQuery,
   useCreateFileItemMutation,
   useGetFileItemQuery,
@@ -5932,6 +6446,14 @@ export const {
   useListFileVersionsQuery,
   useGetFileVersionQuery,
   useRestoreFileVersionMutation,
+  useGetImportLayoutQuery,
+  usePreviewImportQuery,
+  useApplyImportMutation,
+  useListInvitationsQuery,
+  useWithdrawInvitationMutation,
+  useListOwnInvitationsQuery,
+  useAcceptInvitationMutation,
+  useDeclineInvitationMutation,
   useUploadFileMutation,
   useDownloadFileQuery,
   useDownloadThumbnailQuery,

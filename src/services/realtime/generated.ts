@@ -36,6 +36,14 @@ export interface components {
         /** @enum {string} */
         RecurrenceFrequency: "daily" | "weekly" | "monthly";
         /** @enum {string} */
+        ImportKind: "roster" | "salarySlips" | "customers";
+        /** @enum {string} */
+        ImportEncoding: "utf-8" | "windows-1252" | "gb18030" | "big5" | "shift_jis" | "euc-kr" | "windows-1250" | "windows-1251" | "macintosh" | "utf-16le" | "utf-16be";
+        /** @enum {string} */
+        ImportColumnTarget: "name" | "email" | "phone" | "department" | "position" | "hireDate" | "employmentType" | "status" | "month" | "gross" | "deductions" | "net" | "memberId" | "company" | "tags" | "owner" | "customerId" | "ignored";
+        /** @enum {string} */
+        ImportOutcome: "added" | "updated" | "skipped" | "invalid";
+        /** @enum {string} */
         Role: "admin" | "editor" | "member";
         /** @enum {string} */
         NotificationCategory: "messages" | "tasks" | "approvals" | "news" | "circles" | "attendance" | "wallet" | "schedule" | "organization" | "community";
@@ -188,6 +196,12 @@ export interface components {
             resource: string;
             /** Format: uuid */
             id: string;
+        };
+        ImportProgress: {
+            /** Format: uuid */
+            fileId: string;
+            savedCount: number;
+            totalCount: number;
         };
         User: {
             /** Format: uuid */
@@ -989,6 +1003,129 @@ export interface components {
             createdAt: string;
             content: components["schemas"]["TextContent"] | null;
         };
+        ImportLayout: {
+            /** @enum {string} */
+            format: "csv" | "xlsx";
+            sheetNames: string[];
+            sheetIndex: number;
+            headerRowNumber: number;
+            leadingRows: {
+                rowNumber: number;
+                text: string;
+            }[];
+            rowCount: number;
+            columns: components["schemas"]["ImportColumn"][];
+            fields: components["schemas"]["ImportField"][];
+            /** @description A mapping needs one field of each group. */
+            requiredFields: components["schemas"]["ImportField"][][];
+        };
+        ImportColumn: {
+            letter: string;
+            header: string;
+            examples: string[];
+            target: components["schemas"]["ImportColumnTarget"];
+        };
+        /** @enum {string} */
+        ImportField: "name" | "email" | "phone" | "department" | "position" | "hireDate" | "employmentType" | "status" | "month" | "gross" | "deductions" | "net" | "memberId" | "company" | "tags" | "owner" | "customerId";
+        ImportPreview: {
+            items: components["schemas"]["ImportRow"][];
+            nextCursor: string | null;
+            /** @description While set, the preview is empty. Repeat the request with an answer. */
+            question: components["schemas"]["ImportQuestion"] | null;
+            counts: components["schemas"]["ImportCounts"];
+            newDepartmentCount: number;
+            /** @description Identifies the additions and updates. */
+            digest: string;
+        };
+        ImportRow: {
+            rowNumber: number;
+            outcome: components["schemas"]["ImportOutcome"];
+            title: string;
+            /** @description The email address or phone number of the matched member. */
+            identifier?: string | null;
+            changes: components["schemas"]["ImportChange"][];
+            reason?: {
+                code: components["schemas"]["ImportReasonCode"];
+                field?: components["schemas"]["ImportField"];
+                cell?: components["schemas"]["ImportCell"];
+                otherRowNumber?: number;
+            };
+        };
+        ImportChange: {
+            field: components["schemas"]["ImportField"];
+            previousValue: string | number | null;
+            value: string | number;
+        };
+        /** @enum {string} */
+        ImportReasonCode: "unchanged" | "not_data" | "former_member" | "marked_as_left" | "slip_published" | "required" | "too_long" | "extra_cells" | "formula_error" | "text_damaged" | "duplicate" | "email_invalid" | "phone_invalid" | "date_invalid" | "month_invalid" | "date_unformatted" | "amount_invalid" | "amount_too_precise" | "amount_too_large" | "employment_type_invalid" | "status_invalid" | "tags_invalid" | "identifier_required" | "identifier_conflict" | "member_not_found" | "member_ambiguous" | "department_ambiguous" | "department_too_deep" | "deductions_exceed_gross" | "net_mismatch" | "slip_itemized" | "customer_ambiguous" | "customer_read_only" | "phone_taken" | "owner_excluded";
+        ImportCell: {
+            rowNumber: number;
+            letter: string;
+            header: string;
+            text: string;
+        };
+        ImportQuestion: {
+            field: components["schemas"]["ImportField"];
+            cell: components["schemas"]["ImportCell"];
+            options: {
+                answer: components["schemas"]["ImportAnswers"];
+                value: string | number;
+            }[];
+        };
+        ImportAnswers: {
+            /** @enum {string} */
+            dateOrder?: "dayFirst" | "monthFirst" | "yearFirst";
+            /** @enum {string} */
+            decimalSeparator?: "point" | "comma";
+        };
+        ImportCounts: {
+            added: number;
+            updated: number;
+            skipped: number;
+            invalid: number;
+        };
+        Invitation: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            orgId: string;
+            email: string | null;
+            phone: string | null;
+            departmentId: string | null;
+            departmentName: string | null;
+            position: string | null;
+            employmentType: components["schemas"]["EmploymentType"];
+            name: string;
+            hireDate: string | null;
+            isOnProbation: boolean;
+        };
+        OwnInvitation: {
+            /** Format: uuid */
+            id: string;
+            departmentName: string | null;
+            position: string | null;
+            orgName: string;
+            orgType: components["schemas"]["OrgType"];
+        };
+        Org: {
+            /** Format: uuid */
+            id: string;
+            name: string;
+            logoUrl: string | null;
+            type: components["schemas"]["OrgType"];
+            /** @description Null unless the caller is an admin. */
+            inviteCode: string | null;
+            /** Format: uuid */
+            ownerId: string;
+            timeZone: string;
+            currencyCode: string;
+            regionCode: string;
+            /** Format: date-time */
+            createdAt: string;
+            role: components["schemas"]["Role"];
+            /** @description In a muted conversation only mentions count. */
+            unreadCount: number;
+        };
         Member: {
             /** Format: uuid */
             id: string;
@@ -1059,25 +1196,6 @@ export interface components {
             quietStartTime: string;
             quietEndTime: string;
             showsMessageText: boolean;
-        };
-        Org: {
-            /** Format: uuid */
-            id: string;
-            name: string;
-            logoUrl: string | null;
-            type: components["schemas"]["OrgType"];
-            /** @description Null unless the caller is an admin. */
-            inviteCode: string | null;
-            /** Format: uuid */
-            ownerId: string;
-            timeZone: string;
-            currencyCode: string;
-            regionCode: string;
-            /** Format: date-time */
-            createdAt: string;
-            role: components["schemas"]["Role"];
-            /** @description In a muted conversation only mentions count. */
-            unreadCount: number;
         };
         LocaleOptions: {
             timeZones: string[];
