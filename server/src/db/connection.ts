@@ -23,7 +23,8 @@ export function createPool(databaseUrl: string, logger: Logger, poolSize: number
     max: poolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     // JIT compilation costs more than it saves on short queries with many subqueries.
-    options: '-c timezone=UTC -c jit=off',
+    // The default random_page_cost, meant for spinning disks, makes small joins scan whole tables.
+    options: '-c timezone=UTC -c jit=off -c random_page_cost=1.1',
     types: createTypeParsers(),
   });
 
