@@ -23,7 +23,7 @@ create table tasks (
 );
 create index on tasks (org_id, created_at, id);
 create index on tasks (org_id, creator_id, coalesce(due_at, 'infinity'), id) where closed_at is null;
-create index on tasks (org_id, creator_id, closed_at, id) where closed_at is not null;
+create index on tasks (org_id, creator_id, closed_at, id);
 create index on tasks (due_at) where closed_at is null and not is_due_notified;
 
 create table task_assignees (

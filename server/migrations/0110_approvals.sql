@@ -50,6 +50,7 @@ create index on approval_requests (org_id, created_at, id);
 create index on approval_requests (org_id, requester_id, created_at, id);
 create index on approval_requests (org_id, current_approver_id, created_at, id)
   where current_approver_id is not null;
+create index on approval_requests using gin (approver_chain) with (fastupdate = off);
 create index on approval_requests (template_id);
 
 create table approval_actions (

@@ -52,7 +52,7 @@ export function selectReadableRequests({ db, orgId, userId, role }: MemberContex
 
   return isAdmin
     ? query
-    : query.where(sql<boolean>`(${isRequester} or ${userId} = any(approver_chain))`);
+    : query.where(sql<boolean>`(${isRequester} or approver_chain @> ${[userId]})`);
 }
 
 export async function getRequest(

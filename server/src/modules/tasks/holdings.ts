@@ -19,8 +19,9 @@ function selectHeldTasks(
   return db
     .selectFrom('tasks')
     .select('id')
-    .where((row) => row.and({ orgId, status: 'open' }))
-    .where((row) => row('creatorId', '=', userId).or('id', 'in', assignedIds));
+    .where('orgId', '=', orgId)
+    .where('closedAt', 'is', null)
+    .where(sql<boolean>`(creator_id = ${userId} or id = any(array${assignedIds}))`);
 }
 
 export async function listTaskHoldings(context: MemberContext, userId: string): Promise<Holding[]> {

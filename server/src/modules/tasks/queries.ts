@@ -38,9 +38,12 @@ function selectOrgTasks(context: MemberContext): SelectQueryBuilder<DB, 'tasks',
 }
 
 export function selectReadableTasks(context: MemberContext): SelectQueryBuilder<DB, 'tasks', Task> {
-  return selectOrgTasks(context).where(sql<boolean>`(
-    creator_id = ${context.userId}
-    or exists (select from task_assignees where task_id = tasks.id and user_id = ${context.userId})
+  const { orgId, userId } = context;
+  // With `or` in place of the union, the planner would test every task of the org.
+  return selectOrgTasks(context).where(sql<boolean>`tasks.id in (
+    select id from tasks where org_id = ${orgId} and creator_id = ${userId}
+    union all
+    select task_id from task_assignees where org_id = ${orgId} and user_id = ${userId}
   )`);
 }
 
