@@ -28,6 +28,29 @@ create index on customers using gin (search_text gin_trgm_ops);
 create index on customers using gin (phone_key gin_trgm_ops);
 create index on customers using gin (tags);
 
+-- Derived from customers.tags, so that listing an org's tags need not read every customer.
+create table customer_tags (
+  org_id uuid not null,
+  customer_id uuid not null,
+  tag text not null,
+  primary key (customer_id, tag),
+  foreign key (org_id, customer_id) references customers (org_id, id) on delete cascade
+);
+create index on customer_tags (org_id, tag);
+
+create function copy_customer_tags() returns trigger language plpgsql as $$
+begin
+  delete from customer_tags where customer_id = new.id;
+  insert into customer_tags select distinct new.org_id, new.id, unnest(new.tags);
+  return null;
+end
+$$;
+
+create trigger copy_inserted_tags after insert on customers
+  for each row when (new.tags <> '{}') execute function copy_customer_tags();
+create trigger copy_updated_tags after update on customers
+  for each row when (new.tags <> old.tags) execute function copy_customer_tags();
+
 create type customer_note_kind as enum ('call', 'visit', 'message', 'email', 'other');
 
 -- The contact log.

@@ -189,4 +189,20 @@ describe('listing', () => {
 
     expect(tags).toEqual(['Lead', 'Retail']);
   });
+
+  it('lists the changed tags after an update', async () => {
+    const { org, member, customer } = await createOrgWithCustomer(server);
+
+    await member.patch(customer.path, { tags: ['Lead'] });
+
+    expect(await listFieldValues(member, `${org.path}/customer-tags`, 'name')).toEqual(['Lead']);
+  });
+
+  it('omits the tags of a deleted customer', async () => {
+    const { org, member, customer } = await createOrgWithCustomer(server);
+
+    await member.delete(customer.path);
+
+    expect(await listFieldValues(member, `${org.path}/customer-tags`, 'name')).toEqual([]);
+  });
 });

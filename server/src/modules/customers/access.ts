@@ -68,8 +68,11 @@ async function getBookScope(context: MemberContext): Promise<CustomerBook['scope
 
 export async function getCustomerBook(context: MemberContext): Promise<CustomerBook> {
   const scope = await getBookScope(context);
-  const customerCount = scope === 'none' ? 0 : await countRows(selectVisibleCustomers(context));
-  return { scope, customerCount };
+  if (scope === 'none') return { scope, customerCount: 0 };
+
+  // Without the access condition, the count reads only an index.
+  const customers = scope === 'all' ? selectOrgCustomers(context) : selectVisibleCustomers(context);
+  return { scope, customerCount: await countRows(customers) };
 }
 
 export async function requireBookScope(

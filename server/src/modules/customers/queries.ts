@@ -95,9 +95,20 @@ export async function listCustomerTags(
   pageQuery: PageQuery,
 ): Promise<Page<CustomerTag>> {
   await requireBookScope(context, ['all', 'own']);
-  const tags = selectVisibleCustomers(context)
-    .select(sql<string>`unnest(tags)`.as('name'))
-    .distinct();
+  const firstTag = selectVisibleCustomers(context)
+    .innerJoin('customerTags', 'customerId', 'customers.id')
+    .select('tag')
+    .where('customerTags.orgId', '=', context.orgId)
+    .orderBy('tag')
+    .limit(1);
+  const nextTag = firstTag.where('tag', '>', sql<string>`found.name`);
+  // A loose index scan: one lookup per tag, where `distinct` would read a row per customer.
+  const tags = sql<CustomerTag>`(
+    with recursive found (name) as (
+      ${firstTag} union all select tag from found, lateral ${nextTag} as next_tag
+    )
+    select name from found
+  )`;
   const query = context.db.selectFrom(tags.as('tags')).select('name');
   return fetchPage(query, pageQuery, { keys: ['name'], direction: 'asc' });
 }
