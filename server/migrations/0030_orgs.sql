@@ -26,6 +26,7 @@ create table memberships (
   primary key (org_id, user_id)
 );
 create index on memberships (user_id);
+create index on memberships (org_id, search_name, user_id);
 create index on memberships (org_id, search_name, user_id) where status = 'active';
 
 alter table orgs add foreign key (id, owner_id) references memberships (org_id, user_id)

@@ -20,6 +20,7 @@ create table circle_likes (
   foreign key (org_id, post_id) references circle_posts (org_id, id) on delete cascade,
   foreign key (org_id, user_id) references memberships on delete cascade
 );
+create index on circle_likes (post_id, created_at, user_id);
 
 create table circle_comments (
   id uuid primary key default gen_random_uuid(),

@@ -5,6 +5,8 @@ import type { ServerContext } from '../context.js';
 const LEADING_CHARACTER_COUNT = 20;
 const TRAILING_CHARACTER_COUNT = 100;
 const ELLIPSIS = '…';
+/** Characters that fold to themselves, unless a combining mark follows. */
+const FOLDED_RUN_PATTERN = /[a-z0-9]+(?!\p{M})/gu;
 
 export const excerptSchema = z
   .array(z.object({ text: z.string(), isMatch: z.boolean() }))
@@ -30,7 +32,8 @@ function splitCharacters(text: string): string[] {
 
 /** PostgreSQL folds the characters, so that a highlight agrees with `matchesSearchText`. */
 async function loadFoldingTable({ db }: ServerContext, texts: string[]): Promise<FoldingTable> {
-  const characters = [...new Set(splitCharacters(texts.join(' ')))];
+  const unfoldedText = texts.join(' ').replace(FOLDED_RUN_PATTERN, '');
+  const characters = [...new Set(splitCharacters(unfoldedText))];
   const { rows } = await sql<{ original: string; folded: string }>`
     select original, normalize_search_text(original) as folded
     from unnest(${characters}::text[]) as original

@@ -114,19 +114,25 @@ export async function listParticipants(
   await getOwnConversation(context, conversationId);
 
   let query = selectActiveParticipants(context)
-    .innerJoin('users', 'users.id', 'participants.userId')
-    .select(['users.id', 'displayName', 'avatarUrl'])
-    .where('conversationId', '=', conversationId)
-    .where(matchesSearchText('memberships.searchName', listQuery.searchText));
+    .where('memberships.orgId', '=', context.orgId)
+    .where('conversationId', '=', conversationId);
+  if (listQuery.searchText)
+    query = query.where(matchesSearchText('searchName', listQuery.searchText));
   if (readMessage) {
     query = query
-      .where('users.id', '<>', readMessage.senderId)
+      .where('participants.userId', '<>', readMessage.senderId)
       .where('firstSequenceNumber', '<=', readMessage.sequenceNumber)
       .where('lastReadSequenceNumber', '>=', readMessage.sequenceNumber);
   }
 
+  const userQuery = query
+    .innerJoin('users', 'users.id', 'participants.userId')
+    .select(['users.id', 'displayName', 'avatarUrl']);
   const [page, totalCount] = await Promise.all([
-    fetchPage(query, listQuery, { keys: ['memberships.searchName', 'users.id'], direction: 'asc' }),
+    fetchPage(userQuery, listQuery, {
+      keys: ['searchName', 'memberships.userId'],
+      direction: 'asc',
+    }),
     countRows(query),
   ]);
   return { ...page, totalCount };

@@ -31,5 +31,6 @@ export function selectOrgUnreadCount(orgIdColumn: string, userId: string): RawBu
     select coalesce(sum(${badgeCount}), 0)
     from participants join conversations on conversations.id = participants.conversation_id
     where participants.user_id = ${userId} and participants.org_id = ${sql.ref(orgIdColumn)}
+      and participants.last_read_sequence_number < conversations.last_sequence_number
   )`;
 }
