@@ -15,7 +15,7 @@ export interface TemporaryDatabase {
   drop: () => Promise<void>;
 }
 
-function buildDatabaseUrl(databaseName: string): string {
+export function buildDatabaseUrl(databaseName: string): string {
   const url = new URL(DEV_DATABASE_URL);
   url.pathname = databaseName;
   return url.href;
@@ -30,7 +30,11 @@ async function runMaintenanceQuery(query: RawBuilder<unknown>): Promise<QueryRes
   }
 }
 
-async function createDatabase(name: string, templateName = 'template0'): Promise<void> {
+export async function dropDatabase(name: string): Promise<void> {
+  await runMaintenanceQuery(sql`drop database if exists ${sql.id(name)} with (force)`);
+}
+
+export async function createDatabase(name: string, templateName = 'template0'): Promise<void> {
   await runMaintenanceQuery(
     sql`create database ${sql.id(name)} template ${sql.id(templateName)} encoding 'UTF8'`,
   );
@@ -49,16 +53,13 @@ export async function prepareDevDatabase(): Promise<void> {
 export async function createTemporaryDatabase(templateName?: string): Promise<TemporaryDatabase> {
   const name = `teamhall_temporary_${randomBytes(6).toString('hex')}`;
   const url = buildDatabaseUrl(name);
-  async function dropDatabase(): Promise<void> {
-    await runMaintenanceQuery(sql`drop database ${sql.id(name)} with (force)`);
-  }
 
   await createDatabase(name, templateName);
   if (!templateName) {
     await migrateDatabase(url, logger).catch(async (error: unknown) => {
-      await dropDatabase();
+      await dropDatabase(name);
       throw error;
     });
   }
-  return { name, url, drop: dropDatabase };
+  return { name, url, drop: () => dropDatabase(name) };
 }

@@ -15,6 +15,7 @@ import { createSessionToken } from '../src/modules/auth/sessions.js';
 export interface ProductionServer {
   url: string;
   db: Kysely<DB>;
+  environment: NodeJS.ProcessEnv;
   getProcessId(): number;
   /** Sends SIGKILL and starts another process on the same port. */
   killAndRestart(): Promise<void>;
@@ -59,15 +60,15 @@ async function startProcess(env: NodeJS.ProcessEnv): Promise<ServerProcess> {
   };
 }
 
-/** Runs `operation` against the built server, on loopback, with a temporary database. */
-export async function runWithProductionServer<Result>(
+/** Runs `operation` against the built server, on loopback, with an existing database. */
+export async function runWithServerOnDatabase<Result>(
+  databaseUrl: string,
   operation: (server: ProductionServer) => Promise<Result>,
 ): Promise<Result> {
-  const database = await createTemporaryDatabase();
   const mediaDirectory = await mkdtemp(path.join(os.tmpdir(), 'teamhall-media-'));
-  const db = await connectDatabase(database.url, createLogger('silent'));
+  const db = await connectDatabase(databaseUrl, createLogger('silent'));
   const environment = {
-    DATABASE_URL: database.url,
+    DATABASE_URL: databaseUrl,
     PORT: '0',
     PUBLIC_URL: 'http://127.0.0.1',
     MEDIA_DIRECTORY: mediaDirectory,
@@ -82,6 +83,7 @@ export async function runWithProductionServer<Result>(
     return await operation({
       url: `http://127.0.0.1:${port}`,
       db,
+      environment,
       getProcessId: () => serverProcess.id,
       async killAndRestart() {
         await serverProcess.kill();
@@ -91,9 +93,16 @@ export async function runWithProductionServer<Result>(
   } finally {
     await serverProcess.kill();
     await db.destroy();
-    await database.drop();
     await rm(mediaDirectory, { recursive: true });
   }
+}
+
+/** Runs `operation` against the built server, on loopback, with a temporary database. */
+export async function runWithProductionServer<Result>(
+  operation: (server: ProductionServer) => Promise<Result>,
+): Promise<Result> {
+  const database = await createTemporaryDatabase();
+  return runWithServerOnDatabase(database.url, operation).finally(database.drop);
 }
 
 export async function createUser({ db }: ProductionServer, name: string): Promise<SignedInUser> {
