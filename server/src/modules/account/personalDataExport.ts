@@ -1,4 +1,5 @@
 import { Readable } from 'node:stream';
+import { setImmediate } from 'node:timers/promises';
 import { JsonStreamStringify } from 'json-stream-stringify';
 import type { MemberContext, UserContext } from '../../context.js';
 import { runInTransaction } from '../../db/transaction.js';
@@ -32,9 +33,17 @@ async function* readOrgSections(memberContexts: MemberContext[]): AsyncIterable<
   }
 }
 
+/** The serializer runs on microtasks, so a whole page of rows would block the event loop. */
+async function* yieldBetweenRows(rows: AsyncIterable<unknown>): AsyncIterable<unknown> {
+  for await (const row of rows) {
+    yield row;
+    await setImmediate();
+  }
+}
+
 function toStreams(sources: DataSources): Record<string, Readable> {
   const entries = Object.entries(sources).map(
-    ([name, rows]) => [name, Readable.from(rows)] as const,
+    ([name, rows]) => [name, Readable.from(yieldBetweenRows(rows))] as const,
   );
   return Object.fromEntries(entries);
 }
