@@ -5,12 +5,12 @@ import os from 'node:os';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 import type { Kysely } from 'kysely';
-import { createTemporaryDatabase } from './databases.js';
 import { systemClock } from '../src/clock.js';
 import { connectDatabase } from '../src/db/connection.js';
 import type { DB } from '../src/db/generated.js';
 import { createLogger } from '../src/logger.js';
 import { createSessionToken } from '../src/modules/auth/sessions.js';
+import { createTemporaryDatabase } from './databases.js';
 
 export interface ProductionServer {
   url: string;
