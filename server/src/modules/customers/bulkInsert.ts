@@ -9,13 +9,8 @@ import type { ContactImportResult, NewCustomer } from './schemas.js';
 /** Bounds a statement's parameter count, and the time for which parsing blocks the event loop. */
 const BATCH_SIZE = 1000;
 
-interface BulkInsertResult extends ContactImportResult {
-  /** The indexes of the duplicates within the input. */
-  skippedIndexes: number[];
-}
-
-/** Returns the indexes of the skipped customers. */
-async function insertBatch(context: MemberContext, customers: NewCustomer[]): Promise<number[]> {
+/** Returns the number of customers added. */
+async function insertBatch(context: MemberContext, customers: NewCustomer[]): Promise<number> {
   const rows = customers.map((customer) => ({
     id: customer.id ?? randomUUID(),
     orgId: context.orgId,
@@ -33,9 +28,7 @@ async function insertBatch(context: MemberContext, customers: NewCustomer[]): Pr
     .onConflict((conflict) => conflict.columns(['orgId', 'phoneKey']).doNothing())
     .returning('id')
     .execute();
-
-  const insertedIds = new Set(insertedRows.map(({ id }) => id));
-  return rows.flatMap(({ id }, index) => (insertedIds.has(id) ? [] : [index]));
+  return insertedRows.length;
 }
 
 /**
@@ -45,19 +38,16 @@ async function insertBatch(context: MemberContext, customers: NewCustomer[]): Pr
 export async function addCustomers(
   callerContext: MemberContext,
   customers: NewCustomer[],
-): Promise<BulkInsertResult> {
+): Promise<ContactImportResult> {
   const context = await lockCustomerBook(callerContext);
   const ownerIds = [...new Set(customers.map(({ ownerId }) => ownerId ?? context.userId))];
   await requireBookScope(context, ['all']);
   await requireEligibleOwners(context, ownerIds);
 
-  const skippedIndexes: number[] = [];
+  let addedCount = 0;
   for (let offset = 0; offset < customers.length; offset += BATCH_SIZE) {
-    const batchIndexes = await insertBatch(context, customers.slice(offset, offset + BATCH_SIZE));
-    skippedIndexes.push(...batchIndexes.map((index) => offset + index));
+    addedCount += await insertBatch(context, customers.slice(offset, offset + BATCH_SIZE));
   }
   await publishCustomerChange(context, context.orgId, ownerIds);
-
-  const skippedCount = skippedIndexes.length;
-  return { addedCount: customers.length - skippedCount, skippedCount, skippedIndexes };
+  return { addedCount, skippedCount: customers.length - addedCount };
 }
