@@ -98,11 +98,9 @@ export type UpcomingShift = z.infer<typeof upcomingShiftSchema>;
 
 export const checkInStatusSchema = z
   .object({
-    shifts: z
-      .array(upcomingShiftSchema)
-      .meta({
-        description: 'The current shift, then later ones for offline use. Empty without a rule.',
-      }),
+    shifts: z.array(upcomingShiftSchema).meta({
+      description: 'The current shift, then later ones for offline use. Empty without a rule.',
+    }),
     checkIns: z.array(checkInSchema).meta({ description: 'Those of the current shift.' }),
   })
   .meta({ id: 'CheckInStatus' });

@@ -20,11 +20,9 @@ export type EventScope = 'single' | 'following';
 const responseSchema = z.enum(['pending', 'accepted', 'declined']).meta({ id: 'EventResponse' });
 const frequencySchema = z.enum(['daily', 'weekly', 'monthly']).meta({ id: 'RecurrenceFrequency' });
 
-const allDaySchema = z
-  .object({ startDate: z.iso.date(), endDate: z.iso.date() })
-  .meta({
-    description: 'Inclusive dates, the same in every zone. They set `startAt` and `endAt`.',
-  });
+const allDaySchema = z.object({ startDate: z.iso.date(), endDate: z.iso.date() }).meta({
+  description: 'Inclusive dates, the same in every zone. They set `startAt` and `endAt`.',
+});
 
 const recurrenceSchema = z.object({
   seriesId: idSchema.meta({
