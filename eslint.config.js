@@ -9,6 +9,7 @@ module.exports = defineConfig(
     ignores: ['server', '**/dist', '**/.expo', '**/generated.ts', 'android', 'ios', 'test-results'],
   },
   expoConfig,
+  { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {
     settings: {
       'import/resolver': { typescript: true },
