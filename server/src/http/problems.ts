@@ -6,6 +6,7 @@ import { HttpError, type Problem } from './errors.js';
 
 const UNIQUE_VIOLATION = '23505';
 const FOREIGN_KEY_VIOLATION = '23503';
+const CHECK_VIOLATION = '23514';
 const DATA_EXCEPTION_CLASS = '22';
 
 /** The shape of the errors that Express and its body parsers raise for a bad request. */
@@ -20,7 +21,7 @@ function convertDatabaseError({ code, message }: pg.DatabaseError): Problem | un
   if (code === FOREIGN_KEY_VIOLATION) {
     return { status: 409, code: 'reference_conflict', detail: message };
   }
-  if (code?.startsWith(DATA_EXCEPTION_CLASS)) {
+  if (code === CHECK_VIOLATION || code?.startsWith(DATA_EXCEPTION_CLASS)) {
     return { status: 400, code: 'validation_failed', detail: message };
   }
   return undefined;

@@ -115,3 +115,12 @@ describe('listHeadIdsAboveMember', () => {
     expect(await listHeadIds(otherMember)).toEqual([]);
   });
 });
+
+it("returns 400 for a new department whose id is its parent's", async () => {
+  const { org, admin } = await createOrgWithMembers(server);
+  const { id } = await postRecord({ org, admin }, 'departments', { name: 'Design' });
+
+  const response = await admin.post(`${org.path}/departments`, { id, parentId: id, name: 'Brand' });
+
+  expect(response.status).toBe(400);
+});
