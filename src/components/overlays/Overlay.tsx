@@ -1,5 +1,5 @@
 import { Portal } from '@gorhom/portal';
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useId, useState, type ReactElement, type ReactNode } from 'react';
 import { BackHandler, Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
@@ -27,6 +27,8 @@ export function Overlay({
 }: OverlayProps & { children: (progress: SharedValue<number>) => ReactNode }): ReactElement | null {
   const { t } = useTranslation();
   const { scrim } = useThemeColors();
+  // The portal host adds no keys, so removing an earlier overlay would remount this one.
+  const portalKey = useId();
   const progress = useSharedValue(0);
   const scrimStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
   const [isMounted, setIsMounted] = useState(false);
@@ -54,6 +56,7 @@ export function Overlay({
   return (
     <Portal>
       <View
+        key={portalKey}
         role="dialog"
         aria-modal={isVisible}
         aria-hidden={!isVisible}
