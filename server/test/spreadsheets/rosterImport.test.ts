@@ -282,7 +282,7 @@ describe('pipeline', () => {
       'Constraint violation,last@example.org',
     ]);
 
-    await upload.postImport().expect(500);
+    await upload.postImport().expect(400, /violates check constraint/);
 
     expect(await listRecords(fixture, 'invitations')).toEqual([]);
   });
