@@ -6,6 +6,7 @@ const SCREENSHOT_VARIANTS = {
   light: {},
   dark: { colorScheme: 'dark' },
   'zh-320': { locale: 'zh-CN', viewport: { width: 320, height: 690 } },
+  'text-200': { previewSettings: { fontScale: '2' } },
 };
 
 function findChromium() {

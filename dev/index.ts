@@ -11,6 +11,7 @@ import { createBrowserContactReader } from './preview/contactReader';
 import { browserCredentialStore } from './preview/credentialStore';
 import { BrowserDatePicker } from './preview/DatePicker';
 import { browserFileStore } from './preview/fileStore';
+import { simulateFontScale } from './preview/fontScale';
 import { browserLocationProvider } from './preview/locationProvider';
 import { browserMediaPicker } from './preview/mediaPicker';
 import { browserNetworkMonitor } from './preview/networkMonitor';
@@ -45,6 +46,9 @@ const device: DeviceServices = {
   SafeAreaProvider: PhoneFrame,
 };
 const defaultServerUrl = getPreviewSetting('server') ?? 'http://localhost:4000';
+
+const fontScale = getPreviewSetting('fontScale');
+if (fontScale) simulateFontScale(Number(fontScale));
 
 // The screenshot run reads and sets the current screen through this.
 Object.assign(window, { navigationRef });

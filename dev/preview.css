@@ -8,6 +8,12 @@ textarea {
   field-sizing: content;
 }
 
+/* Set by preview/fontScale.ts. */
+[data-scaled-text] {
+  font-size: var(--font-size) !important;
+  line-height: var(--line-height) !important;
+}
+
 * {
   scrollbar-width: none;
 }

@@ -17,7 +17,12 @@ export function PhoneFrame({ children }: { children: ReactNode }): ReactElement 
     <SafeAreaFrameContext value={{ x: 0, y: 0, width, height }}>
       <SafeAreaInsetsContext value={INSETS}>{children}</SafeAreaInsetsContext>
       <Row aria-hidden gap="xs" style={styles.statusBar}>
-        <Typography weight="semibold" color="onPrimary" style={styles.time}>
+        <Typography
+          allowFontScaling={false}
+          weight="semibold"
+          color="onPrimary"
+          style={styles.time}
+        >
           9:41
         </Typography>
         <Icon name="cellular" size={16} color="onPrimary" />

@@ -6,7 +6,10 @@ import { SERVER_URL } from './addresses';
  * one is given. `settings` configures the fakes. An uncaught error in the page fails the test.
  */
 export const test = baseTest.extend({
-  async launchApp({ browser }, provideFixture) {
+  /** Settings that a Playwright project applies to every launch. */
+  previewSettings: [{}, { option: true }],
+
+  async launchApp({ browser, previewSettings }, provideFixture) {
     const contexts = [];
     const pageErrors = [];
 
@@ -25,7 +28,7 @@ export const test = baseTest.extend({
 
       const page = await context.newPage();
       page.on('pageerror', (error) => pageErrors.push(error.stack));
-      await page.goto(`/?${new URLSearchParams(settings)}`);
+      await page.goto(`/?${new URLSearchParams({ ...previewSettings, ...settings })}`);
       return page;
     });
 

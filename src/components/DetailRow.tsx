@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { SPACING } from '@/src/constants/theme';
 import { Row } from './Layout';
 import { Typography } from './Typography';
 
-/** A label and its value, inside a `Card`. */
+/** A label and its value, inside a `Card`. A value that does not fit beside the label goes below it. */
 export function DetailRow({ label, value }: { label: string; value: string }): ReactElement {
   return (
-    <Row gap="lg" style={styles.row}>
-      <Typography variant="secondary" color="secondaryText" style={styles.label}>
+    <Row canWrap style={styles.row}>
+      <Typography variant="secondary" color="secondaryText">
         {label}
       </Typography>
       <Typography selectable variant="secondary" weight="medium" style={styles.value}>
@@ -18,7 +19,6 @@ export function DetailRow({ label, value }: { label: string; value: string }): R
 }
 
 const styles = StyleSheet.create({
-  row: { alignItems: 'flex-start', justifyContent: 'space-between' },
-  label: { maxWidth: '50%' },
+  row: { justifyContent: 'space-between', columnGap: SPACING.lg, rowGap: 2 },
   value: { flexShrink: 1 },
 });

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { SPACING } from '@/src/constants/theme';
+import { useHasLargeText } from '@/src/hooks/useHasLargeText';
 
 interface LayoutProps extends ViewProps {
   gap?: keyof typeof SPACING;
@@ -23,8 +24,15 @@ export function Row({
   return <Column {...props} gap={gap} style={[styles.row, canWrap && styles.wrapping, style]} />;
 }
 
+/** A `Row` that becomes a `Column` when the text is large. */
+export function StackingRow({ style, ...props }: LayoutProps): ReactElement {
+  const hasLargeText = useHasLargeText();
+  return <Row {...props} style={[style, hasLargeText && styles.stacked]} />;
+}
+
 const styles = StyleSheet.create({
   flexible: { flex: 1 },
   row: { flexDirection: 'row', alignItems: 'center' },
   wrapping: { flexWrap: 'wrap' },
+  stacked: { flexDirection: 'column', alignItems: 'stretch' },
 });

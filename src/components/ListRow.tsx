@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { SPACING } from '@/src/constants/theme';
+import { useHasLargeText } from '@/src/hooks/useHasLargeText';
 import { createThemedStyles } from '@/src/hooks/useTheme';
 import { Icon, type IconName } from './Icon';
 import { Column } from './Layout';
@@ -59,6 +60,9 @@ export interface ListRowProps extends RowFrameProps {
   subtitleLineCount?: number;
   /** Secondary text at the end of the row. */
   value?: string;
+  /** A `Tag` or other text-sized content. Like `value`, it moves below the title when text is large. */
+  tag?: ReactNode;
+  /** Content of a fixed size, such as a selection mark, which always stays at the end. */
   trailing?: ReactNode;
   hasChevron?: boolean;
 }
@@ -70,6 +74,7 @@ export function ListRow({
   subtitle,
   subtitleLineCount = 1,
   value,
+  tag,
   trailing,
   hasChevron,
   leading,
@@ -79,32 +84,42 @@ export function ListRow({
   const plainIcon = icon && (
     <Icon name={icon} size={22} color={isDestructive ? 'danger' : 'link'} />
   );
+  const hasLargeText = useHasLargeText();
+  const lineCountFactor = hasLargeText ? 2 : 1;
+  const valueText = Boolean(value) && (
+    <Typography
+      variant="secondary"
+      color="secondaryText"
+      numberOfLines={lineCountFactor}
+      style={!hasLargeText && styles.value}
+    >
+      {value}
+    </Typography>
+  );
   return (
     <RowFrame {...frameProps} leading={leading ?? plainIcon}>
       <Column isFlexible>
         <Typography
           weight={subtitle ? 'semibold' : 'medium'}
           color={isDestructive ? 'danger' : 'text'}
-          numberOfLines={subtitle ? 1 : 2}
+          numberOfLines={(subtitle ? 1 : 2) * lineCountFactor}
         >
           {title}
         </Typography>
         {Boolean(subtitle) && (
-          <Typography variant="secondary" color="secondaryText" numberOfLines={subtitleLineCount}>
+          <Typography
+            variant="secondary"
+            color="secondaryText"
+            numberOfLines={subtitleLineCount * lineCountFactor}
+          >
             {subtitle}
           </Typography>
         )}
+        {hasLargeText && valueText}
+        {hasLargeText && tag && <View style={styles.stackedTag}>{tag}</View>}
       </Column>
-      {Boolean(value) && (
-        <Typography
-          variant="secondary"
-          color="secondaryText"
-          numberOfLines={1}
-          style={styles.value}
-        >
-          {value}
-        </Typography>
-      )}
+      {!hasLargeText && valueText}
+      {!hasLargeText && tag}
       {trailing}
       {hasChevron && <Icon name="chevron-forward" size={18} />}
     </RowFrame>
@@ -125,4 +140,5 @@ const useStyles = createThemedStyles((colors) => ({
   contentBeforeAction: { paddingEnd: SPACING.xs },
   action: { paddingEnd: SPACING.md },
   value: { maxWidth: '50%' },
+  stackedTag: { alignItems: 'flex-start', paddingTop: SPACING.xs },
 }));

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { RADII, SPACING, TILE_COLORS, type TileColor } from '@/src/constants/theme';
+import { useHasLargeText } from '@/src/hooks/useHasLargeText';
 import { createThemedStyles } from '@/src/hooks/useTheme';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Layout';
@@ -27,10 +28,11 @@ export function ManagementTile({
   onPress,
 }: ManagementTileProps): ReactElement {
   const styles = useStyles();
+  const flexBasis = useHasLargeText() ? '100%' : '40%';
   return (
     <Touchable
       onPress={() => onPress()}
-      style={[styles.tile, { backgroundColor: TILE_COLORS[color] }]}
+      style={[styles.tile, { flexBasis, backgroundColor: TILE_COLORS[color] }]}
     >
       <View style={styles.circle} />
       <Row style={styles.icons}>
@@ -50,7 +52,6 @@ export function ManagementTile({
 const useStyles = createThemedStyles((colors) => ({
   tile: {
     flexGrow: 1,
-    flexBasis: '40%',
     padding: 14,
     borderRadius: RADII.tile,
     overflow: 'hidden',

@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { SPACING, type TileColor } from '@/src/constants/theme';
+import { useHasLargeText } from '@/src/hooks/useHasLargeText';
 import { Card } from './Card';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
-
-const LARGE_FONT_SCALE = 1.3;
 
 export interface ShortcutItem {
   label: string;
@@ -17,7 +16,7 @@ export interface ShortcutItem {
 }
 
 export function ShortcutGrid({ items }: { items: ShortcutItem[] }): ReactElement | null {
-  const width = useWindowDimensions().fontScale > LARGE_FONT_SCALE ? '50%' : '25%';
+  const width = useHasLargeText() ? '50%' : '25%';
   if (items.length === 0) return null;
 
   return (

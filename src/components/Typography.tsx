@@ -1,6 +1,11 @@
 import type { ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
-import { FONT_FAMILIES, TEXT_STYLES, type ColorName } from '@/src/constants/theme';
+import {
+  FONT_FAMILIES,
+  MAX_BAR_FONT_SCALE,
+  TEXT_STYLES,
+  type ColorName,
+} from '@/src/constants/theme';
 import { useThemeColors } from '@/src/hooks/useTheme';
 
 export interface TypographyProps extends TextProps {
@@ -24,6 +29,7 @@ export function Typography({
   const colors = useThemeColors();
   return (
     <Text
+      maxFontSizeMultiplier={variant === 'display' ? MAX_BAR_FONT_SCALE : undefined}
       {...textProps}
       style={[
         TEXT_STYLES[variant],

@@ -1,0 +1,17 @@
+import { useState } from 'react';
+import { useDebouncedValue } from './useDebouncedValue';
+
+interface SearchTextState {
+  /** The trimmed text once typing pauses, or `undefined` when it is empty. */
+  searchText: string | undefined;
+  /** Spread onto `SearchField`. */
+  searchFieldProps: { value: string; onChange: (value: string) => void };
+}
+
+export function useSearchText(initialText = ''): SearchTextState {
+  const [typedText, setTypedText] = useState(initialText);
+  return {
+    searchText: useDebouncedValue(typedText.trim()) || undefined,
+    searchFieldProps: { value: typedText, onChange: setTypedText },
+  };
+}
