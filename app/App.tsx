@@ -9,6 +9,7 @@ import { CrashBoundary } from '@/src/components/CrashBoundary';
 import { FONT_FAMILIES } from '@/src/constants/theme';
 import { createSessionManager, type SessionRuntime } from '@/src/features/session/sessionManager';
 import { SessionManagerContext } from '@/src/features/session/useSessionManager';
+import { LargeTextProvider } from '@/src/hooks/useHasLargeText';
 import type { DeviceServices } from '@/src/services/device/types';
 import { AppFeaturesContext } from './appFeature';
 import { CrashScreen } from './components/CrashScreen';
@@ -60,7 +61,9 @@ function SessionHost({ device, defaultServerUrl }: AppProps): ReactElement | nul
   if (!isReady) return null;
   return (
     <SessionManagerContext value={sessionManager}>
-      <SessionRoot key={runtime.services.scope} runtime={runtime} />
+      <LargeTextProvider>
+        <SessionRoot key={runtime.services.scope} runtime={runtime} />
+      </LargeTextProvider>
     </SessionManagerContext>
   );
 }

@@ -4,7 +4,7 @@ import { string, type StringSchema } from 'yup';
 import type { FieldProps } from '@/src/components/form/FieldFrame';
 import { TextField } from '@/src/components/form/TextField';
 import { Typography } from '@/src/components/Typography';
-import { SPACING, TEXT_STYLES } from '@/src/constants/theme';
+import { MAX_BAR_FONT_SCALE, SPACING, TEXT_STYLES } from '@/src/constants/theme';
 import { useCurrentOrg } from '@/src/features/orgs/currentOrg';
 import { useTranslation } from '@/src/i18n';
 import {
@@ -77,6 +77,7 @@ export function AmountField({ isLarge, ...props }: AmountFieldProps): ReactEleme
       {...props}
       inputMode={getFractionDigitCount(currencyCode) > 0 ? 'decimal' : 'numeric'}
       placeholder={formatCents(0)}
+      maxFontSizeMultiplier={isLarge ? MAX_BAR_FONT_SCALE : undefined}
       style={[styles.input, isLarge && styles.largeInput]}
       trailing={
         <Typography

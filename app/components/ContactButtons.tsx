@@ -40,7 +40,7 @@ export function ContactButtons({ phone, email }: ContactButtonsProps): ReactNode
   if (!digits && !email) return null;
 
   return (
-    <Row>
+    <Row canWrap>
       {digits ? <LinkButton icon="call" label={t('common.call')} url={`tel:${digits}`} /> : null}
       {digits ? <LinkButton icon="chatbox" label={t('common.text')} url={`sms:${digits}`} /> : null}
       {email ? (

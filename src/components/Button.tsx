@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { RADII, SIZES, SPACING, type ColorName } from '@/src/constants/theme';
+import { useHasLargeText } from '@/src/hooks/useHasLargeText';
 import { useThemeColors } from '@/src/hooks/useTheme';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
@@ -25,7 +26,7 @@ export interface ButtonProps {
   isCompact?: boolean;
   isLoading?: boolean;
   isDisabled?: boolean;
-  /** Shares the width of a `Row` with its siblings. */
+  /** Shares the width of a `Row` with its siblings. With large text, `canWrap` lets them wrap. */
   isFlexible?: boolean;
 }
 
@@ -41,6 +42,7 @@ export function Button({
 }: ButtonProps): ReactElement {
   const colors = useThemeColors();
   const { background, foreground } = VARIANTS[variant];
+  const hasLargeText = useHasLargeText();
 
   return (
     <Touchable
@@ -53,12 +55,12 @@ export function Button({
         styles.button,
         background && { backgroundColor: colors[background] },
         isCompact && styles.compact,
-        isFlexible && styles.flexible,
+        isFlexible && [styles.flexible, { flexBasis: hasLargeText ? 'auto' : 0 }],
         isDisabled && styles.disabled,
       ]}
     >
       {isLoading && <ActivityIndicator color={colors[foreground]} />}
-      {icon && !isLoading && <Icon name={icon} size={18} color={foreground} />}
+      {icon && !isLoading && !hasLargeText && <Icon name={icon} size={18} color={foreground} />}
       <Typography
         variant={isCompact ? 'secondary' : 'body'}
         weight="semibold"
@@ -74,6 +76,7 @@ export function Button({
 
 const styles = StyleSheet.create({
   button: {
+    maxWidth: '100%',
     minHeight: SIZES.control,
     flexDirection: 'row',
     alignItems: 'center',
@@ -84,7 +87,7 @@ const styles = StyleSheet.create({
     borderRadius: RADII.control,
   },
   compact: { minHeight: 36, paddingHorizontal: SPACING.md },
-  flexible: { flex: 1, paddingHorizontal: SPACING.sm },
+  flexible: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACING.sm },
   disabled: { opacity: 0.5 },
   label: { flexShrink: 1 },
 });

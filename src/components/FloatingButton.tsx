@@ -4,16 +4,17 @@ import { useBottomInset } from '@/src/hooks/useBottomInset';
 import type { ListQuery } from '@/src/hooks/usePagedQuery';
 import { createThemedStyles } from '@/src/hooks/useTheme';
 import { Icon } from './Icon';
-import { isAccessError } from './states/ErrorState';
+import { useIsContentUnavailable } from './screen/contentAccess';
 import { Touchable } from './Touchable';
 
 interface FloatingButtonProps {
   label: string;
   onPress: () => void;
-  /** Hides the button while this list is denied, or shows an empty state with its own button. */
+  /** Hides the button while this list shows an empty state with its own button. */
   listQuery?: ListQuery<unknown>;
 }
 
+/** Hidden while its screen shows the denied or deleted state. */
 export function FloatingButton({
   label,
   onPress,
@@ -21,7 +22,8 @@ export function FloatingButton({
 }: FloatingButtonProps): ReactElement | null {
   const styles = useStyles();
   const bottom = useBottomInset() + SPACING.lg;
-  if (listQuery?.data?.length === 0 || isAccessError(listQuery?.error)) return null;
+  const isContentUnavailable = useIsContentUnavailable();
+  if (isContentUnavailable || listQuery?.data?.length === 0) return null;
   return (
     <Touchable aria-label={label} onPress={() => onPress()} style={[styles.button, { bottom }]}>
       <Icon name="add" size={30} color="onPrimary" />

@@ -1,9 +1,13 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactElement } from 'react';
-import type { ColorName } from '@/src/constants/theme';
+import { MAX_BAR_FONT_SCALE, type ColorName } from '@/src/constants/theme';
+import { useHasLargeText } from '@/src/hooks/useHasLargeText';
 import { useThemeColors } from '@/src/hooks/useTheme';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
+
+/** An icon up to this size stands beside text and grows with it. */
+const MAX_INLINE_SIZE = 22;
 
 interface IconProps {
   name: IconName;
@@ -12,5 +16,6 @@ interface IconProps {
 }
 
 export function Icon({ name, size = 20, color = 'secondaryText' }: IconProps): ReactElement {
-  return <Ionicons aria-hidden name={name} size={size} color={useThemeColors()[color]} />;
+  const scale = useHasLargeText() && size <= MAX_INLINE_SIZE ? MAX_BAR_FONT_SCALE : 1;
+  return <Ionicons aria-hidden name={name} size={size * scale} color={useThemeColors()[color]} />;
 }

@@ -72,7 +72,7 @@ export function ListRow({
   icon,
   isDestructive,
   subtitle,
-  subtitleLineCount = 1,
+  subtitleLineCount,
   value,
   tag,
   trailing,
@@ -85,12 +85,12 @@ export function ListRow({
     <Icon name={icon} size={22} color={isDestructive ? 'danger' : 'link'} />
   );
   const hasLargeText = useHasLargeText();
-  const lineCountFactor = hasLargeText ? 2 : 1;
+  const minLineCount = hasLargeText ? 2 : 1;
   const valueText = Boolean(value) && (
     <Typography
       variant="secondary"
       color="secondaryText"
-      numberOfLines={lineCountFactor}
+      numberOfLines={1}
       style={!hasLargeText && styles.value}
     >
       {value}
@@ -102,7 +102,7 @@ export function ListRow({
         <Typography
           weight={subtitle ? 'semibold' : 'medium'}
           color={isDestructive ? 'danger' : 'text'}
-          numberOfLines={(subtitle ? 1 : 2) * lineCountFactor}
+          numberOfLines={subtitle ? minLineCount : 2}
         >
           {title}
         </Typography>
@@ -110,7 +110,7 @@ export function ListRow({
           <Typography
             variant="secondary"
             color="secondaryText"
-            numberOfLines={subtitleLineCount * lineCountFactor}
+            numberOfLines={subtitleLineCount ?? minLineCount}
           >
             {subtitle}
           </Typography>
@@ -140,5 +140,5 @@ const useStyles = createThemedStyles((colors) => ({
   contentBeforeAction: { paddingEnd: SPACING.xs },
   action: { paddingEnd: SPACING.md },
   value: { maxWidth: '50%' },
-  stackedTag: { alignItems: 'flex-start', paddingTop: SPACING.xs },
+  stackedTag: { alignItems: 'flex-start', gap: SPACING.xs, paddingTop: SPACING.xs },
 }));

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { RADII, SPACING } from '@/src/constants/theme';
+import { useHasLargeText } from '@/src/hooks/useHasLargeText';
 import { createThemedStyles } from '@/src/hooks/useTheme';
 import { Avatar, type AvatarPerson } from './Avatar';
 import { Column, Row } from './Layout';
@@ -23,6 +24,7 @@ export function TimelineItem({
   isLast,
 }: TimelineItemProps): ReactElement {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   return (
     <View style={styles.item}>
       <View style={styles.rail}>
@@ -39,8 +41,9 @@ export function TimelineItem({
               {caption}
             </Typography>
           </Column>
-          {trailing}
+          {!hasLargeText && trailing}
         </Row>
+        {hasLargeText && trailing && <Row canWrap>{trailing}</Row>}
         {Boolean(text) && (
           <View style={styles.bubble}>
             <Typography selectable variant="secondary">

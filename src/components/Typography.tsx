@@ -6,7 +6,14 @@ import {
   TEXT_STYLES,
   type ColorName,
 } from '@/src/constants/theme';
+import { useHasLargeText } from '@/src/hooks/useHasLargeText';
 import { useThemeColors } from '@/src/hooks/useTheme';
+
+/** Headings grow less than body text, as the systems' own do, so that a long word fits a line. */
+const MAX_FONT_SCALES: Partial<Record<keyof typeof TEXT_STYLES, number>> = {
+  display: MAX_BAR_FONT_SCALE,
+  title: 1.7,
+};
 
 export interface TypographyProps extends TextProps {
   variant?: keyof typeof TEXT_STYLES;
@@ -17,20 +24,25 @@ export interface TypographyProps extends TextProps {
   isTabular?: boolean;
 }
 
+/** With large text `numberOfLines` doubles, unless `maxFontSizeMultiplier` limits the size. */
 export function Typography({
   variant = 'body',
   weight,
   color = 'text',
   isCentered,
   isTabular,
+  numberOfLines,
+  maxFontSizeMultiplier = MAX_FONT_SCALES[variant],
   style,
   ...textProps
 }: TypographyProps): ReactElement {
   const colors = useThemeColors();
+  const isLarge = useHasLargeText() && (maxFontSizeMultiplier ?? Infinity) > MAX_BAR_FONT_SCALE;
   return (
     <Text
-      maxFontSizeMultiplier={variant === 'display' ? MAX_BAR_FONT_SCALE : undefined}
       {...textProps}
+      numberOfLines={numberOfLines && isLarge ? numberOfLines * 2 : numberOfLines}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       style={[
         TEXT_STYLES[variant],
         { color: colors[color] },

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, Text, View } from 'react-native';
+import { ScrollView, StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 import { hasParents, type ASTNode, type RenderRules } from 'react-native-markdown-display';
 import { Column } from '@/src/components/Layout';
 import { Touchable } from '@/src/components/Touchable';
@@ -33,11 +33,12 @@ function renderListItem(node: ASTNode, children: ReactNode[], [list]: ASTNode[])
   );
 }
 
-function renderTable(node: ASTNode, children: ReactNode[]): ReactElement {
+function MarkdownTable({ node, children }: { node: ASTNode; children: ReactNode }): ReactElement {
   const headerRow = node.children[0]?.children[0];
-  const width = (headerRow?.children.length ?? 1) * MIN_COLUMN_WIDTH;
+  const columnWidth = MIN_COLUMN_WIDTH * useWindowDimensions().fontScale;
+  const width = (headerRow?.children.length ?? 1) * columnWidth;
   return (
-    <ScrollView key={node.key} horizontal contentContainerStyle={styles.growing}>
+    <ScrollView horizontal contentContainerStyle={styles.growing}>
       <View style={[styles.growing, { width }]}>{children}</View>
     </ScrollView>
   );
@@ -63,7 +64,11 @@ export const MARKDOWN_RULES: RenderRules = {
   heading5: renderHeading,
   heading6: renderHeading,
   list_item: renderListItem,
-  table: renderTable,
+  table: (node, children) => (
+    <MarkdownTable key={node.key} node={node}>
+      {children}
+    </MarkdownTable>
+  ),
   textgroup: renderTextGroup,
   image: ({ key, attributes }, _children, parents) => (
     <MarkdownImage

@@ -10,7 +10,7 @@ import { MediaImage } from '@/src/components/MediaImage';
 import { useFeedback } from '@/src/components/overlays/FeedbackProvider';
 import { Touchable } from '@/src/components/Touchable';
 import { Typography } from '@/src/components/Typography';
-import { RADII, SPACING } from '@/src/constants/theme';
+import { MAX_BAR_FONT_SCALE, RADII, SPACING } from '@/src/constants/theme';
 import { createThemedStyles } from '@/src/hooks/useTheme';
 import { useTranslation } from '@/src/i18n';
 import type { Attachment } from '@/src/services/api/generated';
@@ -64,7 +64,12 @@ export function AttachmentField({
               ) : (
                 <>
                   <FileTypeIcon fileName={attachment.name} size={34} />
-                  <Typography variant="caption" numberOfLines={1} style={styles.fileName}>
+                  <Typography
+                    variant="caption"
+                    numberOfLines={1}
+                    maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+                    style={styles.fileName}
+                  >
                     {attachment.name}
                   </Typography>
                 </>

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { CHART_COLORS, RADII, SPACING } from '@/src/constants/theme';
 import { useTranslation } from '@/src/i18n';
 import { Typography } from '../Typography';
@@ -7,7 +7,8 @@ import { Typography } from '../Typography';
 export interface Bar {
   id: string;
   label: string;
-  value: number; /** Defaults to the formatted `value`. */
+  value: number;
+  /** Defaults to the formatted `value`. */
   valueText?: string;
 }
 
@@ -20,6 +21,7 @@ interface BarChartProps {
 
 const MAX_BAR_HEIGHT = 96;
 const MIN_BAR_HEIGHT = 2;
+const MAX_LABEL_WIDTH = 96;
 
 /** Labelled vertical bars, which scroll sideways when they do not fit. */
 export function BarChart({
@@ -29,6 +31,7 @@ export function BarChart({
 }: BarChartProps): ReactElement {
   const { formatNumber } = useTranslation();
   const backgroundColor = CHART_COLORS[color];
+  const maxWidth = MAX_LABEL_WIDTH * useWindowDimensions().fontScale;
 
   return (
     <ScrollView horizontal contentContainerStyle={styles.content}>
@@ -50,7 +53,7 @@ export function BarChart({
               variant="caption"
               color="secondaryText"
               numberOfLines={1}
-              style={styles.label}
+              style={{ maxWidth }}
             >
               {label}
             </Typography>
@@ -65,5 +68,4 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, alignItems: 'flex-end', gap: SPACING.sm },
   column: { flexGrow: 1, minWidth: 44, alignItems: 'center', gap: SPACING.xs },
   bar: { width: 32, borderTopStartRadius: RADII.tag, borderTopEndRadius: RADII.tag },
-  label: { maxWidth: 96 },
 });

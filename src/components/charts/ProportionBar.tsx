@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { CHART_COLORS, RADII, SPACING, type ColorName } from '@/src/constants/theme';
+import { useHasLargeText } from '@/src/hooks/useHasLargeText';
 import { createThemedStyles } from '@/src/hooks/useTheme';
 import { useTranslation } from '@/src/i18n';
 import { Column, Row } from '../Layout';
@@ -26,6 +27,7 @@ const TEXT_COLORS: Record<ChartColor, ColorName> = {
 export function ProportionBar({ segments }: { segments: ProportionSegment[] }): ReactElement {
   const styles = useStyles();
   const { formatNumber } = useTranslation();
+  const flexBasis = useHasLargeText() ? '40%' : 0;
   const drawnSegments = segments.filter((segment) => segment.value > 0);
 
   return (
@@ -38,9 +40,9 @@ export function ProportionBar({ segments }: { segments: ProportionSegment[] }): 
           />
         ))}
       </View>
-      <Row gap="xs" style={styles.figures}>
+      <Row canWrap gap="xs" style={styles.figures}>
         {segments.map(({ label, value, color }) => (
-          <Column key={label} isFlexible accessible>
+          <Column key={label} accessible style={{ flexGrow: 1, flexBasis }}>
             <Typography variant="title" color={TEXT_COLORS[color]} isCentered isTabular>
               {formatNumber(value)}
             </Typography>

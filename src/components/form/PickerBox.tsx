@@ -65,5 +65,5 @@ const styles = StyleSheet.create({
     gap: 10,
     paddingEnd: SPACING.md,
   },
-  text: { flex: 1 },
+  text: { flex: 1, paddingVertical: SPACING.sm },
 });

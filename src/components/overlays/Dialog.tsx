@@ -1,7 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADII, SPACING, type Tone } from '@/src/constants/theme';
+import { useHasLargeText } from '@/src/hooks/useHasLargeText';
 import { createThemedStyles } from '@/src/hooks/useTheme';
 import type { IconName } from '../Icon';
 import { IconTile } from '../IconTile';
@@ -24,13 +26,15 @@ function DialogPanel({
   ...props
 }: DialogProps & { progress: SharedValue<number> }): ReactElement {
   const styles = useStyles();
+  const paddingVertical = useSafeAreaInsets().top + SPACING.sm;
+  const paddingHorizontal = useHasLargeText() ? SPACING.md : SPACING.xxl;
   const fadeStyle = useAnimatedStyle(() => ({
     opacity: progress.get(),
     transform: [{ scale: 0.95 + progress.get() * 0.05 }],
   }));
 
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, { paddingVertical, paddingHorizontal }]}>
       <Animated.View style={[styles.panel, fadeStyle]}>
         <ScrollView bounces={false} contentContainerStyle={styles.content}>
           <IconTile isRound icon={props.icon} size={60} tone={props.tone} />
@@ -55,7 +59,7 @@ export function Dialog(props: DialogProps): ReactElement {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  container: { flex: 1, justifyContent: 'center', padding: SPACING.xxl, pointerEvents: 'box-none' },
+  container: { flex: 1, justifyContent: 'center', pointerEvents: 'box-none' },
   panel: {
     flexShrink: 1,
     gap: SPACING.xs,

@@ -6,6 +6,7 @@ import { SPACING } from '@/src/constants/theme';
 import { createThemedStyles } from '@/src/hooks/useTheme';
 import type { AvatarPerson } from '../Avatar';
 import { Column } from '../Layout';
+import { ContentAccessContext, useContentAccessState } from './contentAccess';
 import { HeaderPanel } from './HeaderPanel';
 import { AVATAR_OVERHANG, OverlappingAvatar } from './ProfileHeading';
 import { ScreenSlotsContext } from './ScreenSlots';
@@ -26,24 +27,28 @@ export function Screen({
   headerContent,
   headerPerson,
   footer,
+  actions,
   children,
   ...titleBarProps
 }: ScreenProps): ReactElement {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const { banner } = useContext(ScreenSlotsContext);
+  const contentAccess = useContentAccessState();
 
   return (
     <Column isFlexible>
       <HeaderPanel>
-        <TitleBar {...titleBarProps} />
+        <TitleBar {...titleBarProps} actions={contentAccess.isUnavailable ? [] : actions} />
         {headerContent}
         {headerPerson && <OverlappingAvatar person={headerPerson} />}
       </HeaderPanel>
       {headerPerson && <View style={styles.avatarClearance} />}
       {banner}
-      <Column isFlexible>{children}</Column>
-      {footer && (
+      <ContentAccessContext value={contentAccess}>
+        <Column isFlexible>{children}</Column>
+      </ContentAccessContext>
+      {footer && !contentAccess.isUnavailable && (
         <KeyboardStickyView offset={{ opened: Math.max(bottom - SPACING.md, 0) }}>
           <View style={[styles.footer, { paddingBottom: Math.max(bottom, SPACING.md) }]}>
             {footer}

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MAX_BAR_FONT_SCALE, SIZES } from '@/src/constants/theme';
+import { useHasLargeText } from '@/src/hooks/useHasLargeText';
 import { useTranslation } from '@/src/i18n';
 import { IconButton, type IconButtonProps } from '../IconButton';
 import { Column, Row } from '../Layout';
@@ -10,7 +11,6 @@ import { Typography } from '../Typography';
 const TEXT_PROPS = {
   color: 'onPrimary',
   isCentered: true,
-  numberOfLines: 1,
   maxFontSizeMultiplier: MAX_BAR_FONT_SCALE,
 } as const;
 
@@ -23,6 +23,7 @@ export interface TitleBarProps {
 export function TitleBar({ title, subtitle, actions = [] }: TitleBarProps): ReactElement {
   const navigation = useNavigation();
   const { t } = useTranslation();
+  const titleLineCount = useHasLargeText() ? 2 : 1;
   const visibleActions = actions.filter((action) => action !== false && action !== undefined);
   // Equal widths at both ends keep the title centred.
   const width = SIZES.touchTarget * Math.max(visibleActions.length, 1);
@@ -39,11 +40,11 @@ export function TitleBar({ title, subtitle, actions = [] }: TitleBarProps): Reac
         />
       </View>
       <Column isFlexible>
-        <Typography role="heading" variant="header" {...TEXT_PROPS}>
+        <Typography role="heading" variant="header" numberOfLines={titleLineCount} {...TEXT_PROPS}>
           {title}
         </Typography>
         {Boolean(subtitle) && (
-          <Typography variant="caption" {...TEXT_PROPS}>
+          <Typography variant="caption" numberOfLines={1} {...TEXT_PROPS}>
             {subtitle}
           </Typography>
         )}

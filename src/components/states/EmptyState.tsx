@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { RADII, SHADOWS, SPACING, TONES, type Tone } from '@/src/constants/theme';
 import { createThemedStyles, useThemeColors } from '@/src/hooks/useTheme';
 import { Button, type ButtonProps } from '../Button';
@@ -26,7 +26,11 @@ export function EmptyState({
   const backgroundColor = useThemeColors()[tone === 'warning' ? 'accent' : foreground];
 
   return (
-    <View style={styles.container}>
+    <ScrollView
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.container}
+    >
       <View style={styles.illustration}>
         <View style={[styles.halo, { backgroundColor }]} />
         <View style={[styles.card, styles.backCard]} />
@@ -41,7 +45,7 @@ export function EmptyState({
         {hint}
       </Typography>
       {action && <Button icon="add" {...action} />}
-    </View>
+    </ScrollView>
   );
 }
 

@@ -1,6 +1,7 @@
-import { useContext, type ReactNode } from 'react';
+import { useContext, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from '@/src/i18n';
 import { toApiError } from '@/src/services/api/apiError';
+import { useReportUnavailableContent } from '../screen/contentAccess';
 import { ScreenSlotsContext } from '../screen/ScreenSlots';
 import { EmptyState } from './EmptyState';
 
@@ -9,23 +10,33 @@ export function isAccessError(error: unknown): boolean {
   return error !== undefined && [403, 404].includes(toApiError(error).status);
 }
 
-export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => void }): ReactNode {
-  const { t, describeError } = useTranslation();
+function AccessErrorState({ isDenied }: { isDenied: boolean }): ReactNode {
+  const { t } = useTranslation();
   const { accessDenied } = useContext(ScreenSlotsContext);
+  useReportUnavailableContent();
+
+  if (isDenied && accessDenied) return accessDenied;
+  return (
+    <EmptyState
+      icon="trash"
+      tone="neutral"
+      title={t('common.gone.title')}
+      hint={t('common.gone.hint')}
+    />
+  );
+}
+
+interface ErrorStateProps {
+  error: unknown;
+  onRetry: () => void;
+}
+
+export function ErrorState({ error, onRetry }: ErrorStateProps): ReactElement {
+  const { t, describeError } = useTranslation();
   const { status, code } = toApiError(error);
   const action = { label: t('common.tryAgain'), icon: 'refresh', onPress: onRetry } as const;
 
-  if (status === 403 && accessDenied) return accessDenied;
-  if (status === 404) {
-    return (
-      <EmptyState
-        icon="trash"
-        tone="neutral"
-        title={t('common.gone.title')}
-        hint={t('common.gone.hint')}
-      />
-    );
-  }
+  if (isAccessError(error)) return <AccessErrorState isDenied={status === 403} />;
   if (code === 'network') {
     return (
       <EmptyState

@@ -6,6 +6,7 @@ import { AttentionDot } from '@/src/components/Badge';
 import { Icon } from '@/src/components/Icon';
 import { Column } from '@/src/components/Layout';
 import { MediaImage } from '@/src/components/MediaImage';
+import { ContentAccessContext, useContentAccessState } from '@/src/components/screen/contentAccess';
 import { HeaderPanel } from '@/src/components/screen/HeaderPanel';
 import { Touchable } from '@/src/components/Touchable';
 import { Typography } from '@/src/components/Typography';
@@ -28,6 +29,7 @@ export function TabScreen({ headerContent, children }: TabScreenProps): ReactEle
   const styles = useStyles();
   const { t } = useTranslation();
   const org = usePendingOrg();
+  const contentAccess = useContentAccessState();
   const [isSwitcherOpen, setIsSwitcherOpen] = useState(false);
   const hasInvitation = useOwnInvitations().length > 0;
   const hasUnreadElsewhere = useAppSelector((state) =>
@@ -68,7 +70,9 @@ export function TabScreen({ headerContent, children }: TabScreenProps): ReactEle
         {headerContent}
       </HeaderPanel>
       <SyncBanner />
-      <Column isFlexible>{children}</Column>
+      <ContentAccessContext value={contentAccess}>
+        <Column isFlexible>{children}</Column>
+      </ContentAccessContext>
       <OrgSwitcherSheet isVisible={isSwitcherOpen} onClose={() => setIsSwitcherOpen(false)} />
     </Column>
   );
