@@ -7,7 +7,7 @@ import { FeedbackProvider } from '@/src/components/overlays/FeedbackProvider';
 import { CurrentOrgContext } from '@/src/features/orgs/currentOrg';
 import { selectCurrentOrg } from '@/src/features/orgs/orgsSlice';
 import type { SessionRuntime } from '@/src/features/session/sessionManager';
-import { ServicesContext } from '@/src/hooks/useServices';
+import { ServicesContext, useServices } from '@/src/hooks/useServices';
 import { ColorSchemeContext, useThemeColors } from '@/src/hooks/useTheme';
 import { LocalizationProvider } from '@/src/i18n';
 import { useAppSelector } from '@/src/store/hooks';
@@ -19,6 +19,8 @@ function StateProviders({ children }: { children: ReactNode }): ReactElement {
   const { language, appearance } = useAppSelector((state) => state.preferences);
   const currentOrg = useAppSelector(selectCurrentOrg);
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const { device } = useServices();
+  useEffect(() => device.setAppearance(appearance), [device, appearance]);
 
   return (
     <ColorSchemeContext value={appearance === 'system' ? systemScheme : appearance}>

@@ -38,6 +38,7 @@ const device: DeviceServices = {
     authenticateUser: async ({ promptMessage }) => window.confirm(promptMessage),
   },
   setSnapshotHidden: async () => undefined,
+  setAppearance: () => undefined,
   createHttpClient: createAxiosInstance,
   createRealtimeClient: createSocketIoClient,
   DatePicker: BrowserDatePicker,

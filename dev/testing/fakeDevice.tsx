@@ -91,6 +91,7 @@ export function createFakeDevice() {
       authenticateUser: jest.fn(async () => true),
     },
     setSnapshotHidden: jest.fn(async () => {}),
+    setAppearance: jest.fn(),
     RadiusMap: View,
     WebView: (props) => <View aria-label={props.label} {...props} />,
     // Pick a date with `fireEvent(screen.getByTestId('date-picker'), 'confirm', date)`.

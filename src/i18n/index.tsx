@@ -6,7 +6,7 @@ import { createFormatters, type Formatters } from './formatters';
 import { createTranslator, type Translator } from './translator';
 
 export type { Translate, TranslationKey } from './translator';
-export type Localization = Translator & Formatters & { decimalSeparator: string };
+export type Localization = Translator & Formatters & { locale: string; decimalSeparator: string };
 export type LanguagePreference = Language | 'system';
 
 const LocalizationContext = createContext<Localization | null>(null);
@@ -33,6 +33,7 @@ export function LocalizationProvider({
     return {
       ...translator,
       ...createFormatters(locale, calendar.uses24hourClock ?? true, translator.t),
+      locale,
       decimalSeparator: decimalSeparator ?? '.',
     };
   }, [preference, orgType, languageCode, languageTag, decimalSeparator, calendar]);

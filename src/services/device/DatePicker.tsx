@@ -5,14 +5,14 @@ import { useTranslation } from '@/src/i18n';
 import type { DatePickerProps } from './types';
 
 export function NativeDatePicker({ value, ...props }: DatePickerProps): ReactElement {
-  const { t, language } = useTranslation();
+  const { t, locale } = useTranslation();
   const colorScheme = useContext(ColorSchemeContext);
 
   return (
     <DateTimePickerModal
       {...props}
       date={value}
-      locale={language}
+      locale={locale}
       isDarkModeEnabled={colorScheme === 'dark'}
       themeVariant={colorScheme}
       confirmTextIOS={t('common.done')}

@@ -33,6 +33,15 @@ it('downloads a shared file with the given headers', async () => {
   });
 });
 
+it.each([
+  ['Plan [final].pdf', 'Plan _final_.pdf'],
+  [`${'表'.repeat(190)}.pdf`, `${'表'.repeat(58)}.pdf`],
+])('shares a file under a name that the file system accepts (%#)', async (name, expectedName) => {
+  await nativeFileStore.shareRemoteFile('https://example.com/files/1', {}, { name });
+
+  expect(shareAsync.mock.lastCall[0].split('/').at(-1)).toBe(expectedName);
+});
+
 it('keeps a file whose name has path segments inside its own directory', async () => {
   await nativeFileStore.shareRemoteFile(
     'https://example.com/files/1',

@@ -11,6 +11,8 @@ declare global {
   }
 }
 
+/** A file name holds 255 bytes, and a character takes up to 4. */
+const MAX_FILE_NAME_LENGTH = 62;
 const SHARED_DIRECTORY_NAME = 'SharedFiles';
 const CACHE_DIRECTORY_NAMES = [
   SHARED_DIRECTORY_NAME,
@@ -28,9 +30,16 @@ function deleteIfPresent(entry: File | Directory): void {
   if (entry.exists) entry.delete();
 }
 
-/** Another user chose the name, so it must not be able to name a directory. */
+/**
+ * Another user chose `name`, so it must not be able to name a directory. The library also leaves
+ * `[`, `]`, `|` and `^` unescaped, which Android's URI parser rejects.
+ */
 function sanitizeFileName(name: string): string {
-  return name.replace(/[/\\:%#?]|^\.+/g, '_');
+  const characters = Array.from(name);
+  const excessLength = Math.max(characters.length - MAX_FILE_NAME_LENGTH, 0);
+  // Removing the middle keeps the extension.
+  characters.splice(MAX_FILE_NAME_LENGTH / 2, excessLength);
+  return characters.join('').replace(/[/\\:%#?[\]|^]|^\.+/g, '_');
 }
 
 export const nativeFileStore: FileStore = {

@@ -1,6 +1,6 @@
 import { create as createAxiosInstance } from 'axios';
 import { modelName } from 'expo-device';
-import { Platform } from 'react-native';
+import { Appearance, Platform } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { createSocketIoClient } from '../realtime/socketIoClient';
 import { nativeBiometricAuthenticator } from './biometricAuthenticator';
@@ -12,7 +12,7 @@ import { nativeFileStore } from './fileStore';
 import { nativeLocationProvider } from './locationProvider';
 import { nativeMediaPicker } from './mediaPicker';
 import { createNetworkMonitor } from './networkMonitor';
-import { nativePushTokenProvider } from './pushTokenProvider';
+import { createNativePushTokenProvider } from './pushTokenProvider';
 import { selectRadiusMap } from './RadiusMap';
 import { createNativeReminderScheduler } from './reminderScheduler';
 import { setSnapshotHidden } from './snapshotPrivacy';
@@ -29,12 +29,14 @@ export function createNativeServices(): DeviceServices {
     networkMonitor: createNetworkMonitor(),
     mediaPicker: nativeMediaPicker,
     fileStore: nativeFileStore,
-    pushTokenProvider: nativePushTokenProvider,
+    pushTokenProvider: createNativePushTokenProvider(),
     reminderScheduler: createNativeReminderScheduler(crashReporter.reportError),
     locationProvider: nativeLocationProvider,
     contactReader: nativeContactReader,
     biometricAuthenticator: nativeBiometricAuthenticator,
     setSnapshotHidden,
+    setAppearance: (appearance) =>
+      Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
     createHttpClient: createAxiosInstance,
     createRealtimeClient: createSocketIoClient,
     DatePicker: NativeDatePicker,

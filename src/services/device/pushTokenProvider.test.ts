@@ -1,5 +1,5 @@
 import * as Notifications from 'expo-notifications';
-import { nativePushTokenProvider } from './pushTokenProvider';
+import { createNativePushTokenProvider } from './pushTokenProvider';
 
 jest.mock('expo-notifications', () => ({
   AndroidImportance: {},
@@ -12,23 +12,37 @@ jest.mock('expo-notifications', () => ({
   addNotificationResponseReceivedListener: jest.fn(),
 }));
 
-beforeEach(() => Notifications.getPermissionsAsync.mockResolvedValue({ status: 'granted' }));
+let provider;
+
+beforeEach(() => {
+  Notifications.getPermissionsAsync.mockResolvedValue({ status: 'granted' });
+  provider = createNativePushTokenProvider();
+});
+
+it('prompts once when Android reports a new installation as denied', async () => {
+  Notifications.getPermissionsAsync.mockResolvedValue({ status: 'denied', canAskAgain: true });
+
+  await provider.requestToken('Notifications');
+  await provider.requestToken('Notifications');
+
+  expect(Notifications.requestPermissionsAsync).toHaveBeenCalledTimes(1);
+});
 
 it('returns the native token', async () => {
-  expect(await nativePushTokenProvider.requestToken('Notifications')).toBe('native-token');
+  expect(await provider.requestToken('Notifications')).toBe('native-token');
 });
 
 it('returns no token, without asking again, when permission is denied', async () => {
   Notifications.getPermissionsAsync.mockResolvedValue({ status: 'denied' });
 
-  expect(await nativePushTokenProvider.requestToken('Notifications')).toBeNull();
+  expect(await provider.requestToken('Notifications')).toBeNull();
   expect(Notifications.requestPermissionsAsync).not.toHaveBeenCalled();
 });
 
 it('returns no token in a build without push credentials', async () => {
   Notifications.getDevicePushTokenAsync.mockRejectedValueOnce(new Error('No credentials'));
 
-  expect(await nativePushTokenProvider.requestToken('Notifications')).toBeNull();
+  expect(await provider.requestToken('Notifications')).toBeNull();
 });
 
 it.each([
@@ -38,7 +52,7 @@ it.each([
   const listener = jest.fn();
   Notifications.getLastNotificationResponse.mockReturnValueOnce({ notification: { request } });
 
-  nativePushTokenProvider.subscribeToTaps(listener);
+  provider.subscribeToTaps(listener);
 
   expect(listener).toHaveBeenCalledWith('/link');
 });

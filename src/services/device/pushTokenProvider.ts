@@ -10,45 +10,57 @@ function findLink({ notification }: Notifications.NotificationResponse): unknown
   );
 }
 
-async function getPermission(): Promise<PermissionState> {
-  return (await Notifications.getPermissionsAsync()).status;
+export function createNativePushTokenProvider(): PushTokenProvider {
+  let hasRequestedPermission = false;
+
+  async function getPermission(): Promise<PermissionState> {
+    const { status, canAskAgain } = await Notifications.getPermissionsAsync();
+    // Android 13 and later report `denied` before the first prompt, so `canAskAgain` decides.
+    return status === 'denied' && canAskAgain && !hasRequestedPermission ? 'undetermined' : status;
+  }
+
+  return {
+    getPermission,
+
+    async requestToken(channelName) {
+      // Android shows the permission prompt only once the app has a channel.
+      if (Platform.OS === 'android') {
+        const importance = Notifications.AndroidImportance.HIGH;
+        await Notifications.setNotificationChannelAsync('default', {
+          name: channelName,
+          importance,
+        });
+      }
+      if ((await getPermission()) === 'undetermined') {
+        await Notifications.requestPermissionsAsync();
+        hasRequestedPermission = true;
+      }
+      if ((await getPermission()) !== 'granted') return null;
+
+      // The call rejects in a build without push credentials, where the app works without pushes.
+      return Notifications.getDevicePushTokenAsync().then(
+        (token) => String(token.data),
+        () => null,
+      );
+    },
+
+    subscribeToTaps(listener) {
+      function handleResponse(response: Notifications.NotificationResponse | null): void {
+        const link = response && findLink(response);
+        if (typeof link !== 'string') return;
+        Notifications.clearLastNotificationResponse();
+        listener(link);
+      }
+
+      handleResponse(Notifications.getLastNotificationResponse());
+      const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
+      return () => subscription.remove();
+    },
+
+    async setBadgeCount(count) {
+      await Notifications.setBadgeCountAsync(count);
+    },
+
+    dismissAll: () => Notifications.dismissAllNotificationsAsync(),
+  };
 }
-
-export const nativePushTokenProvider: PushTokenProvider = {
-  getPermission,
-
-  async requestToken(channelName) {
-    // Android shows the permission prompt only once the app has a channel.
-    if (Platform.OS === 'android') {
-      const importance = Notifications.AndroidImportance.HIGH;
-      await Notifications.setNotificationChannelAsync('default', { name: channelName, importance });
-    }
-    if ((await getPermission()) === 'undetermined') await Notifications.requestPermissionsAsync();
-    if ((await getPermission()) !== 'granted') return null;
-
-    // The call rejects in a build without push credentials, where the app works without pushes.
-    return Notifications.getDevicePushTokenAsync().then(
-      (token) => String(token.data),
-      () => null,
-    );
-  },
-
-  subscribeToTaps(listener) {
-    function handleResponse(response: Notifications.NotificationResponse | null): void {
-      const link = response && findLink(response);
-      if (typeof link !== 'string') return;
-      Notifications.clearLastNotificationResponse();
-      listener(link);
-    }
-
-    handleResponse(Notifications.getLastNotificationResponse());
-    const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
-    return () => subscription.remove();
-  },
-
-  async setBadgeCount(count) {
-    await Notifications.setBadgeCountAsync(count);
-  },
-
-  dismissAll: () => Notifications.dismissAllNotificationsAsync(),
-};

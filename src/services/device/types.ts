@@ -70,7 +70,7 @@ export type PermissionState = 'granted' | 'denied' | 'undetermined';
 
 export interface PushTokenProvider {
   getPermission(): Promise<PermissionState>;
-  /** Asks for permission once. Null when it is denied or the build has no push credentials. */
+  /** Asks for permission if needed. Null when it is denied or the build has no push credentials. */
   requestToken(channelName: string): Promise<string | null>;
   /** Reports the link of each tapped push, including the one that started the app. */
   subscribeToTaps(listener: (link: string) => void): Unsubscribe;
@@ -198,6 +198,8 @@ export interface DeviceServices {
   biometricAuthenticator: BiometricAuthenticator;
   /** Hides the app's content from the app switcher's snapshot. */
   setSnapshotHidden(isHidden: boolean): Promise<void>;
+  /** Applies to the system's own views within the app, such as the keyboard and the pickers. */
+  setAppearance(appearance: 'light' | 'dark' | 'system'): void;
   createHttpClient(defaults: CreateAxiosDefaults): AxiosInstance;
   createRealtimeClient(serverUrl: string, token: string): RealtimeClient;
   DatePicker: ComponentType<DatePickerProps>;
