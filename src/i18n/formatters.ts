@@ -1,4 +1,5 @@
 import dayjs from 'dayjs';
+import { getFractionDigitCount } from '@/src/utils/money';
 import type { Translate } from './translator';
 
 /** An ISO timestamp, a `YYYY-MM-DD` date or a Date. It is shown in the phone's time zone. */
@@ -71,11 +72,17 @@ export function createFormatters(
   }
 
   function formatMoney(amountCents: number, currencyCode: string): string {
+    const digitCount = getFractionDigitCount(currencyCode);
     const format =
       moneyFormats.get(currencyCode) ??
-      new Intl.NumberFormat(locale, { style: 'currency', currency: currencyCode });
+      new Intl.NumberFormat(locale, {
+        style: 'currency',
+        currency: currencyCode,
+        minimumFractionDigits: digitCount,
+        maximumFractionDigits: digitCount,
+      });
     moneyFormats.set(currencyCode, format);
-    return format.format(amountCents / 10 ** (format.resolvedOptions().maximumFractionDigits ?? 2));
+    return format.format(amountCents / 10 ** digitCount);
   }
 
   function formatFileSize(byteCount: number): string {

@@ -1,9 +1,18 @@
 export const MAX_AMOUNT_CENTS = 99_999_999_999;
 
-/** The number of decimals of a currency's minor unit: 2 for USD, 0 for JPY, 3 for KWD. */
+const ZERO_DECIMAL_CURRENCIES = (
+  'AFN ALL BIF CLP COP DJF GNF HUF IDR IQD IRR ISK JPY KMF KPW KRW LAK LBP MGA MMK PKR PYG RWF ' +
+  'SLL SOS SYP UGX VND VUV XAF XOF XPF YER'
+).split(' ');
+const THREE_DECIMAL_CURRENCIES = ['BHD', 'JOD', 'KWD', 'LYD', 'OMR', 'TND'];
+
+/**
+ * The number of decimals of a currency's minor unit: 2 for USD, 0 for JPY, 3 for KWD. `Intl` takes
+ * it from each system's own data, so two phones could read one stored amount 100 times apart.
+ */
 export function getFractionDigitCount(currencyCode: string): number {
-  const format = new Intl.NumberFormat('en', { style: 'currency', currency: currencyCode });
-  return format.resolvedOptions().maximumFractionDigits ?? 2;
+  if (ZERO_DECIMAL_CURRENCIES.includes(currencyCode)) return 0;
+  return THREE_DECIMAL_CURRENCIES.includes(currencyCode) ? 3 : 2;
 }
 
 /**
