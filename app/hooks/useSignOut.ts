@@ -1,19 +1,19 @@
-import { useFeedback } from '@/src/components/overlays/FeedbackProvider';
 import { selectUnsentEntries } from '@/src/features/outbox/outboxSlice';
 import { useSessionManager } from '@/src/features/session/useSessionManager';
 import { useTranslation } from '@/src/i18n';
 import { useAppSelector } from '@/src/store/hooks';
+import { useWriteActions } from './useWriteActions';
 
 /** Returns a function that asks first, and says how many unsent changes would be lost. */
 export function useSignOut(): () => void {
   const { t } = useTranslation();
-  const { requestConfirmation, runAction } = useFeedback();
+  const { confirmAction } = useWriteActions();
   const sessionManager = useSessionManager();
   const unsentCount = useAppSelector((state) => selectUnsentEntries(state).length);
 
   return () =>
-    runAction(async () => {
-      const isConfirmed = await requestConfirmation({
+    confirmAction(
+      {
         icon: 'log-out',
         title: t('account.signOut.title'),
         message:
@@ -22,7 +22,7 @@ export function useSignOut(): () => void {
             : t('account.signOut.message'),
         confirmLabel: t('account.signOut.action'),
         isDestructive: true,
-      });
-      if (isConfirmed) await sessionManager.signOut({ keepsUnsentEdits: false });
-    });
+      },
+      () => sessionManager.signOut({ keepsUnsentEdits: false }),
+    );
 }

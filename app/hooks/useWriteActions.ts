@@ -12,9 +12,9 @@ type QueuedWrite = AppThunk<Promise<WriteOutcome>>;
 interface WriteActions {
   /** For a form's `onSubmit`: a refusal rejects and the screen stays open. */
   saveAndClose: (write: QueuedWrite) => Promise<void>;
-  /** Runs `action` once the user confirms, and shows its outcome as a toast. */
+  /** Runs `action` once the user confirms, and shows its failure, or `successText`, as a toast. */
   confirmAction: (
-    options: ConfirmOptions & { successText: string },
+    options: ConfirmOptions & { successText?: string },
     action: () => Promise<unknown>,
   ) => void;
   /** Dispatches `deletion` once the user confirms. `onConfirm` runs before the record disappears. */
@@ -44,7 +44,7 @@ export function useWriteActions(): WriteActions {
     runAction(async () => {
       if (!(await requestConfirmation(options))) return;
       await action();
-      showToast(successText);
+      if (successText) showToast(successText);
     });
 
   const confirmDeletion: WriteActions['confirmDeletion'] = ({ deletion, onConfirm, ...texts }) =>

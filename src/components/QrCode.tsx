@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 import { renderSVG } from 'uqr';
-import { RADII } from '../constants/theme';
+import { RADII } from '@/src/constants/theme';
 
 const SIZE = 236;
 const QUIET_ZONE_MODULE_COUNT = 3;

@@ -5,7 +5,7 @@ import { IconButton } from './IconButton';
 
 const MAX_SEARCH_LENGTH = 200;
 
-interface SearchFieldProps {
+export interface SearchFieldProps {
   value: string;
   onChange: (value: string) => void;
   placeholder: string;

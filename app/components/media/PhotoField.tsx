@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useMediaPicker } from '@/app/hooks/useMediaPicker';
+import { usePhotoMenu } from '@/app/hooks/usePhotoMenu';
 import { Button } from '@/src/components/Button';
 import { FieldFrame, type FieldProps } from '@/src/components/form/FieldFrame';
 import { useFormField } from '@/src/components/form/useFormField';
@@ -17,23 +17,11 @@ interface PhotoFieldProps extends FieldProps {
 /** A form field whose value is the url of a photo, or null. */
 export function PhotoField({ name, label, isLogo }: PhotoFieldProps): ReactElement {
   const { t } = useTranslation();
-  const showMediaPicker = useMediaPicker();
+  const showPhotoMenu = usePhotoMenu();
   const { value: url, error, setValue } = useFormField<string | null>(name);
 
   function pickPhoto(): void {
-    showMediaPicker({
-      maxCount: 1,
-      isPhotoOnly: true,
-      onPick: ([photo]) => setValue(photo?.url ?? url),
-      extraActions: [
-        url !== null && {
-          label: t('media.photoField.remove'),
-          icon: 'trash',
-          color: 'red',
-          onPress: () => setValue(null),
-        },
-      ],
-    });
+    showPhotoMenu({ url, removeLabel: t('media.photoField.remove'), onChange: setValue });
   }
 
   return (

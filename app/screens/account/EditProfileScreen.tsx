@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { object } from 'yup';
-import { useMediaPicker } from '@/app/hooks/useMediaPicker';
-import type { RootStackScreenProps } from '@/app/navigation/types';
+import { usePhotoMenu } from '@/app/hooks/usePhotoMenu';
+import { useWriteActions } from '@/app/hooks/useWriteActions';
 import { Avatar } from '@/src/components/Avatar';
 import { Button } from '@/src/components/Button';
 import { Card } from '@/src/components/Card';
@@ -12,19 +12,14 @@ import { TextField } from '@/src/components/form/TextField';
 import { useForm } from '@/src/components/form/useForm';
 import { createTextSchema } from '@/src/components/form/validation';
 import { Column } from '@/src/components/Layout';
-import { useFeedback } from '@/src/components/overlays/FeedbackProvider';
 import { saveProfile, useCurrentUser } from '@/src/features/profile/profile';
 import { useTranslation } from '@/src/i18n';
-import { useAppDispatch } from '@/src/store/hooks';
 import { formatPhoneNumber } from '@/src/utils/phoneNumbers';
 
-export function EditProfileScreen({
-  navigation,
-}: RootStackScreenProps<'EditProfile'>): ReactElement {
+export function EditProfileScreen(): ReactElement {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
-  const { showToast } = useFeedback();
-  const showMediaPicker = useMediaPicker();
+  const { saveAndClose } = useWriteActions();
+  const showPhotoMenu = usePhotoMenu();
   const user = useCurrentUser();
 
   const form = useForm({
@@ -32,26 +27,14 @@ export function EditProfileScreen({
     validationSchema: object({
       displayName: createTextSchema(t).required(t('account.profile.nameRequired')),
     }),
-    async onSubmit(values) {
-      const outcome = await dispatch(saveProfile(values));
-      showToast(t(`common.saved.${outcome}`));
-      navigation.goBack();
-    },
+    onSubmit: (values) => saveAndClose(saveProfile(values)),
   });
 
   function changePhoto(): void {
-    showMediaPicker({
-      maxCount: 1,
-      isPhotoOnly: true,
-      onPick: ([photo]) => form.setFieldValue('avatarUrl', photo?.url),
-      extraActions: [
-        form.values.avatarUrl !== null && {
-          label: t('account.profile.removePhoto'),
-          icon: 'trash',
-          color: 'red',
-          onPress: () => form.setFieldValue('avatarUrl', null),
-        },
-      ],
+    showPhotoMenu({
+      url: form.values.avatarUrl,
+      removeLabel: t('account.profile.removePhoto'),
+      onChange: (url) => form.setFieldValue('avatarUrl', url),
     });
   }
 

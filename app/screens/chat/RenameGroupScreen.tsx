@@ -1,31 +1,22 @@
 import type { ReactElement } from 'react';
 import { object } from 'yup';
+import { useWriteActions } from '@/app/hooks/useWriteActions';
 import type { RootStackScreenProps } from '@/app/navigation/types';
 import { FormScreen } from '@/src/components/form/FormScreen';
 import { TextField } from '@/src/components/form/TextField';
 import { useForm } from '@/src/components/form/useForm';
 import { createTextSchema } from '@/src/components/form/validation';
-import { useFeedback } from '@/src/components/overlays/FeedbackProvider';
 import { updateConversation } from '@/src/features/chat/conversationWrites';
 import { useTranslation } from '@/src/i18n';
-import { useAppDispatch } from '@/src/store/hooks';
 
-export function RenameGroupScreen({
-  route,
-  navigation,
-}: RootStackScreenProps<'RenameGroup'>): ReactElement {
+export function RenameGroupScreen({ route }: RootStackScreenProps<'RenameGroup'>): ReactElement {
   const { group } = route.params;
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
-  const { showToast } = useFeedback();
+  const { saveAndClose } = useWriteActions();
   const form = useForm({
     initialValues: { title: group.title ?? '' },
     validationSchema: object({ title: createTextSchema(t).required(t('chat.group.nameRequired')) }),
-    async onSubmit(changes) {
-      const outcome = await dispatch(updateConversation(group, changes));
-      showToast(t(`common.saved.${outcome}`));
-      navigation.goBack();
-    },
+    onSubmit: ({ title }) => saveAndClose(updateConversation(group, { title: title.trim() })),
   });
 
   return (

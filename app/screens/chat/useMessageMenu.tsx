@@ -2,6 +2,7 @@ import { selectionAsync } from 'expo-haptics';
 import { useAppFeatures } from '@/app/appFeature';
 import { useCopyText } from '@/app/hooks/useCopyText';
 import { useDiscardEntry } from '@/app/hooks/useDiscardEntry';
+import { useWriteActions } from '@/app/hooks/useWriteActions';
 import { useRootNavigation } from '@/app/navigation/useRootNavigation';
 import type { SheetAction } from '@/src/components/overlays/ActionSheet';
 import { useFeedback } from '@/src/components/overlays/FeedbackProvider';
@@ -29,21 +30,24 @@ export function useMessageMenu({
   const navigation = useRootNavigation();
   const dispatch = useAppDispatch();
   const { t } = useTranslation();
-  const { showActions, requestConfirmation } = useFeedback();
+  const { showActions } = useFeedback();
+  const { confirmAction } = useWriteActions();
   const { id: userId } = useCurrentUser();
   const copyText = useCopyText();
   const discardEntry = useDiscardEntry();
   const featureActions = useAppFeatures().flatMap((feature) => feature.messageActions ?? []);
 
-  async function confirmRecall(message: Message): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      icon: 'trash',
-      title: t('chat.recall.title'),
-      message: t('chat.recall.message'),
-      confirmLabel: t('chat.recall.action'),
-      isDestructive: true,
-    });
-    if (isConfirmed) await dispatch(recallMessage(message));
+  function confirmRecall(message: Message): void {
+    confirmAction(
+      {
+        icon: 'trash',
+        title: t('chat.recall.title'),
+        message: t('chat.recall.message'),
+        confirmLabel: t('chat.recall.action'),
+        isDestructive: true,
+      },
+      () => dispatch(recallMessage(message)),
+    );
   }
 
   return (message) => {

@@ -32,7 +32,7 @@ export function DepartmentsScreen({
             subtitle={[t('members.count', { count: item.memberCount }), item.head?.displayName]
               .filter(Boolean)
               .join(' · ')}
-            trailing={<SyncTag entry={item.outboxEntry} />}
+            tag={<SyncTag entry={item.outboxEntry} />}
             action={
               <IconButton
                 icon="add"

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { DocumentPreview } from '@/app/components/media/preview/DocumentPreview';
 import { OpenInButton } from '@/app/components/media/preview/OpenInButton';
-import { PreviewNotice } from '@/app/components/media/preview/PreviewNotice';
 import type { RootStackScreenProps } from '@/app/navigation/types';
 import { Button } from '@/src/components/Button';
 import { Screen } from '@/src/components/screen/Screen';
 import { isAccessError } from '@/src/components/states/ErrorState';
+import { Notice } from '@/src/components/states/Notice';
 import { QueryView } from '@/src/components/states/QueryView';
 import type { LocalFileDetail } from '@/src/features/files/fileRules';
 import { useFileItem } from '@/src/features/files/useFiles';
@@ -51,7 +51,8 @@ export function FileScreen({ navigation, route }: RootStackScreenProps<'File'>):
       footer={footer}
     >
       {replacedVersion && (
-        <PreviewNotice
+        <Notice
+          isBanner
           tone="warning"
           text={t('files.conflict.replaced', {
             name: replacedVersion.author.displayName,

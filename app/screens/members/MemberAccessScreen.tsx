@@ -7,14 +7,14 @@ import { ListRow } from '@/src/components/ListRow';
 import { Screen } from '@/src/components/screen/Screen';
 import { SearchField } from '@/src/components/SearchField';
 import { QueryList } from '@/src/components/states/QueryList';
-import { Tag } from '@/src/components/Tag';
 import { describeJob } from '@/src/features/members/memberText';
 import { useCurrentOrg } from '@/src/features/orgs/currentOrg';
 import { usePendingList } from '@/src/features/outbox/usePendingChanges';
-import { useDebouncedValue } from '@/src/hooks/useDebouncedValue';
 import { usePagedQuery } from '@/src/hooks/usePagedQuery';
+import { useSearchText } from '@/src/hooks/useSearchText';
 import { useTranslation } from '@/src/i18n';
 import { api } from '@/src/services/api/generated';
+import { RoleTag } from './components/RoleTag';
 
 const FILTER_NAMES = ['all', 'admin', 'editor', 'left'] as const;
 const FILTERS = {
@@ -29,8 +29,7 @@ export function MemberAccessScreen(): ReactElement {
   const org = useCurrentOrg();
   const showMemberActions = useMemberActions();
   const [filterName, setFilterName] = useState<keyof typeof FILTERS>('all');
-  const [typedText, setTypedText] = useState('');
-  const searchText = useDebouncedValue(typedText.trim()) || undefined;
+  const { searchText, searchFieldProps } = useSearchText();
   const query = usePendingList(
     'members',
     usePagedQuery(
@@ -46,11 +45,7 @@ export function MemberAccessScreen(): ReactElement {
         query={query}
         header={
           <>
-            <SearchField
-              value={typedText}
-              onChange={setTypedText}
-              placeholder={t('members.searchByName')}
-            />
+            <SearchField {...searchFieldProps} placeholder={t('members.searchByName')} />
             <FilterChips
               options={FILTER_NAMES.map((value) => ({
                 value,
@@ -70,14 +65,7 @@ export function MemberAccessScreen(): ReactElement {
                 ? t('members.leftOn', { date: formatDate(item.leftAt) })
                 : describeJob(item)
             }
-            trailing={
-              item.role !== 'member' && (
-                <Tag
-                  tone="info"
-                  label={t(`members.roles.${item.id === org.ownerId ? 'owner' : item.role}`)}
-                />
-              )
-            }
+            tag={item.role !== 'member' && <RoleTag member={item} />}
             hasChevron
             onPress={() => showMemberActions(item)}
           />

@@ -18,6 +18,7 @@ import { useCurrentUser } from '@/src/features/profile/profile';
 import { useTranslation } from '@/src/i18n';
 import { useGetMemberQuery } from '@/src/services/api/generated';
 import { formatPhoneNumber } from '@/src/utils/phoneNumbers';
+import { RoleTag } from './components/RoleTag';
 
 export function MemberProfileScreen({
   route,
@@ -43,7 +44,7 @@ export function MemberProfileScreen({
           onPress: () => showMemberActions(editableMember),
         },
       ]}
-      headerPerson={query.data && query.data}
+      headerPerson={query.data}
       footer={
         peer && (
           <Button
@@ -64,10 +65,7 @@ export function MemberProfileScreen({
                 member.status === 'left' ? (
                   <Tag label={t('members.hasLeft')} />
                 ) : (
-                  <Tag
-                    tone="info"
-                    label={t(`members.roles.${member.id === org.ownerId ? 'owner' : member.role}`)}
-                  />
+                  <RoleTag member={member} />
                 )
               }
             />

@@ -48,12 +48,7 @@ export function DeleteOrgScreen(): ReactElement {
             hint={t('orgs.delete.message')}
           />
           <Notice tone="danger" text={form.submitError ?? t('orgs.delete.warning')} />
-          <TextField
-            name="name"
-            label={t('orgs.delete.nameLabel')}
-
-            autoCorrect={false}
-          />
+          <TextField name="name" label={t('orgs.delete.nameLabel')} autoCorrect={false} />
         </ScrollContent>
       </Screen>
     </FormikProvider>

@@ -6,6 +6,7 @@ import { useWriteActions } from '@/app/hooks/useWriteActions';
 import { Button } from '@/src/components/Button';
 import { Card } from '@/src/components/Card';
 import { DetailRow } from '@/src/components/DetailRow';
+import { useFeedback } from '@/src/components/overlays/FeedbackProvider';
 import { QrCode } from '@/src/components/QrCode';
 import { Screen } from '@/src/components/screen/Screen';
 import { ScrollContent } from '@/src/components/screen/ScrollContent';
@@ -20,6 +21,7 @@ import { useReplaceInviteCodeMutation } from '@/src/services/api/generated';
 
 export function InviteScreen(): ReactElement {
   const { t } = useTranslation();
+  const { runAction } = useFeedback();
   const copyText = useCopyText();
   const { id: orgId, name, inviteCode } = useCurrentOrg();
   const { confirmAction } = useWriteActions();
@@ -57,7 +59,7 @@ export function InviteScreen(): ReactElement {
         <Button
           icon="share-outline"
           label={t('orgs.invite.share')}
-          onPress={() => Share.share({ message })}
+          onPress={() => runAction(() => Share.share({ message }))}
         />
       }
     >

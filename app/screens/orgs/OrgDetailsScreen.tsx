@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { object } from 'yup';
-import { useMediaPicker } from '@/app/hooks/useMediaPicker';
+import { usePhotoMenu } from '@/app/hooks/usePhotoMenu';
 import { useWriteActions } from '@/app/hooks/useWriteActions';
 import { Button } from '@/src/components/Button';
 import { FormScreen } from '@/src/components/form/FormScreen';
@@ -18,7 +18,7 @@ export function OrgDetailsScreen(): ReactElement {
   const { t } = useTranslation();
   const org = usePendingOrg();
   const { saveAndClose } = useWriteActions();
-  const showMediaPicker = useMediaPicker();
+  const showPhotoMenu = usePhotoMenu();
   const { name, logoUrl, timeZone, currencyCode, regionCode } = org;
   const form = useForm({
     initialValues: { name, logoUrl, timeZone, currencyCode, regionCode },
@@ -28,18 +28,10 @@ export function OrgDetailsScreen(): ReactElement {
   });
 
   function changeLogo(): void {
-    showMediaPicker({
-      maxCount: 1,
-      isPhotoOnly: true,
-      onPick: ([photo]) => form.setFieldValue('logoUrl', photo?.url),
-      extraActions: [
-        form.values.logoUrl !== null && {
-          label: t('orgs.setup.removeLogo'),
-          icon: 'trash',
-          color: 'red',
-          onPress: () => form.setFieldValue('logoUrl', null),
-        },
-      ],
+    showPhotoMenu({
+      url: form.values.logoUrl,
+      removeLabel: t('orgs.setup.removeLogo'),
+      onChange: (url) => form.setFieldValue('logoUrl', url),
     });
   }
 

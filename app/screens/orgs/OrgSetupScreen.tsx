@@ -29,7 +29,7 @@ export function OrgSetupScreen({ navigation }: RootStackScreenProps<'OrgSetup'>)
               org.timeZone.replaceAll('_', ' '),
             ].join(' · ')}
             subtitleLineCount={2}
-            trailing={<SyncTag entry={org.outboxEntry} />}
+            tag={<SyncTag entry={org.outboxEntry} />}
             hasChevron
             onPress={() => navigation.navigate('OrgDetails')}
           />

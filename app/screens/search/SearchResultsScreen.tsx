@@ -1,12 +1,12 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import type { RootStackScreenProps } from '@/app/navigation/types';
 import { EmptyState } from '@/src/components/states/EmptyState';
 import { NoResults } from '@/src/components/states/NoResults';
 import { QueryList } from '@/src/components/states/QueryList';
 import { useCurrentOrg } from '@/src/features/orgs/currentOrg';
 import { searchApi } from '@/src/features/search/searchApi';
-import { useDebouncedValue } from '@/src/hooks/useDebouncedValue';
 import { usePagedQuery } from '@/src/hooks/usePagedQuery';
+import { useSearchText } from '@/src/hooks/useSearchText';
 import { useTranslation } from '@/src/i18n';
 import { SearchFrame } from './components/SearchFrame';
 import { SearchResultRow } from './components/SearchResultRow';
@@ -18,8 +18,7 @@ export function SearchResultsScreen({
   const { type, conversationId } = route.params;
   const { t } = useTranslation();
   const { id: orgId } = useCurrentOrg();
-  const [typedText, setTypedText] = useState(route.params.searchText);
-  const searchText = useDebouncedValue(typedText.trim());
+  const { searchText = '', searchFieldProps } = useSearchText(route.params.searchText);
   const query = usePagedQuery(
     searchApi.endpoints.searchRecords,
     { orgId, type, conversationId, searchText },
@@ -28,12 +27,7 @@ export function SearchResultsScreen({
   const title = t(conversationId ? 'search.inChat' : `search.types.${type}`);
 
   return (
-    <SearchFrame
-      title={title}
-      placeholder={t('common.search')}
-      text={typedText}
-      onChangeText={setTypedText}
-    >
+    <SearchFrame {...searchFieldProps} title={title} placeholder={t('common.search')}>
       {searchText ? (
         <QueryList
           query={query}

@@ -1,6 +1,6 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useCurrentOrg } from '@/src/features/orgs/currentOrg';
-import { useDebouncedValue } from '@/src/hooks/useDebouncedValue';
+import { useSearchText } from '@/src/hooks/useSearchText';
 import { useTranslation } from '@/src/i18n';
 import { GroupedResults } from './components/GroupedResults';
 import { RecentSearches } from './components/RecentSearches';
@@ -9,20 +9,18 @@ import { SearchFrame } from './components/SearchFrame';
 export function SearchScreen(): ReactElement {
   const { t } = useTranslation();
   const org = useCurrentOrg();
-  const [typedText, setTypedText] = useState('');
-  const searchText = useDebouncedValue(typedText.trim());
+  const { searchText, searchFieldProps } = useSearchText();
 
   return (
     <SearchFrame
+      {...searchFieldProps}
       title={t('common.search')}
       placeholder={t('search.inOrg', { org: org.name })}
-      text={typedText}
-      onChangeText={setTypedText}
     >
       {searchText ? (
         <GroupedResults searchText={searchText} />
       ) : (
-        <RecentSearches onPick={setTypedText} />
+        <RecentSearches onPick={searchFieldProps.onChange} />
       )}
     </SearchFrame>
   );

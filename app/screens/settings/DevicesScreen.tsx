@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
+import { useWriteActions } from '@/app/hooks/useWriteActions';
 import { Button } from '@/src/components/Button';
 import { IconButton } from '@/src/components/IconButton';
 import { IconTile } from '@/src/components/IconTile';
 import { ListRow } from '@/src/components/ListRow';
-import { useFeedback } from '@/src/components/overlays/FeedbackProvider';
 import { Screen } from '@/src/components/screen/Screen';
 import { QueryList } from '@/src/components/states/QueryList';
 import { Tag } from '@/src/components/Tag';
@@ -20,24 +20,23 @@ const PLATFORM_ICONS = { ios: 'logo-apple', android: 'logo-android', other: 'des
 
 export function DevicesScreen(): ReactElement {
   const { t, formatDateTime } = useTranslation();
-  const { runAction, requestConfirmation, showToast } = useFeedback();
+  const { confirmAction } = useWriteActions();
   const query = usePagedQuery(api.endpoints.listDevices, {});
   const [signOutDevice] = useSignOutDeviceMutation();
   const [signOutOtherDevices] = useSignOutOtherDevicesMutation();
 
   function confirmSignOut(title: string, sendRequest: () => Promise<unknown>): void {
-    runAction(async () => {
-      const isConfirmed = await requestConfirmation({
+    confirmAction(
+      {
         icon: 'log-out',
         title,
         message: t('settings.devices.signOutMessage'),
         confirmLabel: t('account.signOut.action'),
         isDestructive: true,
-      });
-      if (!isConfirmed) return;
-      await sendRequest();
-      showToast(t('settings.devices.signedOut'));
-    });
+        successText: t('settings.devices.signedOut'),
+      },
+      sendRequest,
+    );
   }
 
   function renderDevice({ id, name, platform, lastSeenAt, isCurrent }: Device): ReactElement {
@@ -49,7 +48,7 @@ export function DevicesScreen(): ReactElement {
         leading={<IconTile icon={PLATFORM_ICONS[platform]} tone={isCurrent ? 'info' : 'neutral'} />}
         title={title}
         subtitle={isCurrent ? platformName : `${platformName} · ${formatDateTime(lastSeenAt)}`}
-        trailing={isCurrent && <Tag tone="success" label={t('settings.devices.current')} />}
+        tag={isCurrent && <Tag tone="success" label={t('settings.devices.current')} />}
         action={
           !isCurrent && (
             <IconButton

@@ -8,13 +8,14 @@ import { ScrollContent } from '@/src/components/screen/ScrollContent';
 import { Notice } from '@/src/components/states/Notice';
 import { QueryView } from '@/src/components/states/QueryView';
 import { useIsPushDenied } from '@/src/features/notifications/useIsPushDenied';
+import { hasHrFeatures } from '@/src/features/orgs/currentOrg';
 import {
   saveNotificationSettings,
   useNotificationSettings,
 } from '@/src/features/settings/notificationSettings';
 import { useTranslation } from '@/src/i18n';
 import type { NotificationCategory, NotificationSettings } from '@/src/services/api/generated';
-import { useAppDispatch } from '@/src/store/hooks';
+import { useAppDispatch, useAppSelector } from '@/src/store/hooks';
 import { CategoryIcon } from '../notifications/components/CategoryIcon';
 import { TimeRow } from './components/TimeRow';
 
@@ -37,6 +38,8 @@ export function NotificationSettingsScreen(): ReactElement {
   const { runAction } = useFeedback();
   const query = useNotificationSettings();
   const isPushDenied = useIsPushDenied();
+  const usesAttendance = useAppSelector((state) => state.orgs.orgs?.some(hasHrFeatures));
+  const categories = CATEGORIES.filter((category) => usesAttendance || category !== 'attendance');
 
   function saveChanges(changes: Partial<NotificationSettings>): void {
     runAction(() => dispatch(saveNotificationSettings(changes)));
@@ -92,7 +95,7 @@ export function NotificationSettingsScreen(): ReactElement {
             </RowGroup>
             <SectionTitle title={t('settings.notifications.categoriesTitle')} />
             <RowGroup>
-              {CATEGORIES.map((category) => (
+              {categories.map((category) => (
                 <SwitchRow
                   key={category}
                   leading={<CategoryIcon category={category} size={30} />}

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '@/src/constants/theme';
 import { Typography } from '../Typography';
+import { useInvalidFieldRef } from './errorScrolling';
 
 /** What every field of a `FormScreen` takes. `name` is the path of its value in the form. */
 export interface FieldProps {
@@ -16,8 +17,9 @@ interface FieldFrameProps extends Omit<FieldProps, 'name'> {
 }
 
 export function FieldFrame({ label, hint, error, children }: FieldFrameProps): ReactElement {
+  const fieldRef = useInvalidFieldRef(error !== undefined);
   return (
-    <View style={styles.frame}>
+    <View ref={fieldRef} style={styles.frame}>
       <Typography variant="secondary" weight="medium" color="secondaryText" style={styles.text}>
         {label}
       </Typography>

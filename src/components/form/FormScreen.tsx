@@ -1,12 +1,15 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { FormikProvider } from 'formik';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '@/src/constants/theme';
 import { useTranslation } from '@/src/i18n';
 import { Button } from '../Button';
 import { useFeedback } from '../overlays/FeedbackProvider';
 import { Screen, type ScreenProps } from '../screen/Screen';
 import { ScrollContent } from '../screen/ScrollContent';
 import { Notice } from '../states/Notice';
+import { InvalidFieldsContext, useErrorScrolling } from './errorScrolling';
 import type { Form } from './useForm';
 
 /** Asks before the back button, a swipe or Android's back key drops unsaved input. */
@@ -40,6 +43,10 @@ export function FormScreen<Values>({
   ...screenProps
 }: FormScreenProps<Values>): ReactElement {
   useDiscardGuard(form.dirty && !form.isSubmitting);
+  const { invalidFields, scrollRef, contentRef } = useErrorScrolling(
+    form.submitCount,
+    form.isSubmitting,
+  );
 
   const footer = (
     <>
@@ -50,8 +57,14 @@ export function FormScreen<Values>({
   return (
     <FormikProvider value={form}>
       <Screen {...screenProps} footer={footer}>
-        <ScrollContent gap="lg">{children}</ScrollContent>
+        <ScrollContent ref={scrollRef}>
+          <View ref={contentRef} style={styles.fields}>
+            <InvalidFieldsContext value={invalidFields}>{children}</InvalidFieldsContext>
+          </View>
+        </ScrollContent>
       </Screen>
     </FormikProvider>
   );
 }
+
+const styles = StyleSheet.create({ fields: { flexGrow: 1, gap: SPACING.lg } });

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, withTiming, type SharedValue } from 'react-native-reanimated';
@@ -9,7 +9,6 @@ import { createThemedStyles } from '@/src/hooks/useTheme';
 import { Typography } from '../Typography';
 import { Overlay, type OverlayProps } from './Overlay';
 
-const SLIDE_DISTANCE = 700;
 const DISMISS_DISTANCE = 80;
 
 interface SheetProps extends OverlayProps {
@@ -29,12 +28,13 @@ function SheetPanel({
 }: SheetProps & { progress: SharedValue<number> }): ReactElement {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
   const slideStyle = useAnimatedStyle(() => ({
-    transform: [{ translateY: (1 - progress.get()) * SLIDE_DISTANCE }],
+    transform: [{ translateY: (1 - progress.get()) * height }],
   }));
   const dragGesture = Gesture.Pan()
     .runOnJS(true)
-    .onUpdate(({ translationY }) => progress.set(1 - Math.max(translationY, 0) / SLIDE_DISTANCE))
+    .onUpdate(({ translationY }) => progress.set(1 - Math.max(translationY, 0) / height))
     .onEnd(({ translationY }) =>
       translationY > DISMISS_DISTANCE ? onClose() : progress.set(withTiming(1)),
     );

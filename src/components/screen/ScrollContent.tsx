@@ -1,6 +1,9 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { RefreshControl, StyleSheet } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { SPACING } from '@/src/constants/theme';
 import { useBottomInset } from '@/src/hooks/useBottomInset';
 import { usePullToRefresh } from '@/src/hooks/usePullToRefresh';
@@ -9,12 +12,14 @@ import { usePullToRefresh } from '@/src/hooks/usePullToRefresh';
 const KEYBOARD_CLEARANCE = 110;
 
 interface ScrollContentProps {
+  ref?: Ref<KeyboardAwareScrollViewRef>;
   children: ReactNode;
   gap?: keyof typeof SPACING;
   onRefresh?: () => PromiseLike<unknown>;
 }
 
 export function ScrollContent({
+  ref,
   children,
   gap = 'md',
   onRefresh,
@@ -24,6 +29,7 @@ export function ScrollContent({
 
   return (
     <KeyboardAwareScrollView
+      ref={ref}
       bottomOffset={KEYBOARD_CLEARANCE}
       keyboardShouldPersistTaps="handled"
       refreshControl={onRefresh && <RefreshControl {...refreshProps} />}

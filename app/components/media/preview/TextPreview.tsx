@@ -1,6 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useOpenLink } from '@/app/hooks/useOpenLink';
+import { Notice } from '@/src/components/states/Notice';
 import { RADII, SPACING } from '@/src/constants/theme';
 import { buildDocumentHtml } from '@/src/features/preview/documentHtml';
 import { getPreviewFormat } from '@/src/features/preview/previewFormat';
@@ -10,7 +11,6 @@ import { createThemedStyles, useThemeColors } from '@/src/hooks/useTheme';
 import { useTranslation } from '@/src/i18n';
 import type { Attachment, TextContent } from '@/src/services/api/generated';
 import { FileDetails } from './FileDetails';
-import { PreviewNotice } from './PreviewNotice';
 
 interface TextPreviewProps {
   attachment: Attachment;
@@ -37,7 +37,9 @@ export function TextPreview({ attachment, content }: TextPreviewProps): ReactEle
   if (text === '') return <FileDetails attachment={attachment} reason={t('media.preview.empty')} />;
   return (
     <>
-      {status === 'too_large' && <PreviewNotice tone="info" text={t('media.preview.truncated')} />}
+      {status === 'too_large' && (
+        <Notice isBanner tone="info" text={t('media.preview.truncated')} />
+      )}
       <View style={styles.card}>
         <WebView source={source} label={attachment.name} onLinkPress={openLink} />
       </View>

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { ConversationAvatar } from '@/app/components/chat/ConversationAvatar';
 import { MemberPickerSheet } from '@/app/components/members/MemberPickerSheet';
+import { useWriteActions } from '@/app/hooks/useWriteActions';
 import { useRootNavigation } from '@/app/navigation/useRootNavigation';
 import { RowGroup } from '@/src/components/Card';
 import { SwitchRow } from '@/src/components/form/SwitchField';
@@ -24,7 +25,8 @@ export function ChatSettings({ conversation }: { conversation: Conversation }): 
   const navigation = useRootNavigation();
   const dispatch = useAppDispatch();
   const { t } = useTranslation();
-  const { runAction, requestConfirmation } = useFeedback();
+  const { runAction } = useFeedback();
+  const { confirmAction } = useWriteActions();
   const user = useCurrentUser();
   const [isAddingMembers, setIsAddingMembers] = useState(false);
   const title = getConversationTitle(conversation);
@@ -34,19 +36,22 @@ export function ChatSettings({ conversation }: { conversation: Conversation }): 
     runAction(() => dispatch(addGroupMembers(conversation, people)), t('chat.details.added'));
   }
 
-  async function confirmLeaving(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      icon: 'exit',
-      title: t('chat.details.leaveTitle', { title }),
-      message: t(
-        conversation.canManage ? 'chat.details.leaveAsManager' : 'chat.details.leaveMessage',
-      ),
-      confirmLabel: t('chat.details.leave'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    navigation.popToTop();
-    await dispatch(leaveGroup(conversation, user.id));
+  function confirmLeaving(): void {
+    confirmAction(
+      {
+        icon: 'exit',
+        title: t('chat.details.leaveTitle', { title }),
+        message: t(
+          conversation.canManage ? 'chat.details.leaveAsManager' : 'chat.details.leaveMessage',
+        ),
+        confirmLabel: t('chat.details.leave'),
+        isDestructive: true,
+      },
+      () => {
+        navigation.popToTop();
+        return dispatch(leaveGroup(conversation, user.id));
+      },
+    );
   }
 
   return (

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useAppFeatures } from '@/app/appFeature';
 import { AttachmentRow } from '@/app/components/media/AttachmentRow';
 import { RADII } from '@/src/constants/theme';
+import { useHasLargeText } from '@/src/hooks/useHasLargeText';
 import { createThemedStyles } from '@/src/hooks/useTheme';
 import type { Attachment, Message } from '@/src/services/api/generated';
 import { MessageImage } from './MessageImage';
@@ -31,6 +32,7 @@ export function MessageBubble({
   const { kind, attachment, text, quoteId } = message;
   const FeatureCard = useAppFeatures().find((feature) => feature.messageCards?.[kind])
     ?.messageCards?.[kind];
+  const fileWidth = useHasLargeText() ? 300 : 240;
   const isOnPrimary = isOwn && kind === 'text';
 
   function showMenu(): void {
@@ -62,7 +64,11 @@ export function MessageBubble({
         />
       )}
       {attachment && kind === 'file' && (
-        <AttachmentRow attachment={attachment} onLongPress={showMenu} style={styles.file} />
+        <AttachmentRow
+          attachment={attachment}
+          onLongPress={showMenu}
+          style={[styles.file, { width: fileWidth }]}
+        />
       )}
       {text !== '' && !FeatureCard && (
         <MessageText message={message} isOnPrimary={isOnPrimary} onLongPress={showMenu} />
@@ -81,5 +87,5 @@ const useStyles = createThemedStyles((colors) => ({
   ownCorner: { borderTopEndRadius: 4 },
   otherCorner: { borderTopStartRadius: 4 },
   primary: { backgroundColor: colors.primary },
-  file: { width: 240, maxWidth: '100%' },
+  file: { maxWidth: '100%' },
 }));

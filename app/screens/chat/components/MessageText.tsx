@@ -1,8 +1,7 @@
-import { openURL } from 'expo-linking';
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
+import { useOpenLink } from '@/app/hooks/useOpenLink';
 import { useRootNavigation } from '@/app/navigation/useRootNavigation';
-import { useFeedback } from '@/src/components/overlays/FeedbackProvider';
 import { Typography } from '@/src/components/Typography';
 import { SPACING } from '@/src/constants/theme';
 import { splitMessageText, type TextSegment } from '@/src/features/chat/messageText';
@@ -18,10 +17,10 @@ interface MessageTextProps {
 export function MessageText({ message, isOnPrimary, onLongPress }: MessageTextProps): ReactElement {
   const navigation = useRootNavigation();
   const { t } = useTranslation();
-  const { runAction } = useFeedback();
+  const openLink = useOpenLink();
 
   function openSegment({ url, mentionedUserId }: TextSegment): void {
-    if (url) runAction(() => openURL(url));
+    if (url) openLink(url);
     if (mentionedUserId) navigation.navigate('MemberProfile', { userId: mentionedUserId });
   }
 

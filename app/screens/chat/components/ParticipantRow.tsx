@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
+import { useWriteActions } from '@/app/hooks/useWriteActions';
 import { useRootNavigation } from '@/app/navigation/useRootNavigation';
 import { Avatar } from '@/src/components/Avatar';
 import { IconButton } from '@/src/components/IconButton';
 import { ListRow } from '@/src/components/ListRow';
-import { useFeedback } from '@/src/components/overlays/FeedbackProvider';
 import { Tag } from '@/src/components/Tag';
 import { removeGroupMember } from '@/src/features/chat/conversationWrites';
 import { useTranslation } from '@/src/i18n';
@@ -20,26 +20,28 @@ export function ParticipantRow({
   const navigation = useRootNavigation();
   const dispatch = useAppDispatch();
   const { t } = useTranslation();
-  const { runAction, requestConfirmation } = useFeedback();
+  const { confirmAction } = useWriteActions();
   const name = person.displayName;
   const isManager = person.id === conversation.managerId;
 
-  async function confirmRemoval(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      icon: 'person-remove',
-      title: t('chat.details.removeTitle', { name }),
-      message: t('chat.details.removeMessage'),
-      confirmLabel: t('chat.details.removeMember'),
-      isDestructive: true,
-    });
-    if (isConfirmed) await dispatch(removeGroupMember(conversation, person));
+  function confirmRemoval(): void {
+    confirmAction(
+      {
+        icon: 'person-remove',
+        title: t('chat.details.removeTitle', { name }),
+        message: t('chat.details.removeMessage'),
+        confirmLabel: t('chat.details.removeMember'),
+        isDestructive: true,
+      },
+      () => dispatch(removeGroupMember(conversation, person)),
+    );
   }
 
   return (
     <ListRow
       leading={<Avatar person={person} size={36} />}
       title={name}
-      trailing={isManager && <Tag tone="info" label={t('chat.details.manager')} />}
+      tag={isManager && <Tag tone="info" label={t('chat.details.manager')} />}
       action={
         conversation.canManage &&
         !isManager && (
@@ -47,7 +49,7 @@ export function ParticipantRow({
             icon="remove-circle-outline"
             size={22}
             label={t('common.removeItem', { name })}
-            onPress={() => runAction(confirmRemoval)}
+            onPress={confirmRemoval}
           />
         )
       }

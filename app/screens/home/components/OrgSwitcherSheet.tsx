@@ -59,7 +59,7 @@ export function OrgSwitcherSheet({ isVisible, onClose }: OverlayProps): ReactEle
         ))}
       </RowGroup>
       <OwnInvitationCards onAccept={onClose} />
-      <Row gap="md" style={styles.buttons}>
+      <Row canWrap gap="md" style={styles.buttons}>
         <Button
           isFlexible
           variant="tinted"

@@ -36,7 +36,7 @@ export function MemberRow({ member, isHead }: MemberRowProps): ReactElement {
       leading={<Avatar person={member} />}
       title={member.displayName}
       subtitle={describeJob(member)}
-      trailing={<MemberTag member={member} isHead={isHead} />}
+      tag={<MemberTag member={member} isHead={isHead} />}
       action={
         !isCurrentUser && (
           <IconButton

@@ -41,7 +41,7 @@ export function UnsentChangeCard({ entry }: { entry: OutboxEntry }): ReactElemen
         <UploadProgress key={id} attachmentId={id} />
       ))}
       {entry.status === 'failed' && <Notice tone="danger" text={describeError(entry.error)} />}
-      <Row>
+      <Row canWrap>
         <Button
           isCompact
           isFlexible
