@@ -1,5 +1,7 @@
 import { randomBytes } from 'node:crypto';
+import { once } from 'node:events';
 import { readdir } from 'node:fs/promises';
+import http from 'node:http';
 import contentDisposition from 'content-disposition';
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
@@ -28,6 +30,39 @@ describe('POST /files', () => {
     expect(name).toBe('考勤表 三月.pdf');
     expect(contentDisposition.parse(headers['content-disposition']).parameters.filename).toBe(name);
     expect(body).toEqual(content);
+  });
+
+  it.each([
+    ['random bytes', randomBytes(3_000_000)],
+    ['the start of a multipart boundary', Buffer.alloc(3_000_000, '\r\n--')],
+  ])('keeps a file of many chunks that hold %s', async (_description, content) => {
+    const { org, member } = await createOrgWithMembers(server);
+    const { url } = await uploadFile(member, org, { content });
+
+    const { body } = await member.get(url);
+
+    expect(content.equals(body)).toBe(true);
+  });
+
+  it('leaves no file after an aborted upload', async () => {
+    const { token } = await createUser(server);
+    const listFileNames = () => readdir(server.config.MEDIA_DIRECTORY);
+    const previousFileNames = await listFileNames();
+    const request = http.request(`${server.url}/files`, {
+      method: 'POST',
+      headers: {
+        Authorization: `Bearer ${token}`,
+        'Content-Type': 'multipart/form-data; boundary=b',
+      },
+    });
+    request.write(
+      '--b\r\nContent-Disposition: form-data; name="file"; filename="a"\r\n\r\ncontent',
+    );
+    await expect.poll(listFileNames).not.toEqual(previousFileNames);
+
+    await once(request.destroy(), 'error');
+
+    await expect.poll(listFileNames).toEqual(previousFileNames);
   });
 
   it('accepts exactly 50 MB', async () => {

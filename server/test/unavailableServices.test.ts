@@ -1,7 +1,6 @@
 import { once } from 'node:events';
-import fs from 'node:fs';
+import { open } from 'node:fs/promises';
 import net from 'node:net';
-import { Writable } from 'node:stream';
 import { expect, it, onTestFinished, vi } from 'vitest';
 import { createSmtpMailer } from '../src/gateways/smtpMailer.js';
 import { createClient, generateEmail } from './support/clients.js';
@@ -20,11 +19,11 @@ async function createClientWithoutMail() {
   return createClient(await startSecondServer(server, { mailer }));
 }
 
-function failNextFileWrite() {
+async function failNextFileWrite() {
+  const file = await open(import.meta.filename);
+  await file.close();
   const error = Object.assign(new Error('no space left'), { code: 'ENOSPC', syscall: 'write' });
-  const spy = vi
-    .spyOn(fs, 'createWriteStream')
-    .mockReturnValueOnce(new Writable({ write: (_chunk, _encoding, callback) => callback(error) }));
+  const spy = vi.spyOn(Object.getPrototypeOf(file), 'appendFile').mockRejectedValueOnce(error);
   onTestFinished(() => spy.mockRestore());
 }
 
@@ -48,7 +47,7 @@ it('keeps the previous code valid after a failed delivery', async () => {
 
 it('returns 507 for an upload when the media disk is full', async () => {
   const { org, member } = await createOrgWithMembers(server);
-  failNextFileWrite();
+  await failNextFileWrite();
 
   const response = await requestUpload(member, org);
 
