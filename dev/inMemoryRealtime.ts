@@ -56,8 +56,9 @@ export class InMemoryRealtimeServer {
       duplicate ?? this.storeMessage(request.conversationId, request as Partial<Message>);
     if (this.fault === 'acknowledgementLost') throw TIMEOUT_ERROR;
 
-    if (!duplicate) this.emitEvent('message:new', message);
-    return { id: message.id, status: 'sent', message };
+    if (duplicate) return { id: message.id, status: 'sent', message };
+    this.emitEvent('message:new', message);
+    return { id: message.id, status: 'sent' };
   }
 
   private subscribe<Name extends keyof Events>(

@@ -29,6 +29,24 @@ describe('message:send', () => {
     await expect.poll(() => socket.listEvents('message:new')).toMatchObject([{ id }]);
   });
 
+  it('delivers a message in the form in which it is listed', async () => {
+    const { org, group, admin, member } = await createOrgWithGroup(server);
+    const socket = await connectSocket(member);
+
+    await sendMessage(admin, group, { attachment: await uploadPhoto(admin, org) });
+
+    expect(await socket.listEvents('message:new')).toEqual(await listMessages(member, group));
+  });
+
+  it('acknowledges a repeated clientId with the stored message', async () => {
+    const { group, admin } = await createOrgWithGroup(server);
+    const { id } = await sendMessage(admin, group, { clientId: 'repeated', text: 'first' });
+
+    const acknowledgement = await sendMessage(admin, group, { clientId: 'repeated' });
+
+    expect(acknowledgement).toMatchObject({ id, status: 'sent', message: { id, text: 'first' } });
+  });
+
   it('stores a repeated clientId once and leaves no gap in the sequence', async () => {
     const { group, admin } = await createOrgWithGroup(server);
     const socket = await connectSocket(admin);
@@ -48,7 +66,9 @@ describe('message:send', () => {
     const sockets = await Promise.all([admin, member].map(connectSocket));
 
     await Promise.all(
-      Array.from({ length: 100 }, (_, index) => emitMessage(sockets[index % 2], group)),
+      Array.from({ length: 100 }, (_, index) =>
+        emitMessage(sockets[index % 2], group, { mentionIds: index % 3 ? [] : [member.id] }),
+      ),
     );
 
     const messages = await sockets[0].listEvents('message:new');
@@ -95,9 +115,9 @@ describe('message:send', () => {
     const { group, admin } = await createOrgWithGroup(server);
     const card = { kind: 'red_packet', redPacketId: group.id };
 
-    const { message } = await sendMessage(admin, group, { kind: 'red_packet', card });
+    await sendMessage(admin, group, { kind: 'red_packet', card });
 
-    expect(message).toMatchObject({ kind: 'text', card: null });
+    expect(await listMessages(admin, group)).toMatchObject([{ kind: 'text', card: null }]);
   });
 
   it.each([
@@ -107,9 +127,9 @@ describe('message:send', () => {
     const { org, group, admin } = await createOrgWithGroup(server);
     const attachment = await uploadAttachment(admin, org);
 
-    const { message } = await sendMessage(admin, group, { attachment: { url: attachment.url } });
+    await sendMessage(admin, group, { attachment: { url: attachment.url } });
 
-    expect(message).toMatchObject({ kind, attachment });
+    expect(await listMessages(admin, group)).toMatchObject([{ kind, attachment }]);
   });
 
   it('refuses an attachment that the sender cannot read', async () => {
@@ -147,7 +167,8 @@ describe('GET messages', () => {
   it('lists the current state of rows changed after a revision', async () => {
     const { group, admin } = await createOrgWithGroup(server);
     const { id } = await sendMessage(admin, group, { text: 'draft' });
-    const { message } = await sendMessage(admin, group, { text: 'unchanged' });
+    await sendMessage(admin, group, { text: 'unchanged' });
+    const [message] = await listMessages(admin, group);
     await admin.patch(`${group.path}/messages/${id}`, { text: 'final' });
 
     const messages = await listMessages(admin, group, { afterRevision: message.revision });

@@ -7,9 +7,12 @@ import type { Page, PageQuery } from '../../http/schemas.js';
 import { selectUserSummary } from '../users/queries.js';
 import type { Conversation } from './conversationSchemas.js';
 import { hideUnreadableQuote, loadMessages } from './messageQueries.js';
-import { UNREAD_COUNT, UNREAD_MENTION_COUNT } from './unreadCounts.js';
+import { excludeFormerMembers } from './participants.js';
+import { UNREAD_COUNTS, type UnreadCounts } from './unreadCounts.js';
 
-type SummaryRow = Omit<Conversation, 'lastMessage' | 'lastText' | 'canManage' | 'canSend'> & {
+type DerivedField = 'lastMessage' | 'lastText' | 'canManage' | 'canSend' | keyof UnreadCounts;
+type SummaryRow = Omit<Conversation, DerivedField> & {
+  unreadCounts: UnreadCounts;
   lastMessageId: string | null;
 };
 
@@ -26,15 +29,13 @@ const LAST_MESSAGE_ID = sql<string | null>`(
     and sequence_number >= participants.first_sequence_number
 )`;
 
-/**
- * Excluding the former members costs less than a membership lookup per participant. The result is
- * JSON, which node-postgres parses faster than a long array.
- */
+/** As JSON, which node-postgres parses faster than a long array. */
 function selectMemberIds(orgId: string): RawBuilder<string[]> {
   return sql`to_json(array(
     select user_id from participants as others
     where others.conversation_id = conversations.id
-      and user_id not in (select user_id from memberships where org_id = ${orgId} and status = 'left')
+      and ${excludeFormerMembers('others.userId', orgId)}
+    order by user_id
   ))`;
 }
 
@@ -50,8 +51,7 @@ function selectSummaries(
       selectMemberIds(context.orgId).as('memberIds'),
       PEERS.as('peers'),
       LAST_MESSAGE_ID.as('lastMessageId'),
-      UNREAD_COUNT.as('unreadCount'),
-      UNREAD_MENTION_COUNT.as('unreadMentionCount'),
+      UNREAD_COUNTS.as('unreadCounts'),
     ])
     .where('participants.orgId', '=', context.orgId)
     .where('participants.userId', '=', context.userId);
@@ -69,6 +69,7 @@ async function presentConversations(
     const message = lastMessages.get(row.id);
     return {
       ...row,
+      ...row.unreadCounts,
       lastMessage: message ? hideUnreadableQuote(message, row.firstSequenceNumber) : null,
       lastText: message?.text ?? '',
       canManage: row.managerId === context.userId,

@@ -23,7 +23,9 @@ function emitToLocalParticipants(
       else if (firstSequenceNumber <= message.sequenceNumber) readerIdsWithoutQuote.push(userId);
     }
     publisher.emitToLocalUsers(readerIds, eventName, message);
-    publisher.emitToLocalUsers(readerIdsWithoutQuote, eventName, { ...message, quote: null });
+    if (message.quote) {
+      publisher.emitToLocalUsers(readerIdsWithoutQuote, eventName, { ...message, quote: null });
+    }
   }
 }
 

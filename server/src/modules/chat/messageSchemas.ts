@@ -121,7 +121,9 @@ export type SendMessageRequest = z.output<typeof sendMessageRequestSchema>;
 export const messageAcknowledgementSchema = z.object({
   id: idSchema,
   status: z.literal('sent'),
-  message: messageSchema,
+  message: messageSchema
+    .optional()
+    .meta({ description: 'Set for a repeated `clientId`, which causes no `message:new`.' }),
 });
 export type MessageAcknowledgement = z.infer<typeof messageAcknowledgementSchema>;
 

@@ -1,4 +1,4 @@
-import type { Selectable, SelectQueryBuilder } from 'kysely';
+import { sql, type RawBuilder, type Selectable, type SelectQueryBuilder } from 'kysely';
 import type { MemberContext, ServerContext, UserContext } from '../../context.js';
 import { matchesAnyId, matchesSearchText } from '../../db/expressions.js';
 import type { Conversations, DB } from '../../db/generated.js';
@@ -6,6 +6,7 @@ import { countRows, fetchPage } from '../../db/pagination.js';
 import { NotFoundError } from '../../http/errors.js';
 import type { SearchQuery } from '../../http/schemas.js';
 import { selectHasPushToken } from '../notifications/push.js';
+import { selectUserSummary } from '../users/queries.js';
 import type { ParticipantPage } from './conversationSchemas.js';
 import type { Message } from './messageSchemas.js';
 
@@ -36,19 +37,38 @@ export function selectActiveParticipants({
     .where('memberships.status', '=', 'active');
 }
 
+/** In a large group this costs less than the membership lookups of `selectActiveParticipants`. */
+export function excludeFormerMembers(userIdColumn: string, orgId: string): RawBuilder<boolean> {
+  return sql`${sql.ref(userIdColumn)} not in (
+    select user_id from memberships where org_id = ${orgId} and status = 'left'
+  )`;
+}
+
+/** Selects one JSON value, which node-postgres parses much faster than a row per participant. */
+export function selectParticipantEntries(
+  context: ServerContext,
+  conversationIds: string[],
+): RawBuilder<[conversationId: string, Participant[]][]> {
+  const entry = sql`json_build_array(conversation_id, json_agg(json_build_object(
+    'userId', participants.user_id,
+    'firstSequenceNumber', first_sequence_number,
+    'hasPushToken', ${selectHasPushToken('participants.userId')}
+  )))`;
+  const entries = selectActiveParticipants(context)
+    .select(entry.as('entry'))
+    .where(matchesAnyId('conversationId', conversationIds))
+    .groupBy('conversationId');
+  return sql`to_json(array${entries})`;
+}
+
 export async function loadParticipants(
   context: ServerContext,
   conversationIds: string[],
 ): Promise<ParticipantsByConversation> {
-  const rows = await selectActiveParticipants(context)
-    .select(['conversationId', 'participants.userId', 'firstSequenceNumber'])
-    .select(selectHasPushToken('participants.userId').as('hasPushToken'))
-    .where(matchesAnyId('conversationId', conversationIds))
-    .execute();
-
-  const participants: ParticipantsByConversation = new Map(conversationIds.map((id) => [id, []]));
-  for (const row of rows) participants.get(row.conversationId)?.push(row);
-  return participants;
+  const { entries } = await context.db
+    .selectNoFrom(selectParticipantEntries(context, conversationIds).as('entries'))
+    .executeTakeFirstOrThrow();
+  return new Map(entries);
 }
 
 export async function listParticipantIds(
@@ -113,11 +133,19 @@ export async function listParticipants(
 ): Promise<ParticipantPage> {
   await getOwnConversation(context, conversationId);
 
-  let query = selectActiveParticipants(context)
-    .where('memberships.orgId', '=', context.orgId)
-    .where('conversationId', '=', conversationId);
-  if (listQuery.searchText)
+  let query = context.db
+    .selectFrom('participants')
+    // The planner omits this join from a count that does not filter by name.
+    .leftJoin('memberships', (join) =>
+      join
+        .on('memberships.orgId', '=', context.orgId)
+        .onRef('memberships.userId', '=', 'participants.userId'),
+    )
+    .where('conversationId', '=', conversationId)
+    .where(excludeFormerMembers('participants.userId', context.orgId));
+  if (listQuery.searchText) {
     query = query.where(matchesSearchText('searchName', listQuery.searchText));
+  }
   if (readMessage) {
     query = query
       .where('participants.userId', '<>', readMessage.senderId)
@@ -126,16 +154,16 @@ export async function listParticipants(
   }
 
   const userQuery = query
-    .innerJoin('users', 'users.id', 'participants.userId')
-    .select(['users.id', 'displayName', 'avatarUrl']);
-  const [page, totalCount] = await Promise.all([
+    .select(selectUserSummary('participants.userId').as('user'))
+    .where('memberships.status', '=', 'active');
+  const [{ items, nextCursor }, totalCount] = await Promise.all([
     fetchPage(userQuery, listQuery, {
       keys: ['searchName', 'memberships.userId'],
       direction: 'asc',
     }),
     countRows(query),
   ]);
-  return { ...page, totalCount };
+  return { items: items.map(({ user }) => user), nextCursor, totalCount };
 }
 
 /** New participants read from the conversation's next message on. */

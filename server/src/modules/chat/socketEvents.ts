@@ -6,6 +6,8 @@ import { consumePoint } from '../../http/rateLimiter.js';
 import { defineSocketEvent, type SocketEvent } from '../../realtime/socketEvent.js';
 import { getUser } from '../users/service.js';
 import { createBatchQueue } from './batchQueue.js';
+import type { MessageDraft } from './batchState.js';
+import { loadMessages } from './messageQueries.js';
 import {
   readMarkRequestSchema,
   sendMessageRequestSchema,
@@ -13,7 +15,7 @@ import {
   type MessageAcknowledgement,
   type TypingEvent,
 } from './messageSchemas.js';
-import { storeMessages, type MessageDraft } from './messageStore.js';
+import { storeMessages } from './messageStore.js';
 import { getOwnConversation, listParticipantIds } from './participants.js';
 import { markConversationRead } from './readMarks.js';
 
@@ -62,7 +64,11 @@ export function createChatSocketEvents(serverContext: ServerContext): SocketEven
         await consumePoint(messageLimiter, userId);
         const outcome = await storeDraft({ ...request, sender: { userId, deviceId } });
         if (outcome instanceof HttpError) throw outcome;
-        return { id: outcome.id, status: 'sent', message: outcome };
+        const { messageId: id, isRepeated } = outcome;
+        if (!isRepeated) return { id, status: 'sent' };
+
+        const [message] = await loadMessages(serverContext, [id]);
+        return { id, status: 'sent', message };
       },
     }),
     defineSocketEvent({
