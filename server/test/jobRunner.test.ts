@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { expect, it, onTestFinished } from 'vitest';
 import { z } from 'zod';
+import { MINUTE_MS } from '../src/clock.js';
 import { defineQueuedJob, enqueueJobs } from '../src/jobs/job.js';
 import { runJobs } from '../src/jobs/jobRunner.js';
 import { setUpTestServer } from './support/testServer.js';
@@ -41,4 +42,24 @@ it("runs later jobs after losing the connection that saves a job's completion", 
   await enqueueJobs(context, job, [{ name: 'second' }]);
 
   await expect.poll(() => names).toContain('second');
+});
+
+it.each([
+  [9, 'killed-process'],
+  [11, null],
+])('sets the owner of a job locked %i minutes ago to %s', async (minuteCount, expectedOwner) => {
+  const { rows } = await sql`select id from graphile_worker.add_job('abandoned')`.execute(
+    server.db,
+  );
+  await server.db
+    .updateTable(sql`graphile_worker._private_jobs`.as('job'))
+    .set({ lockedBy: 'killed-process', lockedAt: server.clock.now() })
+    .where('id', '=', rows[0].id)
+    .execute();
+  server.clock.advanceTime(minuteCount * MINUTE_MS);
+
+  await server.runScheduledJob('unlock_abandoned_jobs');
+
+  const jobQuery = server.db.selectFrom('graphileWorker.jobs').where('id', '=', rows[0].id);
+  expect(await jobQuery.select('lockedBy').execute()).toEqual([{ lockedBy: expectedOwner }]);
 });

@@ -1,8 +1,8 @@
 import type { ServerModule } from '../serverModule.js';
-import { deleteExpiredRowsJob } from './jobs.js';
+import { deleteExpiredRowsJob, unlockAbandonedJobsJob } from './jobs.js';
 import { systemRoutes } from './routes.js';
 
 export const systemModule: ServerModule = {
   routes: systemRoutes,
-  scheduledJobs: [deleteExpiredRowsJob],
+  scheduledJobs: [deleteExpiredRowsJob, unlockAbandonedJobsJob],
 };
