@@ -20,9 +20,11 @@ export async function replaceAssignees(
     .where('taskId', '=', task.id)
     .where('userId', 'not in', assigneeIds)
     .execute();
+  const taskCreatedAt = db.selectFrom('tasks').select('createdAt').where('id', '=', task.id);
+  const taskColumns = { orgId, taskId: task.id, taskCreatedAt };
   await db
     .insertInto('taskAssignees')
-    .values(assigneeIds.map((userId, position) => ({ orgId, taskId: task.id, userId, position })))
+    .values(assigneeIds.map((userId, position) => ({ ...taskColumns, userId, position })))
     .onConflict((conflict) =>
       conflict.columns(['taskId', 'userId']).doUpdateSet({ position: sql`excluded.position` }),
     )

@@ -50,8 +50,8 @@ export async function transferTasks(
       where ${matchesAnyId('taskId', taskIds)} and user_id = ${userId} and completed_at is null
       returning *
     )
-    insert into task_assignees (org_id, task_id, user_id, position, due_at)
-    select org_id, task_id, ${successorId}, position, due_at from removed
+    insert into task_assignees (org_id, task_id, user_id, position, due_at, task_created_at)
+    select org_id, task_id, ${successorId}, position, due_at, task_created_at from removed
     on conflict (task_id, user_id) do update set completed_at = null, finished_at = null
   `.execute(db);
   await publishOrgChange(context, { orgId, resource: 'tasks', id: userId });

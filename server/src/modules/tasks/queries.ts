@@ -21,6 +21,14 @@ const ASSIGNEES = sql<Task['assignees']>`(
   from task_assignees as assignee where assignee.task_id = tasks.id
 )`;
 
+/** Neither branch has a condition, which lets the planner merge two ordered index scans. */
+const READERS = sql`(
+  select org_id, creator_id as user_id, created_at as task_created_at, id as task_id, true as is_creator
+  from tasks
+  union all
+  select org_id, user_id, task_created_at, task_id, false from task_assignees
+)`;
+
 function selectOrgTasks(context: MemberContext): SelectQueryBuilder<DB, 'tasks', Task> {
   return context.db
     .selectFrom('tasks')
@@ -39,12 +47,12 @@ function selectOrgTasks(context: MemberContext): SelectQueryBuilder<DB, 'tasks',
 
 export function selectReadableTasks(context: MemberContext): SelectQueryBuilder<DB, 'tasks', Task> {
   const { orgId, userId } = context;
-  // With `or` in place of the union, the planner would test every task of the org.
-  return selectOrgTasks(context).where(sql<boolean>`tasks.id in (
-    select id from tasks where org_id = ${orgId} and creator_id = ${userId}
-    union all
-    select task_id from task_assignees where org_id = ${orgId} and user_id = ${userId}
-  )`);
+  // The last condition keeps one of the two rows of a creator who is also an assignee.
+  const isCallerRow = sql<boolean>`
+    reader.task_id = tasks.id and reader.org_id = ${orgId} and reader.user_id = ${userId}
+    and (reader.is_creator or creator_id <> ${userId})
+  `;
+  return selectOrgTasks(context).innerJoin(READERS.as('reader'), (join) => join.on(isCallerRow));
 }
 
 export async function getTask(context: MemberContext, taskId: string): Promise<Task> {
@@ -59,7 +67,7 @@ export async function lockTask(context: MemberContext, taskId: string): Promise<
     .clearSelect()
     .select('id')
     .where('id', '=', taskId)
-    .forUpdate()
+    .forUpdate('tasks')
     .execute();
   return getTask(context, taskId);
 }
@@ -107,7 +115,7 @@ export function listTasks(context: MemberContext, listQuery: TaskListQuery): Pro
   if (listQuery.scope === 'assigned') return listAssignedTasks(context, listQuery);
   if (listQuery.scope === 'created') return listCreatedTasks(context, listQuery);
   return fetchPage(selectReadableTasks(context), listQuery, {
-    keys: ['createdAt', 'id'],
+    keys: ['reader.taskCreatedAt', 'reader.taskId'],
     direction: 'desc',
   });
 }
