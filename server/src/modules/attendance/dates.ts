@@ -1,3 +1,4 @@
+import { LRUCache } from 'lru-cache';
 import { DateTime } from 'luxon';
 import { z } from 'zod';
 import { DAY_MS } from '../../clock.js';
@@ -7,6 +8,9 @@ export const dateSchema = z.iso
   .date()
   .refine((date) => date.startsWith('2'), 'Expected a year from 2000 to 2999');
 export const monthSchema = z.string().regex(/^2\d{3}-(0[1-9]|1[0-2])$/, 'Expected YYYY-MM');
+
+/** Every member's shifts need the same few conversions, and each takes about 0.1 ms. */
+const localTimeCache = new LRUCache<string, number>({ max: 10_000 });
 
 /** Both dates are `YYYY-MM-DD` and inclusive. */
 export interface DateRange {
@@ -28,7 +32,11 @@ export function toLocalTime(timeMs: number, zone: string): string {
 
 /** Returns epoch milliseconds. */
 export function parseLocalTime(date: string, time: string, zone: string): number {
-  return DateTime.fromISO(`${date}T${time}`, { zone }).toMillis();
+  const localTime = `${date}T${time}`;
+  const cacheKey = `${localTime} ${zone}`;
+  const timeMs = localTimeCache.get(cacheKey) ?? DateTime.fromISO(localTime, { zone }).toMillis();
+  localTimeCache.set(cacheKey, timeMs);
+  return timeMs;
 }
 
 export function getToday({ clock, org }: MemberContext): string {
@@ -48,7 +56,7 @@ export function listDates(range: DateRange): string[] {
 }
 
 export function getIsoWeekday(date: string): number {
-  return DateTime.fromISO(date, { zone: 'utc' }).weekday;
+  return new Date(date).getUTCDay() || 7;
 }
 
 export function getMonthRange(month: string): DateRange {
