@@ -64,6 +64,7 @@ async function startProcess(env: NodeJS.ProcessEnv): Promise<ServerProcess> {
 export async function runWithServerOnDatabase<Result>(
   databaseUrl: string,
   operation: (server: ProductionServer) => Promise<Result>,
+  environmentOverrides: NodeJS.ProcessEnv = {},
 ): Promise<Result> {
   const mediaDirectory = await mkdtemp(path.join(os.tmpdir(), 'teamhall-media-'));
   const db = await connectDatabase(databaseUrl, createLogger('silent'));
@@ -75,6 +76,7 @@ export async function runWithServerOnDatabase<Result>(
     SMTP_URL: 'smtp://127.0.0.1',
     MAIL_FROM: 'teamhall@example.com',
     MESSAGE_RATE_LIMIT_PER_MINUTE: '1000000',
+    ...environmentOverrides,
   };
   let serverProcess = await startProcess(environment);
   const { port } = serverProcess;
@@ -100,9 +102,12 @@ export async function runWithServerOnDatabase<Result>(
 /** Runs `operation` against the built server, on loopback, with a temporary database. */
 export async function runWithProductionServer<Result>(
   operation: (server: ProductionServer) => Promise<Result>,
+  environmentOverrides?: NodeJS.ProcessEnv,
 ): Promise<Result> {
   const database = await createTemporaryDatabase();
-  return runWithServerOnDatabase(database.url, operation).finally(database.drop);
+  return runWithServerOnDatabase(database.url, operation, environmentOverrides).finally(
+    database.drop,
+  );
 }
 
 export async function createUser({ db }: ProductionServer, name: string): Promise<SignedInUser> {
@@ -115,17 +120,40 @@ export async function createUser({ db }: ProductionServer, name: string): Promis
   return { id, token: await createSessionToken({ db, clock: systemClock }, device) };
 }
 
+export function sendJson(
+  server: Pick<ProductionServer, 'url'>,
+  user: SignedInUser,
+  method: string,
+  urlPath: string,
+  body?: object,
+): Promise<Response> {
+  return fetch(server.url + urlPath, {
+    method,
+    headers: { Authorization: `Bearer ${user.token}`, 'Content-Type': 'application/json' },
+    body: body && JSON.stringify(body),
+  });
+}
+
+export function requestUpload(
+  server: ProductionServer,
+  user: SignedInUser,
+  fields: { id?: string; orgId: string; fileName: string },
+  content: Buffer | string,
+): Promise<Response> {
+  const body = new FormData();
+  for (const [name, value] of Object.entries(fields)) body.set(name, value);
+  body.set('file', new Blob([content]), fields.fileName);
+  const headers = { Authorization: `Bearer ${user.token}` };
+  return fetch(`${server.url}/files`, { method: 'POST', headers, body });
+}
+
 export async function postJson(
   server: ProductionServer,
   user: SignedInUser,
   urlPath: string,
   body: object,
 ): Promise<unknown> {
-  const response = await fetch(server.url + urlPath, {
-    method: 'POST',
-    headers: { Authorization: `Bearer ${user.token}`, 'Content-Type': 'application/json' },
-    body: JSON.stringify(body),
-  });
+  const response = await sendJson(server, user, 'POST', urlPath, body);
   if (!response.ok) throw new Error(`POST ${urlPath} failed: ${await response.text()}`);
   return response.json();
 }
