@@ -2,8 +2,10 @@ import { sql, type Expression, type SelectQueryBuilder } from 'kysely';
 import { z } from 'zod';
 import { InvalidFieldError } from '../http/errors.js';
 import type { Page, PageQuery } from '../http/schemas.js';
+import { iterateInTimeSlices } from '../timeSlices.js';
 
-const ITERATION_PAGE_SIZE = 1000;
+/** A page is parsed in one step, which blocks the event loop. */
+const ITERATION_PAGE_SIZE = 200;
 
 export interface PageOrder {
   /** Columns or expressions that are never null and, taken together, unique. */
@@ -49,18 +51,24 @@ export async function fetchPage<Tables, Table extends keyof Tables, Row>(
   };
 }
 
-/** Yields every row of `query` and holds one page in memory. */
-export async function* iterateRows<Tables, Table extends keyof Tables, Row>(
-  query: SelectQueryBuilder<Tables, Table, Row>,
-  order: PageOrder,
-  pageSize = ITERATION_PAGE_SIZE,
-): AsyncIterable<Row> {
+/** Yields the items of every page and holds one page in memory. */
+export async function* iteratePages<Item>(
+  limit: number,
+  loadPage: (pageQuery: PageQuery) => Promise<Page<Item>>,
+): AsyncIterable<Item> {
   let cursor: string | undefined;
   do {
-    const page = await fetchPage(query, { cursor, limit: pageSize }, order);
-    yield* page.items;
+    const page = await loadPage({ cursor, limit });
+    yield* iterateInTimeSlices(page.items);
     cursor = page.nextCursor ?? undefined;
   } while (cursor);
+}
+
+export function iterateRows<Tables, Table extends keyof Tables, Row>(
+  query: SelectQueryBuilder<Tables, Table, Row>,
+  order: PageOrder,
+): AsyncIterable<Row> {
+  return iteratePages(ITERATION_PAGE_SIZE, (pageQuery) => fetchPage(query, pageQuery, order));
 }
 
 /** Counts the rows that `query` matches, ignoring what it selects. */

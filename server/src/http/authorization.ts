@@ -1,6 +1,7 @@
 import type { Request } from 'express';
 import type { MemberContext, ServerContext, UserContext } from '../context.js';
 import { authenticateToken } from '../modules/auth/sessions.js';
+import { requireAccessLevel, requireHrFeatures } from './accessLevels.js';
 import { ForbiddenError, parseInput } from './errors.js';
 import type { Route } from './route.js';
 import { orgParamsSchema } from './schemas.js';
@@ -47,13 +48,6 @@ export async function listMemberContexts(context: UserContext): Promise<MemberCo
   return Promise.all(memberships.map(({ orgId }) => requireMemberContext(context, orgId)));
 }
 
-function hasAccessLevel({ role, userId, org }: MemberContext, access: Route['access']): boolean {
-  if (access === 'owner') return userId === org.ownerId;
-  if (access === 'admin') return role === 'admin';
-  if (access === 'editor') return role !== 'member';
-  return true;
-}
-
 /** Returns the context for a route that is not public. */
 export async function authorizeRequest(
   serverContext: ServerContext,
@@ -66,12 +60,7 @@ export async function authorizeRequest(
 
   const { orgId } = parseInput(orgParamsSchema, request.params);
   const context = await requireMemberContext(userContext, orgId);
-  if (!hasAccessLevel(context, route.access)) {
-    const detail = `Expected access level "${route.access}", found role "${context.role}"`;
-    throw new ForbiddenError('role_required', detail);
-  }
-  if (route.isHrFeature && context.org.type === 'family') {
-    throw new ForbiddenError('feature_unavailable', 'An org of type "family" has no HR features');
-  }
+  requireAccessLevel(context, route.access);
+  if (route.isHrFeature) requireHrFeatures(context);
   return context;
 }

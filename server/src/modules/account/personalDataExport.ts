@@ -1,9 +1,9 @@
 import { Readable } from 'node:stream';
-import { setImmediate } from 'node:timers/promises';
 import { JsonStreamStringify } from 'json-stream-stringify';
 import type { MemberContext, UserContext } from '../../context.js';
 import { runInTransaction } from '../../db/transaction.js';
 import { listMemberContexts } from '../../http/authorization.js';
+import { iterateInTimeSlices } from '../../timeSlices.js';
 import { writeAuditEntry } from '../audit/service.js';
 import { getMember } from '../members/service.js';
 import { userSchema } from '../users/schemas.js';
@@ -33,17 +33,10 @@ async function* readOrgSections(memberContexts: MemberContext[]): AsyncIterable<
   }
 }
 
-/** The serializer runs on microtasks, so a whole page of rows would block the event loop. */
-async function* yieldBetweenRows(rows: AsyncIterable<unknown>): AsyncIterable<unknown> {
-  for await (const row of rows) {
-    yield row;
-    await setImmediate();
-  }
-}
-
+/** The serializer runs on microtasks, so without time slices a page would block the event loop. */
 function toStreams(sources: DataSources): Record<string, Readable> {
   const entries = Object.entries(sources).map(
-    ([name, rows]) => [name, Readable.from(yieldBetweenRows(rows))] as const,
+    ([name, rows]) => [name, Readable.from(iterateInTimeSlices(rows))] as const,
   );
   return Object.fromEntries(entries);
 }

@@ -3,7 +3,8 @@ import type { MemberContext } from '../../context.js';
 import { matchesAnyId } from '../../db/expressions.js';
 import type { DB } from '../../db/generated.js';
 import { fetchPage } from '../../db/pagination.js';
-import { ForbiddenError, NotFoundError } from '../../http/errors.js';
+import { requireAccessLevel } from '../../http/accessLevels.js';
+import { NotFoundError } from '../../http/errors.js';
 import type { Page } from '../../http/schemas.js';
 import { selectUserSummary } from '../users/queries.js';
 import type { CheckIn, CheckInListQuery } from './checkInSchemas.js';
@@ -51,9 +52,7 @@ export function listCheckIns(
   listQuery: CheckInListQuery,
 ): Promise<Page<CheckIn>> {
   const isSuperseded = listQuery.status === 'superseded';
-  if (isSuperseded && context.role !== 'admin') {
-    throw new ForbiddenError('role_required', 'Listing status "superseded" requires role "admin"');
-  }
+  if (isSuperseded) requireAccessLevel(context, 'admin');
 
   let query = selectReadableCheckIns(context).where('isSuperseded', '=', isSuperseded);
   if (listQuery.userId) query = query.where('userId', '=', listQuery.userId);

@@ -1,10 +1,10 @@
 import type { MemberContext } from '../../context.js';
+import { iterateRows } from '../../db/pagination.js';
 import { requireBookScope, selectVisibleCustomers } from '../customers/access.js';
 import type { Customer } from '../customers/schemas.js';
 import { FIELD_LABELS, TAG_SEPARATOR } from '../spreadsheets/labels.js';
-import { iterateRowsInTimeSlices } from '../spreadsheets/timeSlices.js';
 import { selectUserSummary } from '../users/queries.js';
-import { collectRows, type Report } from './workbook.js';
+import type { Report } from './workbook.js';
 
 type CustomerReportRow = Pick<
   Customer,
@@ -32,8 +32,6 @@ export async function loadCustomerReport(
       { header: FIELD_LABELS.owner, getValue: (row) => row.owner.displayName },
       { header: FIELD_LABELS.customerId, getValue: (row) => row.id },
     ],
-    rows: await collectRows(
-      iterateRowsInTimeSlices(query, { keys: ['sortName', 'id'], direction: 'asc' }),
-    ),
+    rows: iterateRows(query, { keys: ['sortName', 'id'], direction: 'asc' }),
   };
 }

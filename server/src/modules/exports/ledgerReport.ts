@@ -1,10 +1,10 @@
 import type { MemberContext } from '../../context.js';
+import { iterateRows } from '../../db/pagination.js';
 import type { LocalizedText } from '../../language.js';
 import { FIELD_LABELS } from '../spreadsheets/labels.js';
-import { iterateRowsInTimeSlices } from '../spreadsheets/timeSlices.js';
 import { selectOwnEntries } from '../wallet/queries.js';
 import type { LedgerEntry } from '../wallet/schemas.js';
-import { collectRows, type Report } from './workbook.js';
+import type { Report } from './workbook.js';
 
 const KIND_LABELS: Record<LedgerEntry['kind'] | 'adjustment', LocalizedText> = {
   pay: { en: 'Payment', zh: '付款' },
@@ -28,8 +28,8 @@ function getSignedCents({ direction, amountCents }: LedgerEntry): number {
 }
 
 /** The caller's own entries, oldest first. The balance changes sum to the wallet's balance. */
-export async function loadLedgerReport(context: MemberContext): Promise<Report<LedgerEntry>> {
-  const entries = iterateRowsInTimeSlices(selectOwnEntries(context), {
+export function loadLedgerReport(context: MemberContext): Report<LedgerEntry> {
+  const entries = iterateRows(selectOwnEntries(context), {
     keys: ['at', 'position'],
     direction: 'asc',
   });
@@ -61,6 +61,6 @@ export async function loadLedgerReport(context: MemberContext): Promise<Report<L
       },
       { header: { en: 'Currency', zh: '币种' }, getValue: () => context.org.currencyCode },
     ],
-    rows: await collectRows(entries),
+    rows: entries,
   };
 }

@@ -1,11 +1,11 @@
 import { sql } from 'kysely';
 import type { MemberContext } from '../../context.js';
+import { iterateRows } from '../../db/pagination.js';
 import { selectOrgSlips } from '../payroll/queries.js';
 import type { SalarySlip } from '../payroll/schemas.js';
 import { describeCurrency } from '../spreadsheets/currency.js';
 import { FIELD_LABELS } from '../spreadsheets/labels.js';
-import { iterateRowsInTimeSlices } from '../spreadsheets/timeSlices.js';
-import { collectRows, type Report } from './workbook.js';
+import type { Report } from './workbook.js';
 
 interface SlipOwner {
   searchName: string;
@@ -35,9 +35,9 @@ export async function loadPayrollReport(
   month: string,
 ): Promise<Report<PayrollRow>> {
   const query = selectOrgSlips(context).select(SLIP_OWNER.as('owner')).where('month', '=', month);
-  const rows = await collectRows(
-    iterateRowsInTimeSlices(query, { keys: ['userId'], direction: 'asc' }),
-  );
+  const rows: PayrollRow[] = [];
+  for await (const row of iterateRows(query, { keys: ['userId'], direction: 'asc' }))
+    rows.push(row);
 
   const { decimalCount } = describeCurrency(context.org.currencyCode);
   function describeItems(items: SalarySlip['grossItems']): string {

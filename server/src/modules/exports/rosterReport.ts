@@ -1,4 +1,5 @@
 import type { MemberContext } from '../../context.js';
+import { iterateRows } from '../../db/pagination.js';
 import { loadDepartmentPaths } from '../departments/paths.js';
 import { selectEmployees } from '../employees/service.js';
 import type { Invitation } from '../invitations/schemas.js';
@@ -11,8 +12,7 @@ import {
   ROSTER_STATUS_LABELS,
   type RosterStatus,
 } from '../spreadsheets/labels.js';
-import { iterateRowsInTimeSlices } from '../spreadsheets/timeSlices.js';
-import { collectRows, type Report } from './workbook.js';
+import type { Report } from './workbook.js';
 
 type RosterRow = Omit<Invitation, 'isOnProbation'> & { status: RosterStatus };
 
@@ -21,15 +21,12 @@ function iterateEmployees(
   status: 'active' | 'left',
 ): AsyncIterable<RosterRow> {
   const query = selectEmployees(context).select('displayName as name').where('status', '=', status);
-  return iterateRowsInTimeSlices(query, DIRECTORY_ORDER);
+  return iterateRows(query, DIRECTORY_ORDER);
 }
 
 async function* iterateRoster(context: MemberContext): AsyncIterable<RosterRow> {
   yield* iterateEmployees(context, 'active');
-  for await (const invitation of iterateRowsInTimeSlices(
-    selectInvitations(context),
-    INVITATION_ORDER,
-  )) {
+  for await (const invitation of iterateRows(selectInvitations(context), INVITATION_ORDER)) {
     yield { ...invitation, status: 'invited' };
   }
   yield* iterateEmployees(context, 'left');
@@ -57,6 +54,6 @@ export async function loadRosterReport(context: MemberContext): Promise<Report<R
       },
       { header: FIELD_LABELS.status, getValue: (row) => ROSTER_STATUS_LABELS[row.status] },
     ],
-    rows: await collectRows(iterateRoster(context)),
+    rows: iterateRoster(context),
   };
 }

@@ -1,7 +1,7 @@
 import type { MemberContext } from '../../context.js';
+import { iterateRows } from '../../db/pagination.js';
 import { selectOrgCustomers } from '../customers/access.js';
 import { EDITABLE_COLUMNS, type CustomerRow } from '../customers/bulkUpsert.js';
-import { iterateRowsInTimeSlices } from '../spreadsheets/timeSlices.js';
 import { addToGroup, RowError } from './importer.js';
 import { toNameKey } from './text.js';
 
@@ -32,7 +32,7 @@ export class CustomerIndex {
   static async load(context: MemberContext): Promise<CustomerIndex> {
     const index = new CustomerIndex();
     const query = selectOrgCustomers(context).select(EDITABLE_COLUMNS);
-    for await (const customer of iterateRowsInTimeSlices(query, {
+    for await (const customer of iterateRows(query, {
       keys: ['id'],
       direction: 'asc',
     })) {

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import type { MemberContext } from '../../context.js';
 import { MAX_NAME_LENGTH } from '../../http/schemas.js';
+import { iterateInTimeSlices } from '../../timeSlices.js';
 import { loadDepartmentPaths } from '../departments/paths.js';
 import type { Department } from '../departments/schemas.js';
 import { MAX_TREE_DEPTH } from '../departments/service.js';
 import { DEPARTMENT_SEPARATOR } from '../spreadsheets/labels.js';
-import { iterateInTimeSlices } from '../spreadsheets/timeSlices.js';
 import { addToGroup, RowError } from './importer.js';
 import { toNameKey } from './text.js';
 

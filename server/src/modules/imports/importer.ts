@@ -1,6 +1,6 @@
 import type { MemberContext } from '../../context.js';
 import type { EmploymentType } from '../../db/generated.js';
-import { ForbiddenError } from '../../http/errors.js';
+import { requireAccessLevel, requireHrFeatures } from '../../http/accessLevels.js';
 import type { RosterStatus } from '../spreadsheets/labels.js';
 import type { FieldChange, ImportField, PreviewRow, ReasonCode } from './schemas.js';
 import { cleanText } from './text.js';
@@ -70,12 +70,9 @@ export class RowError extends Error {
   }
 }
 
-export function requireHrAdmin({ role, org }: MemberContext): void {
-  if (role !== 'admin')
-    throw new ForbiddenError('role_required', `Expected role "admin", found "${role}"`);
-  if (org.type === 'family') {
-    throw new ForbiddenError('feature_unavailable', 'An org of type "family" has no HR features');
-  }
+export function requireHrAdmin(context: MemberContext): void {
+  requireAccessLevel(context, 'admin');
+  requireHrFeatures(context);
 }
 
 /** Throws if `rowNumbersByKey` says that another row has used `key`. */

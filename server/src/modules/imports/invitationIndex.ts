@@ -1,10 +1,10 @@
 import type { MemberContext } from '../../context.js';
+import { iterateRows } from '../../db/pagination.js';
 import {
   INVITATION_ORDER,
   selectInvitations,
   type InvitationInput,
 } from '../invitations/service.js';
-import { iterateRowsInTimeSlices } from '../spreadsheets/timeSlices.js';
 import { requireFirstUse } from './importer.js';
 import { findByIdentifiers, type Identifiers } from './memberDirectory.js';
 
@@ -16,7 +16,7 @@ export class InvitationIndex {
 
   static async load(context: MemberContext): Promise<InvitationIndex> {
     const index = new InvitationIndex();
-    const invitations = iterateRowsInTimeSlices(selectInvitations(context), INVITATION_ORDER);
+    const invitations = iterateRows(selectInvitations(context), INVITATION_ORDER);
     for await (const invitation of invitations) index.recordChange(undefined, invitation);
     return index;
   }

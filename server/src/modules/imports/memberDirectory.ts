@@ -1,10 +1,10 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js';
 import { z } from 'zod';
 import type { MemberContext } from '../../context.js';
+import { iterateRows } from '../../db/pagination.js';
 import { toCountryCode } from '../../phoneNumbers.js';
 import type { Employee } from '../employees/schemas.js';
 import { selectEmployees } from '../employees/service.js';
-import { iterateRowsInTimeSlices } from '../spreadsheets/timeSlices.js';
 import { addToGroup, RowError, type RowValues } from './importer.js';
 import type { ImportField } from './schemas.js';
 import { toNameKey } from './text.js';
@@ -59,7 +59,7 @@ export async function loadMemberDirectory(context: MemberContext): Promise<Membe
 
   // An employee's own `email` and `phone` are null once they have left.
   const query = selectEmployees(context).select(['email as accountEmail', 'phone as accountPhone']);
-  for await (const member of iterateRowsInTimeSlices(query, {
+  for await (const member of iterateRows(query, {
     keys: ['userId'],
     direction: 'asc',
   })) {

@@ -1,5 +1,5 @@
+import { iterateInTimeSlices } from '../../timeSlices.js';
 import type { Currency } from '../spreadsheets/currency.js';
-import { iterateInTimeSlices } from '../spreadsheets/timeSlices.js';
 import { parseAmount } from './amounts.js';
 import { parseDate, parseMonth } from './dates.js';
 import type { ColumnIndexes } from './mapping.js';

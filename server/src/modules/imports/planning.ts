@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import type { MemberContext } from '../../context.js';
-import { iterateInTimeSlices } from '../spreadsheets/timeSlices.js';
+import { iterateInTimeSlices } from '../../timeSlices.js';
 import { parseCells } from './cells.js';
 import {
   planSkip,

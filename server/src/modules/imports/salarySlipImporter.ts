@@ -1,10 +1,10 @@
 import type { MemberContext } from '../../context.js';
+import { iterateRows } from '../../db/pagination.js';
 import type { Employee } from '../employees/schemas.js';
 import { lockOrgAsAdmin } from '../orgs/orgLock.js';
 import { selectOrgSlips } from '../payroll/queries.js';
 import type { SalarySlip, SlipAmounts } from '../payroll/schemas.js';
 import { saveSalarySlips, type SlipInput } from '../payroll/service.js';
-import { iterateRowsInTimeSlices } from '../spreadsheets/timeSlices.js';
 import {
   addToGroup,
   listChanges,
@@ -45,7 +45,7 @@ async function loadSlips(
   if (months.length === 0) return slips;
 
   const query = selectOrgSlips(context).where('month', 'in', [...new Set(months)]);
-  for await (const slip of iterateRowsInTimeSlices(query, {
+  for await (const slip of iterateRows(query, {
     keys: ['month', 'userId'],
     direction: 'asc',
   })) {

@@ -1,6 +1,6 @@
 import type { MemberContext } from '../../context.js';
 import { InvalidFieldError } from '../../http/errors.js';
-import { iterateInTimeSlices } from '../spreadsheets/timeSlices.js';
+import { iterateInTimeSlices } from '../../timeSlices.js';
 import type { Importer } from './importer.js';
 import {
   parseChunk,

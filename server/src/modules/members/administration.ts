@@ -1,7 +1,7 @@
 import type { MemberContext } from '../../context.js';
 import type { MemberRole } from '../../db/generated.js';
 import { ConflictError, InvalidFieldError } from '../../http/errors.js';
-import type { LocalizedText } from '../../language.js';
+import { toLocalizedText, type LocalizedText } from '../../language.js';
 import { publishResourceChange } from '../../realtime/resourceChanges.js';
 import { writeAuditEntry } from '../audit/service.js';
 import { getDepartment } from '../departments/service.js';
@@ -59,7 +59,7 @@ async function notifyAccessChange(
     orgId,
     userIds: [userId],
     category: 'organization',
-    title: { en: org.name, zh: org.name },
+    title: toLocalizedText(org.name),
     body,
     path: `members/${userId}`,
   });

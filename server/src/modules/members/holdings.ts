@@ -37,9 +37,8 @@ export function summarizeHolding(kind: Holding['kind'], records: { name: string 
 }
 
 export async function listHoldings(context: MemberContext, userId: string): Promise<Holding[]> {
-  const holdings: Holding[] = [];
-  for (const module of context.modules) {
-    holdings.push(...((await module.listHoldings?.(context, userId)) ?? []));
-  }
-  return holdings.filter(({ count }) => count > 0);
+  const holdings = await Promise.all(
+    context.modules.flatMap((module) => module.listHoldings?.(context, userId) ?? []),
+  );
+  return holdings.flat().filter(({ count }) => count > 0);
 }

@@ -1,6 +1,6 @@
 import type { MemberContext, ServerContext } from '../../context.js';
+import { requireAccessLevel } from '../../http/accessLevels.js';
 import { requireMemberContext } from '../../http/authorization.js';
-import { ForbiddenError } from '../../http/errors.js';
 
 /** The lock of `lockOrg`, for a caller who is not a member yet. */
 export async function lockOrgRow({ db }: ServerContext, orgId: string): Promise<void> {
@@ -20,20 +20,13 @@ export async function lockOrg(context: MemberContext): Promise<MemberContext> {
 
 export async function lockOrgAsAdmin(context: MemberContext): Promise<MemberContext> {
   const lockedContext = await lockOrg(context);
-  if (lockedContext.role !== 'admin') {
-    throw new ForbiddenError(
-      'role_required',
-      `Expected role "admin", found "${lockedContext.role}"`,
-    );
-  }
+  requireAccessLevel(lockedContext, 'admin');
   return lockedContext;
 }
 
 export async function lockOrgAsOwner(context: MemberContext): Promise<MemberContext> {
   const lockedContext = await lockOrg(context);
-  if (lockedContext.org.ownerId !== context.userId) {
-    throw new ForbiddenError('role_required', `The caller does not own org ${context.orgId}`);
-  }
+  requireAccessLevel(lockedContext, 'owner');
   return lockedContext;
 }
 

@@ -1,7 +1,12 @@
 import { isSupportedCountry } from 'libphonenumber-js';
-import { IANAZone } from 'luxon';
 import { z } from 'zod';
-import { createTextSchema, idSchema, nameSchema, timestampSchema } from '../../http/schemas.js';
+import {
+  createTextSchema,
+  idSchema,
+  nameSchema,
+  timestampSchema,
+  timeZoneSchema,
+} from '../../http/schemas.js';
 import { mediaUrlSchema } from '../media/schemas.js';
 import { roleSchema } from '../members/schemas.js';
 import { INVITE_CODE_LENGTH, normalizeInviteCode } from './inviteCodes.js';
@@ -11,9 +16,6 @@ const CURRENCY_CODES = new Set(Intl.supportedValuesOf('currency'));
 const orgTypeSchema = z
   .enum(['company', 'association', 'school', 'family'])
   .meta({ id: 'OrgType' });
-const timeZoneSchema = z
-  .string()
-  .refine((zone) => IANAZone.isValidZone(zone), 'Expected an IANA time zone');
 const currencyCodeSchema = z
   .string()
   .refine((code) => CURRENCY_CODES.has(code), 'Expected an ISO 4217 currency code');
