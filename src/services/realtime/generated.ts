@@ -70,7 +70,8 @@ export interface components {
             id: string;
             /** @constant */
             status: "sent";
-            message: components["schemas"]["Message"];
+            /** @description Set for a repeated `clientId`, which causes no `message:new`. */
+            message?: components["schemas"]["Message"];
         };
         Message: {
             /** Format: uuid */
