@@ -26,6 +26,7 @@ import { createEventSchema } from './eventSchema';
 
 export function EventFormScreen({ route }: RootStackScreenProps<'EventForm'>): ReactElement {
   const { event, scope = 'single', range, room } = route.params;
+  const isSingleOccurrence = Boolean(event?.recurrence) && scope === 'single';
   const { t } = useTranslation();
   const { saveAndClose } = useWriteActions();
   const [{ timeZone }] = useCalendars();
@@ -79,7 +80,7 @@ export function EventFormScreen({ route }: RootStackScreenProps<'EventForm'>): R
         placeholder={t('events.form.titlePlaceholder')}
       />
       <TimeFields />
-      <AttendeeField editedEventId={event?.id} />
+      <AttendeeField editedEventId={event?.id} isSingleOccurrence={isSingleOccurrence} />
       <RoomField editedEventId={event?.id} />
       <TextField
         name="location"
@@ -87,7 +88,7 @@ export function EventFormScreen({ route }: RootStackScreenProps<'EventForm'>): R
         label={t('events.location')}
         placeholder={t('events.form.locationPlaceholder')}
       />
-      {(!event?.recurrence || scope === 'following') && <RecurrenceFields />}
+      {!isSingleOccurrence && <RecurrenceFields />}
       <ReminderField />
       {refusal.conflict && (
         <RoomConflictSheet

@@ -91,15 +91,21 @@ it('sends only the new time when the following occurrences move', async () => {
   expect(listBodies()).toEqual([{ ...buildRange('15:00', '16:00'), allDay: null }]);
 });
 
-it('warns of a busy attendee', async () => {
-  const app = createScheduleApp([
-    { ...EVENT, attendeeIds: [PEER.id], attendees: [{ user: PEER, response: 'pending' }] },
-  ]);
-  app.api.setResponse(`GET ${ORG_PATH}/busy-members`, { userIds: [PEER.id] });
-
+it.each([
+  ['Only this event', 'Leo Martin is busy at this time.'],
+  ['This and following events', 'Leo Martin is busy on some of these dates, first on Jan 13.'],
+])('warns of a busy attendee in the scope "%s"', async (scopeLabel, expectedText) => {
+  const attendees = [{ user: PEER, response: 'pending' }];
+  const app = createScheduleApp([{ ...EVENT, attendees, recurrence: DAILY }]);
+  app.api.setResponse(`GET ${ORG_PATH}/busy-members`, {
+    userIds: [PEER.id],
+    firstDate: '2027-01-13',
+  });
   await openEditor(app);
 
-  expect(await screen.findByText('Leo Martin is busy at this time.')).toBeOnTheScreen();
+  await pressButton(scopeLabel);
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
 it('shares an event as an .ics file', async () => {

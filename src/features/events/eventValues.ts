@@ -80,6 +80,10 @@ export function setAllDay(values: EventValues, isAllDay: boolean): EventValues {
   };
 }
 
+export function omitRecurrence(values: EventValues): EventValues {
+  return { ...values, recurrence: { ...values.recurrence, frequency: null } };
+}
+
 export function findTimeError(
   values: EventTime & Pick<EventValues, 'recurrence'>,
 ): { path: string; messageKey: TranslationKey } | undefined {

@@ -1,8 +1,9 @@
 import { defineRoute, type Route } from '../../http/route.js';
 import { createPageSchema, orgParamsSchema } from '../../http/schemas.js';
+import { listBusyMembers } from './busyMembers.js';
 import { buildCalendarFile } from './calendarFile.js';
 import { respondToEvent } from './participants.js';
-import { getEvent, listBusyMemberIds, listEvents, listScopedOccurrences } from './queries.js';
+import { getEvent, listEvents, listScopedOccurrences } from './queries.js';
 import {
   busyMemberQuerySchema,
   busyMembersSchema,
@@ -112,6 +113,6 @@ export const eventRoutes = [
     params: orgParamsSchema,
     query: busyMemberQuerySchema,
     response: { status: 200, schema: busyMembersSchema },
-    handler: async (context, { query }) => ({ userIds: await listBusyMemberIds(context, query) }),
+    handler: (context, { query }) => listBusyMembers(context, query),
   }),
 ];

@@ -112,9 +112,19 @@ export const busyMemberQuerySchema = z.object({
     .pipe(userIdsSchema),
   from: timestampSchema,
   to: timestampSchema,
-  excludedEventId: idSchema.optional().meta({ description: 'An event that the caller owns.' }),
+  frequency: frequencySchema.optional(),
+  until: z.iso.date().optional().meta({ description: 'With `frequency`, repeats the range.' }),
+  timeZone: timeZoneSchema.optional().meta({ description: 'Defaults to that of the org.' }),
+  excludedEventId: idSchema.optional().meta({
+    description: 'An event that the caller owns. With `frequency`, its following occurrences too.',
+  }),
 });
 export type BusyMemberQuery = z.output<typeof busyMemberQuerySchema>;
-export const busyMembersSchema = z.object({ userIds: z.array(idSchema) });
+
+export const busyMembersSchema = z.object({
+  userIds: z.array(idSchema),
+  firstDate: z.iso.date().nullable().meta({ description: 'Of the first conflicting occurrence.' }),
+});
+export type BusyMembers = z.infer<typeof busyMembersSchema>;
 
 export const eventParamsSchema = orgParamsSchema.extend({ eventId: idSchema });
