@@ -19,17 +19,20 @@ export function useShareFile(): FileSharing {
   const isOffline = useAppSelector(selectIsOffline);
   const [isSharing, setIsSharing] = useState(false);
 
+  async function openShareSheet(url: string, file: FileDescriptor): Promise<void> {
+    const isAvailable = !isOffline || (await device.fileStore.isRemoteFileCached(url));
+    if (isAvailable) await device.fileStore.shareRemoteFile(url, authHeaders, file);
+    else showToast(t('common.errors.network'), 'danger');
+  }
+
   return {
     isSharing,
     shareFile(file) {
-      if (isOffline) return showToast(t('common.errors.network'), 'danger');
       if (stagedFiles.findLocalUri(file.url)) return showToast(t('media.notUploaded'), 'danger');
 
       setIsSharing(true);
       runAction(() =>
-        device.fileStore
-          .shareRemoteFile(session.serverUrl + file.url, authHeaders, file)
-          .finally(() => setIsSharing(false)),
+        openShareSheet(session.serverUrl + file.url, file).finally(() => setIsSharing(false)),
       );
     },
   };

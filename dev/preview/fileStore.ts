@@ -29,6 +29,10 @@ async function deleteFile(path: string): Promise<void> {
   await (await openCache()).delete(`/${path}`);
 }
 
+function getDownloadPath(url: string): string {
+  return `downloads${new URL(url).pathname}`;
+}
+
 export const browserFileStore: FileStore = {
   async importFile(sourceUri, path) {
     await writeFile(path, await fetchBlob(sourceUri));
@@ -54,10 +58,14 @@ export const browserFileStore: FileStore = {
     await Promise.all((await listPaths(directoryPath)).map(deleteFile));
   },
   appendFilePart: async (form, { uri }) => form.append('file', await fetchBlob(uri)),
+  cacheRemoteFile: async (url, headers) =>
+    writeFile(getDownloadPath(url), await fetchBlob(url, headers)),
+  isRemoteFileCached: async (url) => (await readBlob(getDownloadPath(url))) !== undefined,
   async shareRemoteFile(url, headers, { name }) {
-    const href = URL.createObjectURL(await fetchBlob(url, headers));
+    const blob = (await readBlob(getDownloadPath(url))) ?? (await fetchBlob(url, headers));
+    const href = URL.createObjectURL(blob);
     Object.assign(document.createElement('a'), { href, download: name }).click();
   },
   getCacheBytes: async () => 0,
-  clearCaches: async () => undefined,
+  clearCaches: () => browserFileStore.deleteDirectory('downloads'),
 };

@@ -8,6 +8,7 @@ const PHONE_METRICS = {
 
 function createFakeFileStore() {
   const files = new Map();
+  const cachedUrls = new Set();
   function listPaths(directoryPath) {
     return [...files.keys()].filter((path) => path.startsWith(`${directoryPath}/`));
   }
@@ -30,6 +31,8 @@ function createFakeFileStore() {
     deleteDirectory: async (directoryPath) =>
       listPaths(directoryPath).forEach((path) => files.delete(path)),
     appendFilePart: async (form, { uri }) => form.append('file', uri),
+    cacheRemoteFile: async (url) => cachedUrls.add(url),
+    isRemoteFileCached: async (url) => cachedUrls.has(url),
     shareRemoteFile: jest.fn(async () => {}),
     getCacheBytes: async () => 0,
     clearCaches: jest.fn(async () => {}),

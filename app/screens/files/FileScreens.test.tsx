@@ -168,6 +168,19 @@ describe('PDF', () => {
     });
   });
 
+  it('opens a previewed file in another app after a restart offline', async () => {
+    const app = await openFile({ name: 'Brief.pdf', content: null });
+    const message = '{"status":"ready","pageNumber":1,"pageCount":1}';
+    fireEvent(screen.getByLabelText('Brief.pdf'), 'message', message);
+    await app.setOnline(false);
+    await app.launch(FILE_PATH);
+    await screen.findByText(/This PDF is saved on your phone/);
+
+    await pressButton('Open in another app');
+
+    expect(app.device.fileStore.shareRemoteFile).toHaveBeenCalled();
+  });
+
   it('says that an encrypted file needs a password', async () => {
     await openFile({ name: 'Brief.pdf', content: null });
 

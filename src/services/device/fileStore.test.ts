@@ -2,18 +2,39 @@ import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { nativeFileStore } from './fileStore';
 
+const FILE_URL = 'https://example.com/files/1';
+const PDF = { name: 'a.pdf', mime: 'application/pdf' };
+/** The metadata of each existing file, by URI. */
+const mockFiles = new Map();
+
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
-jest.mock('expo-file-system', () => ({
-  Paths: { cache: 'file:///cache', document: 'file:///documents' },
-  File: class {
+jest.mock('expo-file-system', () => {
+  class Entry {
+    constructor(...segments) {
+      this.uri = segments.map((segment) => segment.uri ?? segment).join('/');
+      Object.assign(this, mockFiles.get(this.uri));
+    }
+  }
+  class File extends Entry {
     static downloadFileAsync = jest.fn();
     parentDirectory = { create: jest.fn() };
     copy = jest.fn();
-    constructor(...segments) {
-      this.uri = segments.join('/');
-    }
-  },
-}));
+    delete = () => mockFiles.delete(this.uri);
+    move = ({ uri }) => mockFiles.set(uri, mockFiles.get(this.uri)).delete(this.uri);
+  }
+  class Directory extends Entry {
+    create = jest.fn();
+    list = () => [...mockFiles.keys()].map((uri) => new File(uri));
+  }
+  return { Paths: { cache: 'file:///cache', document: 'file:///documents' }, File, Directory };
+});
+
+beforeEach(() => {
+  mockFiles.clear();
+  File.downloadFileAsync.mockReset().mockImplementation(async (_url, { uri }) => {
+    mockFiles.set(uri, { exists: true, size: 50 * 1024 * 1024, lastModified: mockFiles.size });
+  });
+});
 
 it('copies a picked file into the document directory', async () => {
   expect(await nativeFileStore.importFile('file:///cache/a', 'scope/uploads/1')).toBe(
@@ -22,11 +43,7 @@ it('copies a picked file into the document directory', async () => {
 });
 
 it('downloads a shared file with the given headers', async () => {
-  await nativeFileStore.shareRemoteFile(
-    'https://example.com/files/1',
-    { Authorization: 'Bearer token' },
-    { name: 'a.pdf', mime: 'application/pdf' },
-  );
+  await nativeFileStore.shareRemoteFile(FILE_URL, { Authorization: 'Bearer token' }, PDF);
 
   expect(File.downloadFileAsync.mock.lastCall[2]).toEqual({
     headers: { Authorization: 'Bearer token' },
@@ -43,13 +60,39 @@ it.each([
 });
 
 it('keeps a file whose name has path segments inside its own directory', async () => {
-  await nativeFileStore.shareRemoteFile(
-    'https://example.com/files/1',
-    {},
-    { name: '../../考勤.pdf', mime: 'application/pdf' },
-  );
+  await nativeFileStore.shareRemoteFile(FILE_URL, {}, { ...PDF, name: '../../考勤.pdf' });
 
   expect(shareAsync.mock.lastCall[0]).toMatch(
     /^file:\/\/\/cache\/SharedFiles\/[\w-]+\/[^/]*考勤\.pdf$/,
   );
+});
+
+describe('the download cache', () => {
+  it('shares a cached file without a second download', async () => {
+    await nativeFileStore.cacheRemoteFile(FILE_URL, {});
+
+    await nativeFileStore.shareRemoteFile(FILE_URL, {}, PDF);
+
+    expect(File.downloadFileAsync).toHaveBeenCalledTimes(1);
+  });
+
+  it('ignores the partial file of a failed download', async () => {
+    File.downloadFileAsync.mockImplementation(async (_url, { uri }) => {
+      mockFiles.set(uri, { exists: true });
+      throw new Error('Connection reset');
+    });
+
+    await expect(nativeFileStore.cacheRemoteFile(FILE_URL, {})).rejects.toThrow();
+
+    expect(await nativeFileStore.isRemoteFileCached(FILE_URL)).toBeFalsy();
+  });
+
+  it('evicts the oldest of five 50 MB files', async () => {
+    const urls = [1, 2, 3, 4, 5].map((id) => `https://example.com/files/${id}`);
+
+    for (const url of urls) await nativeFileStore.cacheRemoteFile(url, {});
+
+    const results = await Promise.all(urls.map(nativeFileStore.isRemoteFileCached));
+    expect(results.map(Boolean)).toEqual([false, true, true, true, true]);
+  });
 });

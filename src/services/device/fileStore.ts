@@ -2,6 +2,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 import { shareAsync } from 'expo-sharing';
 import { generateId } from '@/src/utils/ids';
+import { cacheRemoteFile, DOWNLOAD_DIRECTORY_NAME, getCacheFile } from './downloadCache';
 import type { FileStore } from './types';
 
 declare global {
@@ -16,6 +17,7 @@ const MAX_FILE_NAME_LENGTH = 62;
 const SHARED_DIRECTORY_NAME = 'SharedFiles';
 const CACHE_DIRECTORY_NAMES = [
   SHARED_DIRECTORY_NAME,
+  DOWNLOAD_DIRECTORY_NAME,
   'DocumentPicker',
   'ImagePicker',
   'ImageManipulator',
@@ -78,9 +80,16 @@ export const nativeFileStore: FileStore = {
     form.append('file', { uri, name: 'upload', type: mime });
   },
 
+  cacheRemoteFile,
+
+  isRemoteFileCached: async (url) => getCacheFile(url).exists,
+
   async shareRemoteFile(url, headers, { name, mime }) {
     const file = new File(Paths.cache, SHARED_DIRECTORY_NAME, generateId(), sanitizeFileName(name));
-    await File.downloadFileAsync(url, createParentDirectory(file), { headers });
+    const cacheFile = getCacheFile(url);
+    createParentDirectory(file);
+    if (cacheFile.exists) await cacheFile.copy(file);
+    else await File.downloadFileAsync(url, file, { headers });
     await shareAsync(file.uri, { mimeType: mime, dialogTitle: name });
   },
 

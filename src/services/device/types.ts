@@ -55,13 +55,16 @@ export interface FileStore {
   deleteFile(path: string): Promise<void>;
   deleteDirectory(directoryPath: string): Promise<void>;
   appendFilePart(form: FormData, file: { uri: string; mime: string }): Promise<void>;
-  /** Downloads a file and opens the system share sheet for it. */
+  /** Keeps a copy of an immutable file, so that it can be shared offline. */
+  cacheRemoteFile(url: string, headers: Record<string, string>): Promise<void>;
+  isRemoteFileCached(url: string): Promise<boolean>;
+  /** Downloads a file unless it is cached, and opens the system share sheet for it. */
   shareRemoteFile(
     url: string,
     headers: Record<string, string>,
     file: FileDescriptor,
   ): Promise<void>;
-  /** Deletes cached images, picked files and the copies made for sharing. */
+  /** Deletes cached images and downloads, picked files and the copies made for sharing. */
   clearCaches(): Promise<void>;
   getCacheBytes(): Promise<number>;
 }

@@ -6,6 +6,7 @@ import { Skeleton, SkeletonBlock } from '@/src/components/states/Skeleton';
 import { Tag } from '@/src/components/Tag';
 import { RADII, SPACING } from '@/src/constants/theme';
 import { selectIsOffline } from '@/src/features/connection/connectionSlice';
+import { useOfflineCopy } from '@/src/features/preview/useOfflineCopy';
 import { useServices } from '@/src/hooks/useServices';
 import { useTranslation } from '@/src/i18n';
 import { NETWORK_ERROR, type ApiError } from '@/src/services/api/apiError';
@@ -34,6 +35,7 @@ export function PdfPreview({ attachment }: { attachment: Attachment }): ReactEle
   const isOffline = useAppSelector(selectIsOffline);
   const [state, setState] = useState<ViewerState>({ status: 'loading' });
   const { status } = state;
+  const hasOfflineCopy = useOfflineCopy(attachment.url, status === 'ready');
 
   useEffect(() => {
     if (status !== 'loading' || isOffline) return;
@@ -49,7 +51,11 @@ export function PdfPreview({ attachment }: { attachment: Attachment }): ReactEle
     return <FileDetails attachment={attachment} reason={t(`media.preview.${status}`)} />;
   }
   if (isOffline && status !== 'ready') {
-    return <ErrorState error={NETWORK_ERROR} onRetry={reloadViewer} />;
+    return hasOfflineCopy ? (
+      <FileDetails attachment={attachment} reason={t('media.preview.offlineCopy')} />
+    ) : (
+      <ErrorState error={NETWORK_ERROR} onRetry={reloadViewer} />
+    );
   }
   if (status === 'missing' || status === 'failed') {
     return <ErrorState error={LOAD_ERRORS[status]} onRetry={reloadViewer} />;
