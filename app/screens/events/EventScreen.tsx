@@ -17,7 +17,7 @@ function ResponseBar({ event }: { event: PendingEvent }): ReactElement {
   const { t } = useTranslation();
   const { sendResponse } = useEventActions();
   return (
-    <Row gap="md">
+    <Row canWrap gap="md">
       {event.ownResponse !== 'declined' && (
         <Button
           isFlexible

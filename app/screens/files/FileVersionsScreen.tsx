@@ -38,7 +38,7 @@ export function FileVersionsScreen({
             title={t('files.version', { version: item.version })}
             subtitle={describeVersion(item)}
             subtitleLineCount={3}
-            trailing={index === 0 && <Tag tone="success" label={t('files.versions.current')} />}
+            tag={index === 0 && <Tag tone="success" label={t('files.versions.current')} />}
             onPress={() =>
               navigation.navigate('FileVersion', { fileItemId, version: item.version })
             }

@@ -26,7 +26,7 @@ export function ClaimablePacketsScreen({
             leading={<IconTile icon="gift" color="red" />}
             title={item.greeting || t('redPackets.defaultGreeting')}
             subtitle={[item.sender.displayName, item.conversationTitle].filter(Boolean).join(' · ')}
-            trailing={
+            tag={
               <Tag
                 tone="danger"
                 label={t('redPackets.claimable.remaining', {

@@ -30,7 +30,7 @@ export function RoomsScreen({ navigation }: RootStackScreenProps<'Rooms'>): Reac
             leading={<IconTile icon="easel" color="indigo" />}
             title={room.name}
             subtitle={t('rooms.seatCount', { count: room.capacity })}
-            trailing={<SyncTag entry={room.outboxEntry} />}
+            tag={<SyncTag entry={room.outboxEntry} />}
             onPress={() => navigation.navigate('RoomForm', { room })}
           />
         )}

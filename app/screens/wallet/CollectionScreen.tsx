@@ -63,7 +63,7 @@ function PayerRow({ entry }: { entry: LedgerEntry }): ReactElement {
     <ListRow
       leading={entry.counterparty && <Avatar person={entry.counterparty} size={36} />}
       title={entry.counterparty?.displayName ?? ''}
-      trailing={<EntryAmount entry={entry} />}
+      tag={<EntryAmount entry={entry} />}
       onPress={() => navigation.navigate('LedgerEntry', { entryId: entry.id })}
     />
   );

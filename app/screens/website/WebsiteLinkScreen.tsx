@@ -45,11 +45,17 @@ export function WebsiteLinkScreen(): ReactElement {
                 {title}
               </Typography>
               <QrCode text={url} label={t('website.link.qrCode')} />
-              <Typography selectable variant="secondary" color="secondaryText" isCentered>
+              <Typography
+                selectable
+                variant="secondary"
+                color="secondaryText"
+                isCentered
+                style={styles.url}
+              >
                 {url}
               </Typography>
             </Card>
-            <Row>
+            <Row canWrap>
               <Button
                 isFlexible
                 variant="surface"
@@ -72,4 +78,7 @@ export function WebsiteLinkScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ card: { alignItems: 'center', paddingVertical: SPACING.xl } });
+const styles = StyleSheet.create({
+  card: { alignItems: 'center', paddingVertical: SPACING.xl },
+  url: { alignSelf: 'stretch' },
+});

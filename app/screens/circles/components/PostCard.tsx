@@ -11,6 +11,7 @@ import { Touchable } from '@/src/components/Touchable';
 import { Typography } from '@/src/components/Typography';
 import { SPACING } from '@/src/constants/theme';
 import type { PendingRecord } from '@/src/features/outbox/pendingChanges';
+import { useHasLargeText } from '@/src/hooks/useHasLargeText';
 import { useTranslation } from '@/src/i18n';
 import type { CirclePost } from '@/src/services/api/generated';
 import { usePostMenu } from '../usePostMenu';
@@ -28,6 +29,13 @@ export function PostCard({ post, onComment, onDelete, children }: PostCardProps)
   const { t, formatDateTime } = useTranslation();
   const navigation = useRootNavigation();
   const showMenu = usePostMenu(post, onDelete);
+  const hasLargeText = useHasLargeText();
+  const tags = (post.isReported || post.outboxEntry) && (
+    <Row gap="xs">
+      {post.isReported && <Tag tone="warning" label={t('circles.report.tag')} />}
+      <SyncTag entry={post.outboxEntry} />
+    </Row>
+  );
 
   return (
     <Card>
@@ -49,8 +57,7 @@ export function PostCard({ post, onComment, onDelete, children }: PostCardProps)
             </Row>
           </Touchable>
         </Column>
-        {post.isReported && <Tag tone="warning" label={t('circles.report.tag')} />}
-        <SyncTag entry={post.outboxEntry} />
+        {!hasLargeText && tags}
         <IconButton
           icon="ellipsis-horizontal"
           size={20}
@@ -58,6 +65,7 @@ export function PostCard({ post, onComment, onDelete, children }: PostCardProps)
           onPress={showMenu}
         />
       </Row>
+      {hasLargeText && tags}
       {post.text !== '' && <Typography>{post.text}</Typography>}
       {post.imageUrls.length > 0 && <PostImages urls={post.imageUrls} />}
       <PostActions post={post} onComment={onComment} />

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { SyncTag } from '@/app/components/SyncTag';
 import { Avatar } from '@/src/components/Avatar';
 import { Card } from '@/src/components/Card';
-import { Column, Row } from '@/src/components/Layout';
+import { Column, Row, StackingRow } from '@/src/components/Layout';
 import { Tag } from '@/src/components/Tag';
 import { Typography } from '@/src/components/Typography';
 import { getPostStatus } from '@/src/features/community/communityPosts';
@@ -25,19 +26,21 @@ export function CommunityPostCard({ post, onDelete }: CommunityPostCardProps): R
 
   return (
     <Card>
-      <Row gap="md">
-        <Avatar person={{ id: authorName, displayName: authorName }} size={40} />
-        <Column isFlexible>
-          <Typography weight="semibold">{authorName}</Typography>
-          <Typography variant="caption" color="secondaryText">
-            {formatDateTime(createdAt)}
-          </Typography>
-        </Column>
-        <Column gap="xs">
+      <StackingRow>
+        <Row gap="md" style={styles.author}>
+          <Avatar person={{ id: authorName, displayName: authorName }} size={40} />
+          <Column isFlexible>
+            <Typography weight="semibold">{authorName}</Typography>
+            <Typography variant="caption" color="secondaryText">
+              {formatDateTime(createdAt)}
+            </Typography>
+          </Column>
+        </Row>
+        <Column gap="xs" style={styles.tags}>
           <Tag tone={STATUS_TONES[status]} label={t(`community.statuses.${status}`)} />
           <SyncTag entry={outboxEntry} />
         </Column>
-      </Row>
+      </StackingRow>
       <Typography selectable color={status === 'hidden' ? 'secondaryText' : 'text'}>
         {text}
       </Typography>
@@ -45,3 +48,8 @@ export function CommunityPostCard({ post, onDelete }: CommunityPostCardProps): R
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  author: { flexGrow: 1, flexShrink: 1 },
+  tags: { alignItems: 'flex-start' },
+});

@@ -25,7 +25,7 @@ export function CustomerActions({ customer }: { customer: Customer }): ReactElem
   }
 
   return (
-    <Row>
+    <Row canWrap>
       <Button
         isFlexible
         variant="tinted"

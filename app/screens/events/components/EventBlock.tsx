@@ -4,7 +4,7 @@ import { Icon } from '@/src/components/Icon';
 import { Row } from '@/src/components/Layout';
 import { Touchable } from '@/src/components/Touchable';
 import { Typography } from '@/src/components/Typography';
-import { RADII, SPACING, TONES } from '@/src/constants/theme';
+import { MAX_BAR_FONT_SCALE, RADII, SPACING, TONES } from '@/src/constants/theme';
 import {
   appendLocation,
   describeEventTime,
@@ -58,6 +58,7 @@ export function EventBlock({ event, isCompact, lineCount, style }: EventBlockPro
                 weight={isCompact ? 'medium' : 'semibold'}
                 color={foreground}
                 numberOfLines={segment.lineCount}
+                maxFontSizeMultiplier={isCompact ? MAX_BAR_FONT_SCALE : undefined}
                 style={[
                   isCompact && styles.compactTitle,
                   event.ownResponse === 'declined' && styles.declinedTitle,

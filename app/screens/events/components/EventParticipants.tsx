@@ -31,9 +31,7 @@ export function EventParticipants({ event }: { event: CalendarEvent }): ReactEle
             key={user.id}
             leading={<Avatar person={user} size={32} />}
             title={user.displayName}
-            trailing={
-              <Tag tone={RESPONSE_TONES[response]} label={t(`events.responses.${response}`)} />
-            }
+            tag={<Tag tone={RESPONSE_TONES[response]} label={t(`events.responses.${response}`)} />}
             onPress={() => navigation.navigate('MemberProfile', { userId: user.id })}
           />
         ))}

@@ -24,7 +24,7 @@ export function UpNextSection(): ReactElement | null {
           title={event.title}
           subtitle={appendLocation(describeEventTime(localization, event), event)}
           subtitleLineCount={2}
-          trailing={<EventStatusTag event={event} />}
+          tag={<EventStatusTag event={event} />}
           onPress={() => openEvent(event)}
         />
       </RowGroup>

@@ -30,7 +30,7 @@ export function FileRow({ item, onPress, onShowMenu }: FileRowProps): ReactEleme
       subtitle={
         item.isFolder ? t('files.itemCount', { count: item.childCount }) : fileFacts.join(' · ')
       }
-      trailing={<SyncTag entry={item.outboxEntry} />}
+      tag={<SyncTag entry={item.outboxEntry} />}
       action={
         <IconButton
           icon="ellipsis-horizontal"

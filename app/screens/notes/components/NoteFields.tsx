@@ -5,7 +5,7 @@ import { TagEditor } from '@/src/components/form/TagEditor';
 import { ScrollContent } from '@/src/components/screen/ScrollContent';
 import { Notice } from '@/src/components/states/Notice';
 import { MAX_NAME_LENGTH } from '@/src/constants/limits';
-import { SIZES, SPACING, TEXT_STYLES } from '@/src/constants/theme';
+import { SPACING, TEXT_STYLES } from '@/src/constants/theme';
 import { isWithinLimits, MAX_NOTE_LENGTH } from '@/src/features/notes/noteRules';
 import type { NoteEditor } from '@/src/features/notes/useNoteEditor';
 import { useNoteTags } from '@/src/features/notes/useNotes';
@@ -47,12 +47,14 @@ export function NoteFields({ editor, isNew, isConflictCopy }: NoteFieldsProps): 
       )}
       <Card style={styles.card}>
         <TextInput
+          multiline
+          scrollEnabled={false}
           autoFocus={isNew}
           aria-label={t('notes.titleField')}
           placeholder={t('notes.titleField')}
           placeholderTextColor={colors.secondaryText}
           value={content.title}
-          onChangeText={(title) => changeContent({ title })}
+          onChangeText={(title) => changeContent({ title: title.replaceAll('\n', ' ') })}
           returnKeyType="next"
           submitBehavior="submit"
           onSubmitEditing={() => bodyRef.current?.focus()}
@@ -81,7 +83,7 @@ export function NoteFields({ editor, isNew, isConflictCopy }: NoteFieldsProps): 
 
 const useStyles = createThemedStyles((colors) => ({
   card: { flexGrow: 1, gap: SPACING.xs, paddingTop: SPACING.sm },
-  title: { ...TEXT_STYLES.title, minHeight: SIZES.touchTarget, padding: 0, color: colors.text },
+  title: { ...TEXT_STYLES.title, padding: 0, paddingTop: 9, paddingBottom: 9, color: colors.text },
   body: {
     ...TEXT_STYLES.body,
     lineHeight: 24,

@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { Avatar } from '@/src/components/Avatar';
 import { RowGroup, SectionTitle } from '@/src/components/Card';
-import { Column } from '@/src/components/Layout';
 import { ListRow } from '@/src/components/ListRow';
 import { Notice } from '@/src/components/states/Notice';
 import { Tag } from '@/src/components/Tag';
@@ -10,6 +8,7 @@ import { Typography } from '@/src/components/Typography';
 import { useMoneyFormats } from '@/src/features/wallet/useMoneyFormats';
 import { useTranslation } from '@/src/i18n';
 import type { RedPacketDetail } from '@/src/services/api/generated';
+import { AmountGroup } from '../../wallet/components/AmountGroup';
 
 export function ClaimList({ packet }: { packet: RedPacketDetail }): ReactElement {
   const { t, formatDateTime } = useTranslation();
@@ -29,13 +28,13 @@ export function ClaimList({ packet }: { packet: RedPacketDetail }): ReactElement
               leading={<Avatar person={user} />}
               title={user.displayName}
               subtitle={formatDateTime(at)}
-              trailing={
-                <Column style={styles.trailing}>
+              tag={
+                <AmountGroup>
                   <Typography testID="claim-amount" weight="semibold" isTabular>
                     {formatAmount(amountCents)}
                   </Typography>
                   {isLargest && <Tag tone="warning" label={t('redPackets.largest')} />}
-                </Column>
+                </AmountGroup>
               }
             />
           ))}
@@ -54,5 +53,3 @@ export function ClaimList({ packet }: { packet: RedPacketDetail }): ReactElement
     </>
   );
 }
-
-const styles = StyleSheet.create({ trailing: { alignItems: 'flex-end' } });

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Button } from '@/src/components/Button';
 import { Card } from '@/src/components/Card';
 import { IconTile } from '@/src/components/IconTile';
-import { Column, Row } from '@/src/components/Layout';
+import { Column, Row, StackingRow } from '@/src/components/Layout';
 import { Tag } from '@/src/components/Tag';
 import { Typography } from '@/src/components/Typography';
 import { isDayLong } from '@/src/features/events/calendarLayout';
@@ -57,18 +57,20 @@ export function RoomAvailabilityCard({
 
   return (
     <Card>
-      <Row gap="md">
-        <IconTile icon="easel" color="indigo" size={40} />
-        <Column isFlexible>
-          <Typography role="heading" weight="semibold" numberOfLines={1}>
-            {room.name}
-          </Typography>
-          <Typography variant="secondary" color="secondaryText">
-            {t('rooms.seatCount', { count: room.capacity })}
-          </Typography>
-        </Column>
-        {action}
-      </Row>
+      <StackingRow>
+        <Row gap="md" style={styles.heading}>
+          <IconTile icon="easel" color="indigo" size={40} />
+          <Column isFlexible>
+            <Typography role="heading" weight="semibold" numberOfLines={1}>
+              {room.name}
+            </Typography>
+            <Typography variant="secondary" color="secondaryText">
+              {t('rooms.seatCount', { count: room.capacity })}
+            </Typography>
+          </Column>
+        </Row>
+        {action && <Row>{action}</Row>}
+      </StackingRow>
       <OccupancyBar date={date} busyTimes={room.busyTimes} />
       {room.busyTimes.length > 0 && (
         <Column gap="xs">
@@ -95,4 +97,7 @@ export function RoomAvailabilityCard({
   );
 }
 
-const styles = StyleSheet.create({ title: { flexShrink: 1 } });
+const styles = StyleSheet.create({
+  heading: { flexGrow: 1, flexShrink: 1 },
+  title: { flexShrink: 1 },
+});

@@ -18,7 +18,7 @@ export function CollectionActions({ collection }: { collection: Collection }): R
   return (
     <>
       <ConnectionNotice />
-      <Row gap="md">
+      <Row canWrap gap="md">
         <OnlineActionButton
           isFlexible
           variant="dangerTinted"

@@ -1,12 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useRootNavigation } from '@/app/navigation/useRootNavigation';
-import { Column } from '@/src/components/Layout';
+import { Column, StackingRow } from '@/src/components/Layout';
 import { RowFrame } from '@/src/components/ListRow';
 import { Typography } from '@/src/components/Typography';
 import { describeEntry } from '@/src/features/wallet/ledgerRules';
 import { useTranslation } from '@/src/i18n';
 import type { LedgerEntry } from '@/src/services/api/generated';
+import { AmountGroup } from './AmountGroup';
 import { EntryAmount, EntryIcon, EntryStateTag } from './EntryParts';
 
 interface EntryRowProps {
@@ -26,15 +27,17 @@ export function EntryRow({ entry, leading, children }: EntryRowProps): ReactElem
       leading={leading}
       onPress={() => navigation.navigate('LedgerEntry', { entryId: entry.id })}
     >
-      <Column isFlexible>
-        <Typography weight="semibold" numberOfLines={3}>
-          {describeEntry(entry, localization)}
-        </Typography>
-        <Typography variant="secondary" color="secondaryText" numberOfLines={1}>
-          {[localization.formatDay(entry.at), entry.memo].filter(Boolean).join(' · ')}
-        </Typography>
-      </Column>
-      <Column style={styles.trailing}>{children}</Column>
+      <StackingRow isFlexible>
+        <Column style={styles.texts}>
+          <Typography weight="semibold" numberOfLines={3}>
+            {describeEntry(entry, localization)}
+          </Typography>
+          <Typography variant="secondary" color="secondaryText" numberOfLines={1}>
+            {[localization.formatDay(entry.at), entry.memo].filter(Boolean).join(' · ')}
+          </Typography>
+        </Column>
+        <AmountGroup>{children}</AmountGroup>
+      </StackingRow>
     </RowFrame>
   );
 }
@@ -48,4 +51,4 @@ export function LedgerRow({ entry }: { entry: LedgerEntry }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ trailing: { maxWidth: '65%', alignItems: 'flex-end' } });
+const styles = StyleSheet.create({ texts: { flexGrow: 1, flexShrink: 1 } });

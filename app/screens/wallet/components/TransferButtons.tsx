@@ -37,7 +37,7 @@ export function DecisionButtons({
   } as const;
 
   return (
-    <Row gap="md">
+    <Row canWrap gap="md">
       <OnlineActionButton
         isFlexible
         isCompact={isCompact}

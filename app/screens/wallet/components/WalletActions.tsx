@@ -68,7 +68,7 @@ export function WalletActions(): ReactElement {
         <ListRow
           icon="gift-outline"
           title={t('redPackets.claimable.title')}
-          trailing={
+          tag={
             packetCount > 0 && (
               <Tag tone="danger" label={t('redPackets.claimable.count', { count: packetCount })} />
             )

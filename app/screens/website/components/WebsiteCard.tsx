@@ -40,11 +40,13 @@ export function WebsiteCard({ website }: { website: PendingRecord<Website> }): R
             <Icon name="globe-outline" size={30} color="link" />
           )}
         </View>
-        <SyncTag entry={website.outboxEntry} />
-        <Tag
-          tone={website.published ? 'success' : 'neutral'}
-          label={t(website.published ? 'website.live' : 'website.unpublished')}
-        />
+        <Row isFlexible canWrap style={styles.tags}>
+          <SyncTag entry={website.outboxEntry} />
+          <Tag
+            tone={website.published ? 'success' : 'neutral'}
+            label={t(website.published ? 'website.live' : 'website.unpublished')}
+          />
+        </Row>
       </Row>
       <Column>
         <Typography variant="title" numberOfLines={2}>
@@ -59,7 +61,7 @@ export function WebsiteCard({ website }: { website: PendingRecord<Website> }): R
           {formatServerAddress(website.url)}
         </Typography>
       </Column>
-      <Row>
+      <Row canWrap>
         <Button
           isFlexible
           variant="tinted"
@@ -90,13 +92,13 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADII.pill,
     backgroundColor: colors.highlight,
   },
-  logoRow: { alignItems: 'flex-end', marginTop: SPACING.lg },
+  logoRow: { alignItems: 'flex-start', marginTop: SPACING.lg },
+  tags: { justifyContent: 'flex-end', marginTop: LOGO_SIZE / 2 + 10 },
   logo: {
     width: LOGO_SIZE,
     height: LOGO_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
-    marginEnd: 'auto',
     borderWidth: 3,
     borderColor: colors.surface,
     borderRadius: RADII.card,
