@@ -1,10 +1,11 @@
 import { useCalendars } from 'expo-localization';
 import { useState, type ReactElement } from 'react';
-import { useWriteActions } from '@/app/hooks/useWriteActions';
 import type { RootStackScreenProps } from '@/app/navigation/types';
 import { FormScreen } from '@/src/components/form/FormScreen';
 import { TextField } from '@/src/components/form/TextField';
 import { useForm } from '@/src/components/form/useForm';
+import { useFeedback } from '@/src/components/overlays/FeedbackProvider';
+import { getStartDate } from '@/src/features/events/eventTime';
 import {
   buildNewEventValues,
   toEventValues,
@@ -15,6 +16,7 @@ import { useCurrentOrg } from '@/src/features/orgs/currentOrg';
 import { useCurrentUser } from '@/src/features/profile/profile';
 import { parseRoomConflict } from '@/src/features/rooms/roomConflict';
 import { useTranslation } from '@/src/i18n';
+import { useAppDispatch } from '@/src/store/hooks';
 import { generateId } from '@/src/utils/ids';
 import { AttendeeField } from './components/AttendeeField';
 import { RecurrenceFields } from './components/RecurrenceFields';
@@ -24,11 +26,15 @@ import { RoomField } from './components/RoomField';
 import { TimeFields } from './components/TimeFields';
 import { createEventSchema } from './eventSchema';
 
-export function EventFormScreen({ route }: RootStackScreenProps<'EventForm'>): ReactElement {
+export function EventFormScreen({
+  navigation,
+  route,
+}: RootStackScreenProps<'EventForm'>): ReactElement {
   const { event, scope = 'single', range, room } = route.params;
   const isSingleOccurrence = Boolean(event?.recurrence) && scope === 'single';
   const { t } = useTranslation();
-  const { saveAndClose } = useWriteActions();
+  const dispatch = useAppDispatch();
+  const { showToast } = useFeedback();
   const [{ timeZone }] = useCalendars();
   const org = useCurrentOrg();
   const owner = useCurrentUser();
@@ -42,6 +48,13 @@ export function EventFormScreen({ route }: RootStackScreenProps<'EventForm'>): R
   });
   const [isConflictVisible, setIsConflictVisible] = useState(refusal.conflict !== undefined);
 
+  /** Returns to the schedule on the event's date, or else to the screen that opened the form. */
+  function closeForm(values: EventValues): void {
+    const isOverSchedule = navigation.getState().routes.at(-2)?.name === 'Schedule';
+    if (isOverSchedule) navigation.popTo('Schedule', { date: getStartDate(values) });
+    else navigation.goBack();
+  }
+
   const form = useForm<EventValues>({
     initialValues,
     validationSchema: createEventSchema(t),
@@ -52,8 +65,10 @@ export function EventFormScreen({ route }: RootStackScreenProps<'EventForm'>): R
         owner,
         timeZone: timeZone ?? org.timeZone,
       };
+      const write = event ? editEvent(event, values, scope) : createEvent(identity, values);
       try {
-        await saveAndClose(event ? editEvent(event, values, scope) : createEvent(identity, values));
+        showToast(t(`common.saved.${await dispatch(write)}`));
+        closeForm(values);
       } catch (error) {
         setRefusal({ conflict: parseRoomConflict(error), values });
         setIsConflictVisible(true);

@@ -56,6 +56,19 @@ it('creates an event at a tapped gap', async () => {
   expect(listBodies()).toMatchObject([buildRange('13:30', '14:30')]);
 });
 
+it('shows the date of an event that was created for another month', async () => {
+  const app = createScheduleApp();
+  app.api.setResponse(`POST ${ORG_PATH}/events`, {});
+  await app.launch(SCHEDULE_PATH);
+  await pressButton('New event');
+  await fillField('Title', 'Regatta');
+  await pickDate('Starts', '2027-06-15T19:00');
+
+  await pressButton('Create event');
+
+  expect(await screen.findByText('June 2027')).toBeOnTheScreen();
+});
+
 it('refuses an end before the start', async () => {
   await openEditor(createScheduleApp([EVENT]));
 

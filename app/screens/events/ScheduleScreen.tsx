@@ -26,8 +26,8 @@ export function ScheduleScreen({
 }: RootStackScreenProps<'Schedule'>): ReactElement {
   const { t, formatMonth } = useTranslation();
   const { DatePicker } = useServices().device;
-  const linkedDate = dayjs(route.params?.date);
-  const [date, setDate] = useState(toIsoDate(linkedDate.isValid() ? linkedDate : undefined));
+  const routeDate = dayjs(route.params?.date);
+  const date = toIsoDate(routeDate.isValid() ? routeDate : undefined);
   const [view, setView] = useState<(typeof VIEWS)[number]>(
     route.params?.showsRooms ? 'rooms' : 'day',
   );
@@ -35,6 +35,10 @@ export function ScheduleScreen({
   // These fill the cache from which the event form offers people and rooms offline.
   useMemberSearch('');
   useRooms();
+
+  function setDate(nextDate: string): void {
+    navigation.setParams({ date: nextDate });
+  }
 
   const DateSelector = view === 'week' ? WeekSwitcher : WeekStrip;
   const periodDayCount = view === 'week' ? 7 : 1;

@@ -1,5 +1,5 @@
 import { buildRange, buildTimestamp } from '@/dev/testing/scheduleFixtures';
-import { computeDayLayout } from './calendarLayout';
+import { computeDayLayout, getFocusHour } from './calendarLayout';
 
 it.each([
   [
@@ -39,6 +39,19 @@ it.each([
   };
 
   expect(computeDayLayout([event], date)).toMatchObject([{ startMinute, endMinute }]);
+});
+
+it.each([
+  ['an evening event on a later day', 11, ['19:00-20:00'], 19],
+  ['the morning of a later day without events', 11, [], 8],
+  ['the next event of today', 12, ['09:00-10:00', '19:00-20:00'], 19],
+  ['the current hour during an event', 12, ['09:00-15:00', '19:00-20:00'], 14],
+  ['the current hour after the last event', 12, ['09:00-10:00'], 14],
+])('focuses on %s', (_description, currentDay, times, expectedHour) => {
+  const events = times.map((time) => ({ ...buildRange(...time.split('-')), allDay: null }));
+  const nowMs = Date.parse(buildTimestamp(currentDay, '14:30'));
+
+  expect(getFocusHour(events, ['2027-01-12'], nowMs)).toBe(expectedHour);
 });
 
 it('leaves a multi-day event out of the grid', () => {

@@ -1,4 +1,5 @@
 import dayjs, { type ConfigType } from 'dayjs';
+import { toIsoDate } from '@/src/utils/dates';
 import {
   getDateRange,
   getLocalRange,
@@ -10,6 +11,7 @@ import {
 export const MINUTES_PER_DAY = 24 * 60;
 /** A shorter event is drawn this long, so that its title fits. */
 const MIN_BLOCK_MINUTES = 30;
+export const MORNING_HOUR = 8;
 
 /** Wall-clock minutes since midnight. */
 interface MinuteRange {
@@ -83,4 +85,20 @@ export function computeDayLayout<Item extends EventTime>(
     const columnCount = Math.max(...blocks.map((block) => block.columnIndex)) + 1;
     return blocks.map((block) => ({ ...block, columnCount }));
   });
+}
+
+/**
+ * The hour that a grid of `dates` must show when it opens: that of its earliest event. A grid of
+ * today alone skips the time before `nowMs`.
+ */
+export function getFocusHour(events: EventTime[], dates: string[], nowMs: number): number {
+  const isToday = dates.every((date) => date === toIsoDate(nowMs));
+  const fromMinute = isToday ? getMinuteOfDay(nowMs) : 0;
+  const startMinutes = dates
+    .flatMap((date) => computeDayLayout(events, date))
+    .filter(({ endMinute }) => endMinute > fromMinute)
+    .map(({ startMinute }) => Math.max(startMinute, fromMinute));
+
+  if (startMinutes.length > 0) return Math.floor(Math.min(...startMinutes) / 60);
+  return isToday ? dayjs(nowMs).hour() : MORNING_HOUR;
 }

@@ -41,6 +41,11 @@ export function appendLocation(timeText: string, { roomName, location }: EventSu
   return [timeText, roomName ?? location].filter(Boolean).join(' · ');
 }
 
+/** The first web address in `location`, such as that of a video call. */
+export function findLocationUrl(location: string | null): string | undefined {
+  return location?.match(/https?:\/\/[!-~]*[\w/=]/i)?.[0];
+}
+
 export function describeReminder(
   { t, formatTime }: Localization,
   minutes: number | null,

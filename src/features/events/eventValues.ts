@@ -10,6 +10,7 @@ import { toIsoDate } from '@/src/utils/dates';
 import {
   getLocalRange,
   MAX_OCCURRENCE_COUNT,
+  moveEventTime,
   predictOccurrenceTimes,
   suggestRange,
   type EventTime,
@@ -32,6 +33,10 @@ export interface EventValues extends EventTime {
   recurrence: { frequency: RecurrenceFrequency | null; until: string };
 }
 
+function buildDefaultRecurrence(start: string): EventValues['recurrence'] {
+  return { frequency: null, until: toIsoDate(dayjs(start).add(DEFAULT_SERIES_MONTHS, 'month')) };
+}
+
 export function buildNewEventValues(
   range: TimeRange = suggestRange(toIsoDate()),
   room: RoomChoice | null = null,
@@ -44,10 +49,7 @@ export function buildNewEventValues(
     attendees: [],
     location: '',
     remindMinutes: DEFAULT_REMIND_MINUTES.timed,
-    recurrence: {
-      frequency: null,
-      until: toIsoDate(dayjs(range.startAt).add(DEFAULT_SERIES_MONTHS, 'month')),
-    },
+    recurrence: buildDefaultRecurrence(range.startAt),
   };
 }
 
@@ -78,6 +80,14 @@ export function setAllDay(values: EventValues, isAllDay: boolean): EventValues {
     allDay: isAllDay ? { startDate, endDate } : null,
     remindMinutes: values.remindMinutes === null ? null : remindMinutes,
   };
+}
+
+/** Keeps the duration. The proposed end of the series moves too, until a frequency is chosen. */
+export function moveEventStart(values: EventValues, start: string): EventValues {
+  const recurrence = values.recurrence.frequency
+    ? values.recurrence
+    : buildDefaultRecurrence(start);
+  return { ...values, ...moveEventTime(values, start), recurrence };
 }
 
 export function omitRecurrence(values: EventValues): EventValues {

@@ -1,12 +1,18 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useOpenLink } from '@/app/hooks/useOpenLink';
+import { Button } from '@/src/components/Button';
 import { Card } from '@/src/components/Card';
 import { DetailRow } from '@/src/components/DetailRow';
 import { IconTile } from '@/src/components/IconTile';
 import { Column, Row } from '@/src/components/Layout';
 import { Notice } from '@/src/components/states/Notice';
 import { Typography } from '@/src/components/Typography';
-import { describeEventTime, describeReminder } from '@/src/features/events/eventText';
+import {
+  describeEventTime,
+  describeReminder,
+  findLocationUrl,
+} from '@/src/features/events/eventText';
 import type { PendingEvent } from '@/src/features/events/pendingEvents';
 import { describeRoomConflict, parseRoomConflict } from '@/src/features/rooms/roomConflict';
 import { useTranslation } from '@/src/i18n';
@@ -37,7 +43,9 @@ function FailureNotice({ event }: { event: PendingEvent }): ReactElement | null 
 export function EventCard({ event }: { event: PendingEvent }): ReactElement {
   const localization = useTranslation();
   const { t, formatDate } = localization;
+  const openLink = useOpenLink();
   const { roomName, location, recurrence, remindMinutes } = event;
+  const locationUrl = findLocationUrl(location);
 
   return (
     <Card>
@@ -68,6 +76,14 @@ export function EventCard({ event }: { event: PendingEvent }): ReactElement {
         value={describeReminder(localization, remindMinutes, event.allDay !== null)}
       />
       {remindMinutes !== null && event.ownResponse !== 'declined' && <ReminderNotice />}
+      {locationUrl && (
+        <Button
+          variant="tinted"
+          icon="open-outline"
+          label={t('events.openLink')}
+          onPress={() => openLink(locationUrl)}
+        />
+      )}
     </Card>
   );
 }

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { RowGroup } from '@/src/components/Card';
 import { DateField } from '@/src/components/form/DateField';
 import { SwitchRow } from '@/src/components/form/SwitchField';
-import { getLocalRange, moveEventTime } from '@/src/features/events/eventTime';
-import { setAllDay, type EventValues } from '@/src/features/events/eventValues';
+import { getLocalRange } from '@/src/features/events/eventTime';
+import { moveEventStart, setAllDay, type EventValues } from '@/src/features/events/eventValues';
 import { useTranslation } from '@/src/i18n';
 
 export function TimeFields(): ReactElement {
@@ -15,7 +15,7 @@ export function TimeFields(): ReactElement {
   const { startAt, endAt } = getLocalRange(values);
 
   function moveStart(start: string): void {
-    void setValues({ ...values, ...moveEventTime(values, start) });
+    void setValues(moveEventStart(values, start));
   }
 
   return (

@@ -1,8 +1,7 @@
-import dayjs from 'dayjs';
-import { useRef, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { RefreshControl, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SIZES, SPACING } from '@/src/constants/theme';
-import { getMinuteOfDay } from '@/src/features/events/calendarLayout';
+import { getFocusHour, getMinuteOfDay, MORNING_HOUR } from '@/src/features/events/calendarLayout';
 import { MINUTE_MS } from '@/src/features/events/eventTime';
 import type { PendingEvent } from '@/src/features/events/pendingEvents';
 import { useBottomInset } from '@/src/hooks/useBottomInset';
@@ -14,17 +13,17 @@ import { DayColumn } from './DayColumn';
 import { GutterLabel } from './GutterLabel';
 
 const BASE_HOUR_HEIGHT = 60;
-const MORNING_HOUR = 8;
-const MAX_VISIBLE_PAST_HOURS = 4;
+const MAX_FOCUS_OFFSET = 180;
 /** Any date on which no time zone changes its offset. */
 const HOUR_STARTS = Array.from(
   { length: 24 },
   (_, hour) => `2001-01-01T${String(hour).padStart(2, '0')}:00`,
 );
 
-/** The grid opens on the morning, unless the current time would then be out of view. */
-function getFirstVisibleHour(currentHour: number): number {
-  return Math.min(currentHour, Math.max(MORNING_HOUR, currentHour - MAX_VISIBLE_PAST_HOURS));
+/** The grid opens on the morning, unless `focusHour` could then be out of view. */
+function getScrollOffset(focusHour: number, hourHeight: number): number {
+  const focusTop = focusHour * hourHeight;
+  return Math.min(focusTop, Math.max(MORNING_HOUR * hourHeight, focusTop - MAX_FOCUS_OFFSET));
 }
 
 interface TimeGridProps {
@@ -40,21 +39,20 @@ export function TimeGrid({ dates, events, onRefresh }: TimeGridProps): ReactElem
   const hourHeight = BASE_HOUR_HEIGHT * Math.max(useWindowDimensions().fontScale, 1);
   const paddingBottom = useBottomInset() + SIZES.floatingButton + SPACING.xl;
   const scrollRef = useRef<ScrollView>(null);
-  const hasScrolled = useRef(false);
+  const [hasContentSize, setHasContentSize] = useState(false);
+  // Not `nowMs`, whose updates would scroll the grid while it is read.
+  const [mountTimeMs] = useState(nowMs);
+  const scrollOffset = getScrollOffset(getFocusHour(events, dates, mountTimeMs), hourHeight);
+  const periodKey = dates.join();
 
-  function scrollToInitialHour(): void {
-    if (hasScrolled.current) return;
-    hasScrolled.current = true;
-    scrollRef.current?.scrollTo({
-      y: getFirstVisibleHour(dayjs(nowMs).hour()) * hourHeight,
-      animated: false,
-    });
-  }
+  useEffect(() => {
+    if (hasContentSize) scrollRef.current?.scrollTo({ y: scrollOffset, animated: false });
+  }, [hasContentSize, scrollOffset, periodKey]);
 
   return (
     <ScrollView
       ref={scrollRef}
-      onContentSizeChange={scrollToInitialHour}
+      onContentSizeChange={() => setHasContentSize(true)}
       refreshControl={<RefreshControl {...refreshProps} />}
       contentContainerStyle={[styles.content, { paddingBottom }]}
     >
