@@ -49,6 +49,7 @@ export function CirclePostScreen({ route }: RootStackScreenProps<'CirclePost'>):
   const composer = query.data && !isAccessError(query.error) && (
     <CommentComposer
       ref={inputRef}
+      autoFocus={route.params.focusesComposer}
       post={query.data}
       editedComment={editedComment}
       onEditedCommentChange={setEditedComment}

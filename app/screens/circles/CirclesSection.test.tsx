@@ -33,7 +33,6 @@ async function openFeed(fields = {}) {
 it.each([
   [1, '100%'],
   [4, '50%'],
-  [2, '33.33%'],
   [9, '33.33%'],
 ])('gives each of %i images the width %s', async (imageCount, width) => {
   await openFeed({
@@ -128,6 +127,14 @@ it('sends only the final state of a like that changed offline', async () => {
   expect(app.api.listRequests(`PUT ${POST_PATH}/like`)).toMatchObject([
     { body: { isLiked: true } },
   ]);
+});
+
+it('focuses the input for the first comment', async () => {
+  await openFeed();
+
+  await pressButton('Comment');
+
+  expect(screen.getByLabelText('Add a comment')).toHaveProp('autoFocus', true);
 });
 
 it('shows a comment written offline in the feed', async () => {

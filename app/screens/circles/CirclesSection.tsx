@@ -11,6 +11,7 @@ import { RADII, SHADOWS, SPACING } from '@/src/constants/theme';
 import { usePostFeed } from '@/src/features/circles/usePosts';
 import { useCurrentOrg } from '@/src/features/orgs/currentOrg';
 import { useTranslation } from '@/src/i18n';
+import type { CirclePost } from '@/src/services/api/generated';
 import { CommentPreview } from './components/CommentPreview';
 import { PostCard } from './components/PostCard';
 
@@ -23,8 +24,8 @@ function PostFeed(): ReactElement {
     onPress: () => navigation.navigate('CirclePostForm', {}),
   };
 
-  function openPost(postId: string): void {
-    navigation.navigate('CirclePost', { postId });
+  function openPost({ id: postId, commentCount }: CirclePost): void {
+    navigation.navigate('CirclePost', { postId, focusesComposer: commentCount === 0 });
   }
 
   return (
@@ -35,8 +36,8 @@ function PostFeed(): ReactElement {
         layout="cards"
         skeleton={<FeedSkeleton />}
         renderItem={({ item }) => (
-          <PostCard post={item} onComment={() => openPost(item.id)}>
-            <CommentPreview post={item} onPress={() => openPost(item.id)} />
+          <PostCard post={item} onComment={() => openPost(item)}>
+            <CommentPreview post={item} onPress={() => openPost(item)} />
           </PostCard>
         )}
         emptyState={

@@ -6,8 +6,8 @@ import { CirclePostScreen } from './CirclePostScreen';
 import { CirclesSection } from './CirclesSection';
 
 export type CirclesParamList = {
-  CirclePost: { postId: string };
-  /** Edits the text of `post`, or writes a new post that starts with `initialText`. */
+  CirclePost: { postId: string; focusesComposer?: boolean };
+  /** Edits `post`, or writes a new post that starts with `initialText`. */
   CirclePostForm: { post?: CirclePost; initialText?: string };
   CircleLikes: { postId: string };
 };

@@ -14,17 +14,20 @@ export function usePostMenu(post: CirclePost, onDelete?: () => void): () => void
   const navigation = useRootNavigation();
   const org = useCurrentOrg();
   const copyText = useCopyText();
-  const { confirmDeletion } = useWriteActions();
-  const { showActions, requestConfirmation, runAction } = useFeedback();
+  const { confirmAction, confirmDeletion } = useWriteActions();
+  const { showActions, runAction } = useFeedback();
 
-  async function confirmReport(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      icon: 'flag',
-      title: t('circles.report.title'),
-      message: t('circles.report.message'),
-      confirmLabel: t('circles.report.confirm'),
-    });
-    if (isConfirmed) runAction(() => dispatch(reportPost(post)), t('circles.report.done'));
+  function confirmReport(): void {
+    confirmAction(
+      {
+        icon: 'flag',
+        title: t('circles.report.title'),
+        message: t('circles.report.message'),
+        confirmLabel: t('circles.report.confirm'),
+        successText: t('circles.report.done'),
+      },
+      () => dispatch(reportPost(post)),
+    );
   }
 
   return () =>

@@ -12,6 +12,7 @@ import { Notice } from '@/src/components/states/Notice';
 import { QueryView } from '@/src/components/states/QueryView';
 import { ListSkeleton } from '@/src/components/states/Skeleton';
 import { Typography } from '@/src/components/Typography';
+import { runSystemActivity } from '@/src/features/appLock/appLockSlice';
 import { importContacts } from '@/src/features/customers/contactImport';
 import { useAddressBook, type AddressBook } from '@/src/features/customers/useAddressBook';
 import { useCurrentOrg } from '@/src/features/orgs/currentOrg';
@@ -44,7 +45,7 @@ export function ContactImportScreen({
   useDiscardGuard(selection.length > 0 && !form.isSubmitting);
 
   async function requestAccess(): Promise<void> {
-    await contactReader.requestAccess();
+    await dispatch(runSystemActivity(contactReader.requestAccess));
     await query.refetch();
   }
 

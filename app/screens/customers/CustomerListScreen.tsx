@@ -11,6 +11,7 @@ import { useFeedback } from '@/src/components/overlays/FeedbackProvider';
 import { Screen } from '@/src/components/screen/Screen';
 import { SearchField } from '@/src/components/SearchField';
 import { EmptyState } from '@/src/components/states/EmptyState';
+import { isAccessError } from '@/src/components/states/ErrorState';
 import { NoResults } from '@/src/components/states/NoResults';
 import { Notice } from '@/src/components/states/Notice';
 import { QueryList } from '@/src/components/states/QueryList';
@@ -18,6 +19,7 @@ import { useCustomerList } from '@/src/features/customers/useCustomerList';
 import { useCustomerBook, useCustomerTags } from '@/src/features/customers/useCustomers';
 import { useMemberSearch } from '@/src/features/members/useMemberSearch';
 import { isAdmin, useCurrentOrg } from '@/src/features/orgs/currentOrg';
+import { useSearchText } from '@/src/hooks/useSearchText';
 import { useTranslation } from '@/src/i18n';
 import type { UserSummary } from '@/src/services/api/generated';
 import { CustomerRow } from './components/CustomerRow';
@@ -51,10 +53,9 @@ function useAddButton(): { label: string; onPress: () => void } {
 
 function CustomerList({ isOwnOnly }: { isOwnOnly: boolean }): ReactElement {
   const { t } = useTranslation();
-  const [typedText, setTypedText] = useState('');
+  const { searchText = '', searchFieldProps } = useSearchText();
   const [tag, setTag] = useState<string>();
   const [owner, setOwner] = useState<UserSummary>();
-  const searchText = typedText.trim();
   const query = useCustomerList({ searchText, tag, ownerId: owner?.id });
   const tagOptions = useCustomerTags().map((name) => ({ value: name, label: name }));
   const addButton = useAddButton();
@@ -89,20 +90,18 @@ function CustomerList({ isOwnOnly }: { isOwnOnly: boolean }): ReactElement {
         query={query}
         header={
           <>
-            <SearchField
-              value={typedText}
-              onChange={setTypedText}
-              placeholder={t('customers.search')}
-            />
+            <SearchField {...searchFieldProps} placeholder={t('customers.search')} />
             {!isBookEmpty && (
               <Row canWrap>
-                <FilterMenu
-                  label={t('customers.tag')}
-                  clearLabel={t('customers.allTags')}
-                  options={tagOptions}
-                  value={tag}
-                  onChange={setTag}
-                />
+                {(tag !== undefined || tagOptions.length > 0) && (
+                  <FilterMenu
+                    label={t('customers.tag')}
+                    clearLabel={t('customers.allTags')}
+                    options={tagOptions}
+                    value={tag}
+                    onChange={setTag}
+                  />
+                )}
                 {!isOwnOnly && (
                   <MemberFilter
                     label={t('customers.owner.label')}
@@ -122,7 +121,9 @@ function CustomerList({ isOwnOnly }: { isOwnOnly: boolean }): ReactElement {
         renderItem={({ item }) => <CustomerRow customer={item} />}
         emptyState={renderEmptyState()}
       />
-      {!isOwnOnly && !isBookEmpty && <FloatingButton {...addButton} />}
+      {!isOwnOnly && !isBookEmpty && !isAccessError(query.error) && (
+        <FloatingButton {...addButton} />
+      )}
     </>
   );
 }

@@ -5,12 +5,12 @@ import { OptionSheet } from '@/src/components/overlays/OptionSheet';
 import { Screen } from '@/src/components/screen/Screen';
 import { SearchField } from '@/src/components/SearchField';
 import { EmptyState } from '@/src/components/states/EmptyState';
-import { isAccessError } from '@/src/components/states/ErrorState';
 import { NoResults } from '@/src/components/states/NoResults';
 import { QueryList } from '@/src/components/states/QueryList';
 import type { SortKey } from '@/src/features/files/fileRules';
 import { isUploadEntry } from '@/src/features/files/pendingFiles';
 import { useDirectory, useFileSearch, type ListedFileItem } from '@/src/features/files/useFiles';
+import { useSearchText } from '@/src/hooks/useSearchText';
 import { useTranslation } from '@/src/i18n';
 import type { PathSegment } from '@/src/services/api/generated';
 import { FileRow } from './components/FileRow';
@@ -25,20 +25,18 @@ const SORT_KEYS: SortKey[] = ['name', 'updatedAt', 'size'];
 export function FilesScreen({ navigation, route }: RootStackScreenProps<'Files'>): ReactElement {
   const { sortBy = 'name' } = route.params;
   const { t } = useTranslation();
-  const [typedText, setTypedText] = useState('');
+  const { searchText, searchFieldProps } = useSearchText();
   const [isSorting, setIsSorting] = useState(false);
-  const searchText = typedText.trim();
   const searchQuery = useFileSearch(searchText);
   const { query, path } = useDirectory(route.params.path, sortBy);
   const { showFileMenu, isSharing, chatPicker } = useFileMenu();
   const addButton = { label: t('files.add.title'), onPress: useAddMenu(path.at(-1)?.id ?? null) };
-  const hasAddButton = !searchText && query.data?.length !== 0 && !isAccessError(query.error);
 
   function openItem({ id, name, isFolder, match }: ListedFileItem): void {
     if (!isFolder) return navigation.navigate('File', { fileItemId: id });
 
     // The breadcrumb may return to this screen, which must then show a folder again.
-    setTypedText('');
+    searchFieldProps.onChange('');
     navigation.push('Files', { path: [...(match?.parentPath ?? path), { id, name }], sortBy });
   }
 
@@ -78,11 +76,7 @@ export function FilesScreen({ navigation, route }: RootStackScreenProps<'Files'>
         query={searchText ? searchQuery : query}
         header={
           <>
-            <SearchField
-              value={typedText}
-              onChange={setTypedText}
-              placeholder={t('files.search')}
-            />
+            <SearchField {...searchFieldProps} placeholder={t('files.search')} />
             {!searchText && path.length > 0 && (
               <PathBreadcrumb path={path} onSelect={openAncestor} />
             )}
@@ -102,7 +96,7 @@ export function FilesScreen({ navigation, route }: RootStackScreenProps<'Files'>
           )
         }
       />
-      {hasAddButton && <FloatingButton {...addButton} />}
+      {!searchText && <FloatingButton {...addButton} listQuery={query} />}
       <OptionSheet
         isVisible={isSorting}
         onClose={() => setIsSorting(false)}

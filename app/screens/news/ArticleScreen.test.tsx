@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { openURL } from 'expo-linking';
+import { rejectWith } from '@/dev/testing/fakeApi';
 import { buildPage, ORG, ORG_PATH, PEER } from '@/dev/testing/fixtures';
 import { createTestApp, fillField, pressButton, SERVER_URL } from '@/dev/testing/testApp';
 
@@ -79,6 +80,16 @@ it('offers no editing without canEdit', async () => {
   expect(screen.queryByRole('button', { name: 'Edit' })).toBeNull();
 });
 
+it('offers no editing of an article that was deleted', async () => {
+  const app = await openArticle();
+  app.api.setResponse(`GET ${ARTICLE_PATH}`, rejectWith(404, 'not_found'));
+
+  await app.launch(ARTICLE_PATH);
+
+  await screen.findByText('This is gone');
+  expect(screen.queryByRole('button', { name: 'Edit' })).toBeNull();
+});
+
 it('leaves unchanged text out of an edit', async () => {
   const app = await openArticle();
   await pressButton('Edit');
@@ -90,6 +101,14 @@ it('leaves unchanged text out of an edit', async () => {
     title: 'Revised',
     notifiesMembers: true,
   });
+});
+
+it('does not offer to publish a draft without text', async () => {
+  await openArticle({ publishedAt: null, bodyMarkdown: '' });
+
+  await pressButton('More');
+
+  expect(screen.queryByText(/^Publish/)).toBeNull();
 });
 
 it('shows an article unpublished offline as a draft', async () => {

@@ -6,6 +6,8 @@ import { Column } from '@/src/components/Layout';
 import { MediaImage } from '@/src/components/MediaImage';
 import { Screen } from '@/src/components/screen/Screen';
 import { ScrollContent } from '@/src/components/screen/ScrollContent';
+import { isAccessError } from '@/src/components/states/ErrorState';
+import { FeedSkeleton } from '@/src/components/states/FeedSkeleton';
 import { QueryView } from '@/src/components/states/QueryView';
 import { Typography } from '@/src/components/Typography';
 import { RADII } from '@/src/constants/theme';
@@ -23,7 +25,8 @@ export function ArticleScreen({
   const { t } = useTranslation();
   const query = useArticle(route.params.articleId);
   const showMenu = useArticleMenu();
-  const editableArticle = query.data?.canEdit ? query.data : undefined;
+  const editableArticle =
+    query.data?.canEdit && !isAccessError(query.error) ? query.data : undefined;
 
   return (
     <Column isFlexible style={styles.page}>
@@ -44,7 +47,7 @@ export function ArticleScreen({
           ]
         }
       >
-        <QueryView query={query}>
+        <QueryView query={query} skeleton={<FeedSkeleton />}>
           {(article) => (
             <ScrollContent onRefresh={query.refetch}>
               {article.coverUrl && (

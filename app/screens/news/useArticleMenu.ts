@@ -24,7 +24,7 @@ export function useArticleMenu(): (article: Article) => void {
       showToast(t(`common.saved.${outcome}`));
     }
 
-    const draftActions: SheetAction[] = [
+    const publishActions: SheetAction[] = [
       {
         label: t('news.publishAndNotify'),
         icon: 'notifications-outline',
@@ -36,6 +36,7 @@ export function useArticleMenu(): (article: Article) => void {
         onPress: () => saveChanges({ isPublished: true, notifiesMembers: false }),
       },
     ];
+    const draftActions = article.bodyMarkdown.trim() === '' ? [] : publishActions;
     const publishedActions: SheetAction[] = [
       {
         label: t(article.isPinned ? 'news.unpin' : 'news.pin'),

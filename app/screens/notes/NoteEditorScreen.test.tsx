@@ -61,6 +61,15 @@ describe('saving', () => {
     expect(screen.getByText('Edited offline')).toBeOnTheScreen();
   });
 
+  it('saves a tag that is typed but not added when the editor closes', async () => {
+    const app = await openNote();
+
+    await fillField('Add a tag', 'Board');
+    await pressButton('Back');
+
+    expect(app.api.listRequests(SAVE_ROUTE)).toMatchObject([{ body: { tags: ['Work', 'Board'] } }]);
+  });
+
   it('creates a new note once, however often it is saved offline', async () => {
     const app = await createAppWithNotes();
     await app.setOnline(false);
@@ -99,6 +108,7 @@ describe('saving', () => {
     const app = await openNote();
     app.api.setResponse('DELETE /notes/note-1', null);
     await fillField('Note text', 'Edited');
+    await fillField('Add a tag', 'Board');
 
     await pressButton('Delete note');
     await pressButton('Delete');
@@ -117,6 +127,7 @@ describe('filtering offline', () => {
     await app.setOnline(false);
 
     await applyFilter();
+    await advanceTime(300);
 
     expect(screen.getByText('Crêpes')).toBeOnTheScreen();
     expect(screen.queryByText('Plan')).toBeNull();

@@ -6,11 +6,18 @@ import type { RootStackScreenProps } from '@/app/navigation/types';
 import { useDiscardGuard } from '@/src/components/form/FormScreen';
 import { useFeedback } from '@/src/components/overlays/FeedbackProvider';
 import { Screen } from '@/src/components/screen/Screen';
+import { isAccessError } from '@/src/components/states/ErrorState';
 import { QueryView } from '@/src/components/states/QueryView';
-import { formatNoteText, isWithinLimits, type LocalNote } from '@/src/features/notes/noteRules';
+import {
+  formatNoteText,
+  isWithinLimits,
+  type LocalNote,
+  type NoteContent,
+} from '@/src/features/notes/noteRules';
 import { deleteNote } from '@/src/features/notes/noteWrites';
 import { useNoteEditor, type NoteEditor } from '@/src/features/notes/useNoteEditor';
 import { useNote } from '@/src/features/notes/useNotes';
+import type { QueryState } from '@/src/hooks/usePagedQuery';
 import { useTranslation } from '@/src/i18n';
 import { generateId } from '@/src/utils/ids';
 import { NoteChatPicker } from './components/NoteChatPicker';
@@ -76,26 +83,33 @@ export function NoteEditorScreen({
       message: t('notes.delete.message'),
       deletion: deleteNote(noteId, editor.content.title),
       onConfirm() {
-        editor.cancelSave();
         navigation.goBack();
+        editor.cancelSave();
       },
     });
   }
 
   // Typed text stays on screen whatever happens to the stored note.
-  const contentQuery =
+  const contentQuery: QueryState<NoteContent> =
     isNew || editor.isEdited ? { data: editor.content, refetch: query.refetch } : query;
+  const hasContent = contentQuery.data !== undefined && !isAccessError(contentQuery.error);
   return (
     <Screen
       title={t('notes.note')}
-      subtitle={t(`notes.status.${saveStatus}`)}
+      subtitle={hasContent ? t(`notes.status.${saveStatus}`) : undefined}
       actions={[
-        query.data && {
-          icon: 'trash-outline',
-          label: t('notes.delete.action'),
-          onPress: requestDeletion,
-        },
-        text !== '' && { icon: 'share-outline', label: t('common.share'), onPress: showShareMenu },
+        hasContent &&
+          query.data && {
+            icon: 'trash-outline',
+            label: t('notes.delete.action'),
+            onPress: requestDeletion,
+          },
+        hasContent &&
+          text !== '' && {
+            icon: 'share-outline',
+            label: t('common.share'),
+            onPress: showShareMenu,
+          },
       ]}
     >
       <QueryView query={contentQuery}>

@@ -9,6 +9,7 @@ import { TextField } from '@/src/components/form/TextField';
 import { useForm } from '@/src/components/form/useForm';
 import { createTextSchema } from '@/src/components/form/validation';
 import { SegmentedControl } from '@/src/components/SegmentedControl';
+import { useConversationList } from '@/src/features/chat/useConversations';
 import { useCurrentOrg } from '@/src/features/orgs/currentOrg';
 import { useTranslation } from '@/src/i18n';
 import { useCreateRedPacketMutation, type RedPacketMode } from '@/src/services/api/generated';
@@ -26,8 +27,7 @@ interface PacketValues {
   greeting: string;
 }
 
-function isValidShareCount(text: string | undefined): boolean {
-  const count = parseDecimal(text);
+function isValidShareCount(count: number): boolean {
   return Number.isInteger(count) && count >= 1 && count <= MAX_SHARE_COUNT;
 }
 
@@ -40,31 +40,40 @@ export function RedPacketFormScreen({
   const { createAmountSchema, parseCents } = useAmountRules();
   const createRecord = useIdempotentCreate();
   const [createRedPacket] = useCreateRedPacketMutation();
+  const { data: conversations } = useConversationList();
   const isOpenedFromChat = route.params !== undefined;
+
+  /** An empty `count` means one share for each member of a group, and 1 in a direct chat. */
+  function parseShareCount({ count, conversationId }: Partial<PacketValues>): number {
+    if (count) return parseDecimal(count);
+    const group = conversations?.find(({ id, kind }) => id === conversationId && kind === 'group');
+    return Math.min(group?.memberIds.length ?? 1, MAX_SHARE_COUNT);
+  }
 
   const form = useForm<PacketValues>({
     initialValues: {
       conversationId: route.params?.conversationId ?? '',
       mode: 'random',
       total: '',
-      count: '1',
+      count: '',
       greeting: '',
     },
     validationSchema: object({
       conversationId: string().required(t('redPackets.form.conversationRequired')),
-      total: string().when('count', ([count]: (string | undefined)[]) => {
-        const minCents = isValidShareCount(count) ? parseDecimal(count) : 1;
+      total: string().when(['count', 'conversationId'], ([count, conversationId]) => {
+        const shareCount = parseShareCount({ count, conversationId });
+        const minCents = isValidShareCount(shareCount) ? shareCount : 1;
         return createAmountSchema(minCents).required(t('amount.required'));
       }),
       count: string().test(
         'count',
         t('redPackets.form.countInvalid', { max: MAX_SHARE_COUNT }),
-        isValidShareCount,
+        (count) => isValidShareCount(parseShareCount({ count })),
       ),
       greeting: createTextSchema(t),
     }),
-    async onSubmit({ total, count, ...fields }) {
-      const packet = { ...fields, totalCents: parseCents(total), count: parseDecimal(count) };
+    async onSubmit({ total, ...fields }) {
+      const packet = { ...fields, totalCents: parseCents(total), count: parseShareCount(fields) };
       await createRecord(
         (id) => createRedPacket({ orgId, body: { id, ...packet } }).unwrap(),
         t('redPackets.form.sent'),
@@ -91,7 +100,7 @@ export function RedPacketFormScreen({
         label={t('redPackets.form.count')}
         hint={t('redPackets.form.countHint')}
         inputMode="numeric"
-        selectTextOnFocus
+        placeholder={String(parseShareCount({ conversationId: form.values.conversationId }))}
       />
       <TextField
         name="greeting"

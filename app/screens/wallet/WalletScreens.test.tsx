@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { recordBodies } from '@/dev/testing/affairsApp';
+import { CONVERSATION_PATH, createChatApp } from '@/dev/testing/chatApp';
 import { ORG_PATH, PEER, USER } from '@/dev/testing/fixtures';
 import { advanceTime, fillField, pressButton } from '@/dev/testing/testApp';
 import { createWalletApp, PACKET, PAYMENT_REQUEST } from '@/dev/testing/walletApp';
@@ -69,6 +70,19 @@ describe('red packet', () => {
     await pressButton('Send red packet');
 
     expect(await screen.findByText('Enter at least $0.03.')).toBeOnTheScreen();
+  });
+
+  it('has one share for each member of a group by default', async () => {
+    const app = createChatApp();
+    const listBodies = recordBodies(app, `POST ${ORG_PATH}/red-packets`);
+    await app.launch(CONVERSATION_PATH);
+    await pressButton('Attach');
+    await pressButton('Red packet');
+    await fillField('Total', '10');
+
+    await pressButton('Send red packet');
+
+    expect(listBodies()).toMatchObject([{ count: 2 }]);
   });
 
   it('shows the claims with the largest marked after opening', async () => {

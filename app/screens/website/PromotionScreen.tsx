@@ -4,30 +4,21 @@ import { RowGroup, SectionTitle } from '@/src/components/Card';
 import { SwitchRow } from '@/src/components/form/SwitchField';
 import { IconTile } from '@/src/components/IconTile';
 import { ListRow } from '@/src/components/ListRow';
-import { useFeedback } from '@/src/components/overlays/FeedbackProvider';
 import { Screen } from '@/src/components/screen/Screen';
 import { ScrollContent } from '@/src/components/screen/ScrollContent';
 import { QueryView } from '@/src/components/states/QueryView';
 import { useBoardActivityTexts } from '@/src/features/community/boardActivity';
-import { updateWebsite, useWebsite } from '@/src/features/website/website';
+import { useWebsite } from '@/src/features/website/website';
 import { useTranslation } from '@/src/i18n';
-import type { Website } from '@/src/services/api/generated';
-import { useAppDispatch } from '@/src/store/hooks';
 import { SectionList } from './components/SectionList';
 import { WebsiteCard } from './components/WebsiteCard';
+import { useSetPublished } from './useSetPublished';
 
 export function PromotionScreen({ navigation }: RootStackScreenProps<'Promotion'>): ReactElement {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
-  const { runAction, showToast } = useFeedback();
+  const setPublished = useSetPublished();
   const query = useWebsite();
   const activityTexts = useBoardActivityTexts();
-
-  async function setPublished(website: Website, published: boolean): Promise<void> {
-    const outcome = await dispatch(updateWebsite(website, { published }));
-    const resultKey = published ? 'website.publish.published' : 'website.publish.unpublished';
-    showToast(t(outcome === 'sent' ? resultKey : 'common.saved.queued'));
-  }
 
   return (
     <Screen title={t('website.promotion')}>
@@ -43,7 +34,7 @@ export function PromotionScreen({ navigation }: RootStackScreenProps<'Promotion'
                   website.published ? 'website.publish.onHint' : 'website.publish.offHint',
                 )}
                 value={website.published}
-                onChange={(published) => runAction(() => setPublished(website, published))}
+                onChange={(published) => setPublished(website, published)}
               />
               <ListRow
                 hasChevron

@@ -80,6 +80,16 @@ it('denies a member', async () => {
   expect(await screen.findByText('Access denied')).toBeOnTheScreen();
 });
 
+it('publishes from the link of an unpublished site', async () => {
+  const app = await launchAt();
+  app.api.setResponse(`GET ${ORG_PATH}/website`, { ...WEBSITE, published: false });
+  await pressButton(/Management/, 'tab');
+
+  for (const label of [/Promotion/, 'Share', 'Publish']) await pressButton(label);
+
+  expect(listBodies(app)).toEqual([{ published: true }]);
+});
+
 describe('site details', () => {
   async function enterSlug(slug) {
     const app = await launchAt('website');

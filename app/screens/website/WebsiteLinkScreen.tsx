@@ -15,6 +15,7 @@ import { Typography } from '@/src/components/Typography';
 import { SPACING } from '@/src/constants/theme';
 import { useWebsite } from '@/src/features/website/website';
 import { useTranslation } from '@/src/i18n';
+import { useSetPublished } from './useSetPublished';
 
 export function WebsiteLinkScreen(): ReactElement {
   const { t } = useTranslation();
@@ -22,13 +23,18 @@ export function WebsiteLinkScreen(): ReactElement {
   const copyText = useCopyText();
   const openLink = useOpenLink();
   const query = useWebsite();
-  const message = query.data?.url;
+  const setPublished = useSetPublished();
+  const { data: website } = query;
 
-  const shareButton = message !== undefined && (
+  const publishAction = website && {
+    label: t('website.link.publish'),
+    onPress: () => setPublished(website, true),
+  };
+  const shareButton = website && (
     <Button
       icon="share-outline"
       label={t('website.link.share')}
-      onPress={() => runAction(() => Share.share({ message }))}
+      onPress={() => runAction(() => Share.share({ message: website.url }))}
     />
   );
   return (
@@ -36,7 +42,9 @@ export function WebsiteLinkScreen(): ReactElement {
       <QueryView query={query}>
         {({ title, slug, url, published }) => (
           <ScrollContent>
-            {!published && <Notice tone="warning" text={t('website.link.unpublished')} />}
+            {!published && (
+              <Notice tone="warning" text={t('website.link.unpublished')} action={publishAction} />
+            )}
             {!url.endsWith(`/${slug}`) && (
               <Notice tone="warning" text={t('website.link.unsentSlug')} />
             )}

@@ -149,6 +149,16 @@ describe('moderation', () => {
     },
   );
 
+  it('marks the moderator’s notification of the post as read', async () => {
+    const fixture = await createOrgWithWebsite(server, REVIEWED_SITE);
+    const post = await createCommunityPost(fixture);
+
+    await fixture.admin.patch(post.path, { hidden: false });
+
+    const { body } = await fixture.admin.get('/me/notifications');
+    expect(body.items).toMatchObject([{ isRead: true }]);
+  });
+
   it('deletes a post', async () => {
     const fixture = await createOrgWithWebsite(server);
     const post = await createCommunityPost(fixture);

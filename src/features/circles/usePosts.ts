@@ -10,7 +10,12 @@ import { useCurrentOrg } from '../orgs/currentOrg';
 import { applyPendingChanges, type PendingRecord } from '../outbox/pendingChanges';
 import type { OutboxEntry } from '../outbox/types';
 import { useLastCreatedId } from '../outbox/useLastCreatedId';
-import { useOutboxEntries, usePendingList, usePendingRecord } from '../outbox/usePendingChanges';
+import {
+  useIsCreateUnsent,
+  useOutboxEntries,
+  usePendingList,
+  usePendingRecord,
+} from '../outbox/usePendingChanges';
 import { useCurrentUser } from '../profile/profile';
 
 interface PostFeed {
@@ -69,18 +74,11 @@ export function usePostFeed(): PostFeed {
 /** Falls back on the feed's copy, so that a post opens offline without having been opened before. */
 export function usePost(postId: string): QueryState<PendingRecord<CirclePost>> {
   const { id: orgId } = useCurrentOrg();
-  const query = useGetCirclePostQuery({ orgId, postId }, { skip: !useIsPostStored(postId) });
+  const isUnsent = useIsCreateUnsent('circle-posts', postId);
+  const query = useGetCirclePostQuery({ orgId, postId }, { skip: isUnsent });
   const feed = usePagedQuery(api.endpoints.listCirclePosts, { orgId });
   const data = query.data ?? feed.data?.find((post) => post.id === postId);
   return usePendingRecord('circle-posts', postId, { ...query, data });
-}
-
-/** False while the post exists only in the outbox, where requests for it would get 404. */
-export function useIsPostStored(postId: string): boolean {
-  return !useOutboxEntries('circle-posts').some(
-    ({ change, status }) =>
-      change.recordId === postId && change.type === 'create' && status !== 'sent',
-  );
 }
 
 /** Shows the post's `recentComments` until the whole list has loaded. */
@@ -89,11 +87,11 @@ export function useComments({
   orgId,
   recentComments,
 }: CirclePost): ListQuery<PendingRecord<CircleComment>> {
-  const isStored = useIsPostStored(postId);
+  const isUnsent = useIsCreateUnsent('circle-posts', postId);
   const query = usePagedQuery(
     api.endpoints.listCircleComments,
     { orgId, postId },
-    { skip: !isStored },
+    { skip: isUnsent },
   );
   const filterComments = useCallback(
     (comments: CircleComment[]) => comments.filter((comment) => comment.postId === postId),
@@ -105,7 +103,7 @@ export function useComments({
       ...query,
       data: query.data ?? recentComments,
       // RTK Query throws when a skipped query is refetched.
-      refetch: async () => isStored && query.refetch(),
+      refetch: async () => !isUnsent && query.refetch(),
     },
     filterComments,
   );

@@ -1,5 +1,4 @@
 import { useEffect, useEffectEvent, useMemo } from 'react';
-import { useDebouncedValue } from '@/src/hooks/useDebouncedValue';
 import { usePagedQuery, type ListQuery } from '@/src/hooks/usePagedQuery';
 import { api, type Customer } from '@/src/services/api/generated';
 import { useAppSelector } from '@/src/store/hooks';
@@ -42,13 +41,12 @@ export function useCustomerList(filter: CustomerFilter): CustomerList {
   const isOffline = useAppSelector(selectIsOffline);
   const hasPendingChanges = useOutboxEntries('customers').length > 0;
   const isFiltered = Object.values(filter).some(Boolean);
-  const isTyping = useDebouncedValue(filter.searchText) !== filter.searchText;
 
   const book = useBookPages();
   const matches = usePagedQuery(
     api.endpoints.listCustomers,
     { orgId, ...filter },
-    { skip: !isFiltered || isTyping },
+    { skip: !isFiltered },
   );
   usePreloadedPages(book, isOffline && matches.error ? Infinity : PRELOAD_COUNT);
 

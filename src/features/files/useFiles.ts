@@ -1,5 +1,4 @@
 import { useMemo } from 'react';
-import { useDebouncedValue } from '@/src/hooks/useDebouncedValue';
 import { usePagedQuery, type ListQuery, type QueryState } from '@/src/hooks/usePagedQuery';
 import {
   api,
@@ -55,10 +54,9 @@ export function useDirectory(
   };
 }
 
-export function useFileSearch(typedText: string): ListQuery<ListedFileItem> {
+export function useFileSearch(searchText: string | undefined): ListQuery<ListedFileItem> {
   const { id: orgId } = useCurrentOrg();
-  const searchText = useDebouncedValue(typedText);
-  const options = { skip: searchText === '', keepsPreviousData: searchText !== '' };
+  const options = { skip: searchText === undefined, keepsPreviousData: true };
   return usePagedQuery(api.endpoints.listFileItems, { orgId, searchText }, options);
 }
 

@@ -1,5 +1,4 @@
 import { MAX_PAGE_SIZE } from '@/src/constants/limits';
-import { useDebouncedValue } from '@/src/hooks/useDebouncedValue';
 import { usePagedQuery, type ListQuery, type QueryState } from '@/src/hooks/usePagedQuery';
 import { api, useGetNoteQuery, useListNoteTagsQuery } from '@/src/services/api/generated';
 import { mergeTags } from '@/src/utils/tags';
@@ -18,13 +17,12 @@ function useAllNotes(): ListQuery<LocalNote> {
 export function useNoteList(filter: NoteFilter): ListQuery<LocalNote> {
   const { searchText, tag } = filter;
   const isFiltered = searchText !== '' || tag !== undefined;
-  const isServerFiltered = useDebouncedValue(searchText) === searchText && isFiltered;
   const allNotes = useAllNotes();
-  const storedMatches = usePagedQuery(api.endpoints.listNotes, filter, { skip: !isServerFiltered });
+  const storedMatches = usePagedQuery(api.endpoints.listNotes, filter, { skip: !isFiltered });
   const matches = usePendingList('notes', storedMatches, sortNewestFirst);
   if (!isFiltered) return allNotes;
 
-  if (isServerFiltered && storedMatches.data) {
+  if (storedMatches.data) {
     return {
       ...matches,
       data: matches.data?.filter((note) => !note.outboxEntry || matchesFilter(note, filter)),

@@ -16,6 +16,10 @@ it('does not interpret Markdown in plain text', () => {
   expect(buildHtml('# Plan', 'text')).toContain('># Plan<');
 });
 
+it('keeps a single line break', () => {
+  expect(buildHtml('Present: Ada\nAbsent: Ben')).toContain('Ada<br>');
+});
+
 it('uses the given colours', () => {
   expect(buildHtml('Plan')).toContain('color: #F2F4F8; background: #23252F');
 });

@@ -13,7 +13,8 @@ interface ImageToken {
 const CONTENT_SECURITY_POLICY =
   "default-src 'none'; img-src data: https: http:; style-src 'unsafe-inline'";
 
-const markdownParser = new MarkdownIt({ html: false, linkify: true });
+// `breaks` keeps single line breaks, as the editor's preview does.
+const markdownParser = new MarkdownIt({ html: false, linkify: true, breaks: true });
 const escapeHtml: (text: string) => string = markdownParser.utils.escapeHtml;
 
 /** An image that is neither an available upload nor on the web shows its description. */

@@ -15,6 +15,7 @@ import { useAppDispatch } from '@/src/store/hooks';
 
 interface CommentComposerProps {
   ref: Ref<TextInput>;
+  autoFocus?: boolean;
   post: CirclePost;
   /** While set, the input holds this comment's text in place of a new comment. */
   editedComment: CircleComment | null;
@@ -23,6 +24,7 @@ interface CommentComposerProps {
 
 export function CommentComposer({
   ref,
+  autoFocus,
   post,
   editedComment,
   onEditedCommentChange,
@@ -75,6 +77,7 @@ export function CommentComposer({
   return (
     <ComposerInput
       ref={ref}
+      autoFocus={autoFocus}
       label={t('circles.comment.placeholder')}
       value={text}
       onChangeText={setText}

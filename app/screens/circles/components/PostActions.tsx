@@ -8,7 +8,7 @@ import { Touchable } from '@/src/components/Touchable';
 import { Typography } from '@/src/components/Typography';
 import { SIZES, SPACING } from '@/src/constants/theme';
 import { setPostLiked } from '@/src/features/circles/postWrites';
-import { useIsPostStored } from '@/src/features/circles/usePosts';
+import { useIsCreateUnsent } from '@/src/features/outbox/usePendingChanges';
 import { useCurrentUser } from '@/src/features/profile/profile';
 import { useTranslation } from '@/src/i18n';
 import type { CirclePost } from '@/src/services/api/generated';
@@ -26,7 +26,7 @@ export function PostActions({
   const navigation = useRootNavigation();
   const { runAction } = useFeedback();
   const user = useCurrentUser();
-  const isStored = useIsPostStored(post.id);
+  const isUnsent = useIsCreateUnsent('circle-posts', post.id);
   const likeCount = post.likeIds.length;
   const isLiked = post.likeIds.includes(user.id);
   const likeColor = isLiked ? 'danger' : 'secondaryText';
@@ -60,7 +60,7 @@ export function PostActions({
         )}
       </Touchable>
       <Column isFlexible />
-      {likeCount > 0 && isStored && (
+      {likeCount > 0 && !isUnsent && (
         <Touchable
           onPress={() => navigation.navigate('CircleLikes', { postId: post.id })}
           style={styles.action}

@@ -1,5 +1,6 @@
-import { useRef, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { TextInput } from 'react-native';
+import { useRootNavigation } from '@/app/navigation/useRootNavigation';
 import { Card } from '@/src/components/Card';
 import { TagEditor } from '@/src/components/form/TagEditor';
 import { ScrollContent } from '@/src/components/screen/ScrollContent';
@@ -11,6 +12,7 @@ import type { NoteEditor } from '@/src/features/notes/useNoteEditor';
 import { useNoteTags } from '@/src/features/notes/useNotes';
 import { createThemedStyles, useThemeColors } from '@/src/hooks/useTheme';
 import { useTranslation } from '@/src/i18n';
+import { addTags } from '@/src/utils/tags';
 
 interface NoteFieldsProps {
   editor: NoteEditor;
@@ -24,7 +26,16 @@ export function NoteFields({ editor, isNew, isConflictCopy }: NoteFieldsProps): 
   const { t, describeError, formatNumber } = useTranslation();
   const bodyRef = useRef<TextInput>(null);
   const knownTags = useNoteTags();
+  const navigation = useRootNavigation();
+  const [tagInput, setTagInput] = useState('');
   const { content, changeContent, saveError } = editor;
+
+  // Closing the editor also saves a tag that is typed but not yet added.
+  useEffect(() => {
+    const tags = addTags(content.tags, tagInput);
+    if (!tags || tags.length === content.tags.length) return;
+    return navigation.addListener('beforeRemove', () => changeContent({ tags }));
+  }, [navigation, content.tags, tagInput, changeContent]);
 
   return (
     <ScrollContent>
@@ -76,6 +87,7 @@ export function NoteFields({ editor, isNew, isConflictCopy }: NoteFieldsProps): 
         tags={content.tags}
         knownTags={knownTags}
         onChange={(tags) => changeContent({ tags })}
+        onInputChange={setTagInput}
       />
     </ScrollContent>
   );

@@ -2,7 +2,7 @@ import type { MemberContext, ServerContext } from '../../context.js';
 import { toLocalizedText } from '../../language.js';
 import { writeAuditEntry } from '../audit/service.js';
 import { listMemberIds, publishOrgChange } from '../members/service.js';
-import { notifyUsers } from '../notifications/service.js';
+import { markRecordNotificationsRead, notifyUsers } from '../notifications/service.js';
 import type { Website } from '../website/schemas.js';
 import { getPost } from './queries.js';
 import type { CommunityPost, NewPost } from './schemas.js';
@@ -35,6 +35,7 @@ async function recordModeration(
       zh: `${verb.zh}了${post.authorName}的留言`,
     },
   });
+  await markRecordNotificationsRead(context, `community-posts/${post.id}`);
   await publishPostChange(context, post);
 }
 
