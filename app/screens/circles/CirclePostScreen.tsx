@@ -3,7 +3,6 @@ import type { TextInput } from 'react-native';
 import type { RootStackScreenProps } from '@/app/navigation/types';
 import { useRootNavigation } from '@/app/navigation/useRootNavigation';
 import { Screen } from '@/src/components/screen/Screen';
-import { isAccessError } from '@/src/components/states/ErrorState';
 import { QueryList } from '@/src/components/states/QueryList';
 import { QueryView } from '@/src/components/states/QueryView';
 import { Typography } from '@/src/components/Typography';
@@ -46,7 +45,7 @@ export function CirclePostScreen({ route }: RootStackScreenProps<'CirclePost'>):
   const inputRef = useRef<TextInput>(null);
   const [editedComment, setEditedComment] = useState<CircleComment | null>(null);
 
-  const composer = query.data && !isAccessError(query.error) && (
+  const composer = query.data && (
     <CommentComposer
       ref={inputRef}
       autoFocus={route.params.focusesComposer}

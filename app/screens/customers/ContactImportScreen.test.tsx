@@ -2,8 +2,11 @@ import { screen } from '@testing-library/react-native';
 import { createCustomersApp, LIST_PATH } from '@/dev/testing/customersApp';
 import { ORG_PATH } from '@/dev/testing/fixtures';
 import { pressButton, setAppState } from '@/dev/testing/testApp';
+import { startTestSession } from '@/dev/testing/testSession';
+import { setPin, updateLockSettings } from '@/src/features/appLock/pin';
 
 const IMPORT_ROUTE = `POST ${ORG_PATH}/contact-imports`;
+const PIN = '135790';
 const HANA = { id: '1', name: 'Hana Novak', company: '', phone: '(415) 555-0142', email: '' };
 const GUS = { id: '2', name: 'Gus Petrakis', company: '', phone: '', email: '' };
 
@@ -29,6 +32,23 @@ it('explains the import before it prompts or reads', async () => {
 
   expect(contactReader.requestAccess).not.toHaveBeenCalled();
   expect(contactReader.readContacts).not.toHaveBeenCalled();
+});
+
+it('does not engage the app lock during the permission prompt', async () => {
+  const app = createCustomersApp();
+  app.device.contactReader.requestAccess.mockReturnValue(new Promise(() => {}));
+  const { store, sessionManager } = await startTestSession(app);
+  await store.dispatch(setPin(PIN));
+  await store.dispatch(updateLockSettings({ timeoutSeconds: 0 }));
+  sessionManager.stop();
+  await app.launch(LIST_PATH);
+  for (const label of [...PIN, 'Add customer', /Import from phone/, 'Continue'])
+    await pressButton(label);
+
+  await setAppState('background');
+  await setAppState('active');
+
+  expect(screen.queryByText('Teamhall is locked')).toBeNull();
 });
 
 it('lists contacts after denied access is granted in the system settings', async () => {

@@ -11,7 +11,6 @@ import { useFeedback } from '@/src/components/overlays/FeedbackProvider';
 import { Screen } from '@/src/components/screen/Screen';
 import { SearchField } from '@/src/components/SearchField';
 import { EmptyState } from '@/src/components/states/EmptyState';
-import { isAccessError } from '@/src/components/states/ErrorState';
 import { NoResults } from '@/src/components/states/NoResults';
 import { Notice } from '@/src/components/states/Notice';
 import { QueryList } from '@/src/components/states/QueryList';
@@ -121,9 +120,7 @@ function CustomerList({ isOwnOnly }: { isOwnOnly: boolean }): ReactElement {
         renderItem={({ item }) => <CustomerRow customer={item} />}
         emptyState={renderEmptyState()}
       />
-      {!isOwnOnly && !isBookEmpty && !isAccessError(query.error) && (
-        <FloatingButton {...addButton} />
-      )}
+      {!isOwnOnly && !isBookEmpty && <FloatingButton {...addButton} />}
     </>
   );
 }

@@ -4,7 +4,6 @@ import { Button } from '@/src/components/Button';
 import { Row } from '@/src/components/Layout';
 import { Screen } from '@/src/components/screen/Screen';
 import { ScrollContent } from '@/src/components/screen/ScrollContent';
-import { isAccessError } from '@/src/components/states/ErrorState';
 import { QueryView } from '@/src/components/states/QueryView';
 import type { PendingEvent } from '@/src/features/events/pendingEvents';
 import { useEvent } from '@/src/features/events/useEvents';
@@ -41,26 +40,26 @@ export function EventScreen({ route }: RootStackScreenProps<'Event'>): ReactElem
   const { t } = useTranslation();
   const { shareEvent, showOwnerMenu } = useEventActions();
   const query = useEvent(route.params.eventId, route.params.listedEvent);
-  const visibleEvent = isAccessError(query.error) ? undefined : query.data;
+  const loadedEvent = query.data;
 
   return (
     <Screen
       title={t('events.event')}
       actions={[
         // The server writes the file, so it would lack an unsent change.
-        visibleEvent &&
-          !visibleEvent.outboxEntry && {
+        loadedEvent &&
+          !loadedEvent.outboxEntry && {
             icon: 'share-outline',
             label: t('events.share'),
-            onPress: () => shareEvent(visibleEvent),
+            onPress: () => shareEvent(loadedEvent),
           },
-        visibleEvent?.canEdit && {
+        loadedEvent?.canEdit && {
           icon: 'ellipsis-horizontal',
           label: t('common.more'),
-          onPress: () => showOwnerMenu(visibleEvent),
+          onPress: () => showOwnerMenu(loadedEvent),
         },
       ]}
-      footer={visibleEvent && !visibleEvent.canEdit && <ResponseBar event={visibleEvent} />}
+      footer={loadedEvent && !loadedEvent.canEdit && <ResponseBar event={loadedEvent} />}
     >
       <QueryView query={query}>
         {(event) => (

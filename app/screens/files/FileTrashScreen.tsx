@@ -40,7 +40,7 @@ export function FileTrashScreen(): ReactElement {
             title={item.name}
             subtitle={describeDeletion(item)}
             subtitleLineCount={2}
-            action={
+            tag={
               <WriteButton
                 key={item.id}
                 isCompact

@@ -6,7 +6,6 @@ import { Column } from '@/src/components/Layout';
 import { MediaImage } from '@/src/components/MediaImage';
 import { Screen } from '@/src/components/screen/Screen';
 import { ScrollContent } from '@/src/components/screen/ScrollContent';
-import { isAccessError } from '@/src/components/states/ErrorState';
 import { FeedSkeleton } from '@/src/components/states/FeedSkeleton';
 import { QueryView } from '@/src/components/states/QueryView';
 import { Typography } from '@/src/components/Typography';
@@ -25,8 +24,7 @@ export function ArticleScreen({
   const { t } = useTranslation();
   const query = useArticle(route.params.articleId);
   const showMenu = useArticleMenu();
-  const editableArticle =
-    query.data?.canEdit && !isAccessError(query.error) ? query.data : undefined;
+  const editableArticle = query.data?.canEdit ? query.data : undefined;
 
   return (
     <Column isFlexible style={styles.page}>

@@ -98,18 +98,16 @@ export function NoteEditorScreen({
       title={t('notes.note')}
       subtitle={hasContent ? t(`notes.status.${saveStatus}`) : undefined}
       actions={[
-        hasContent &&
-          query.data && {
-            icon: 'trash-outline',
-            label: t('notes.delete.action'),
-            onPress: requestDeletion,
-          },
-        hasContent &&
-          text !== '' && {
-            icon: 'share-outline',
-            label: t('common.share'),
-            onPress: showShareMenu,
-          },
+        query.data && {
+          icon: 'trash-outline',
+          label: t('notes.delete.action'),
+          onPress: requestDeletion,
+        },
+        text !== '' && {
+          icon: 'share-outline',
+          label: t('common.share'),
+          onPress: showShareMenu,
+        },
       ]}
     >
       <QueryView query={contentQuery}>

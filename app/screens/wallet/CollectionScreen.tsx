@@ -8,7 +8,6 @@ import { Column } from '@/src/components/Layout';
 import { ListRow } from '@/src/components/ListRow';
 import { ProgressIndicator } from '@/src/components/ProgressIndicator';
 import { Screen } from '@/src/components/screen/Screen';
-import { isAccessError } from '@/src/components/states/ErrorState';
 import { QueryList } from '@/src/components/states/QueryList';
 import { Typography } from '@/src/components/Typography';
 import { useCurrentOrg } from '@/src/features/orgs/currentOrg';
@@ -75,7 +74,7 @@ export function CollectionScreen({ route }: RootStackScreenProps<'Collection'>):
     orgId: useCurrentOrg().id,
     collectionId: route.params.collectionId,
   });
-  const collection = isAccessError(query.error) ? undefined : query.data;
+  const collection = query.data;
   const entries =
     collection &&
     SECTION_STATES.flatMap((state) => collection.entries.filter((entry) => entry.state === state));

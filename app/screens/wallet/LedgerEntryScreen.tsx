@@ -6,7 +6,6 @@ import { Card } from '@/src/components/Card';
 import { DetailRow } from '@/src/components/DetailRow';
 import { Screen } from '@/src/components/screen/Screen';
 import { ScrollContent } from '@/src/components/screen/ScrollContent';
-import { isAccessError } from '@/src/components/states/ErrorState';
 import { Notice } from '@/src/components/states/Notice';
 import { QueryView } from '@/src/components/states/QueryView';
 import { Typography } from '@/src/components/Typography';
@@ -58,13 +57,13 @@ export function LedgerEntryScreen({ route }: RootStackScreenProps<'LedgerEntry'>
     orgId: useCurrentOrg().id,
     entryId: route.params.entryId,
   });
-  const visibleEntry = isAccessError(query.error) ? undefined : query.data;
+  const loadedEntry = query.data;
 
-  const footer = visibleEntry?.state === 'pending' && (
+  const footer = loadedEntry?.state === 'pending' && (
     <>
       <ConnectionNotice />
-      {visibleEntry.canDecide && <DecisionButtons entry={visibleEntry} />}
-      {visibleEntry.canCancel && <CancelButton entry={visibleEntry} />}
+      {loadedEntry.canDecide && <DecisionButtons entry={loadedEntry} />}
+      {loadedEntry.canCancel && <CancelButton entry={loadedEntry} />}
     </>
   );
   return (

@@ -60,10 +60,13 @@ interface DayColumnProps extends TimeSlotsProps {
 export function DayColumn({ events, currentMinute, ...slotProps }: DayColumnProps): ReactElement {
   const styles = useStyles();
   const { date, minuteHeight, isCompact } = slotProps;
+  // The line lies under the events, since a struck-through title means a declined event.
+  const currentTimePosition = currentMinute !== undefined && { top: currentMinute * minuteHeight };
 
   return (
     <View style={[styles.column, isCompact && styles.dividedColumn]}>
       <TimeSlots {...slotProps} />
+      {currentTimePosition && <View style={[styles.currentTimeLine, currentTimePosition]} />}
       <View style={[styles.eventLayer, !isCompact && styles.insetLayer]}>
         {computeDayLayout(events, date).map(
           ({ event, startMinute, endMinute, columnIndex, columnCount }) => (
@@ -85,11 +88,7 @@ export function DayColumn({ events, currentMinute, ...slotProps }: DayColumnProp
           ),
         )}
       </View>
-      {currentMinute !== undefined && (
-        <View style={[styles.currentTime, { top: currentMinute * minuteHeight }]}>
-          <View style={styles.currentTimeDot} />
-        </View>
-      )}
+      {currentTimePosition && <View style={[styles.currentTimeDot, currentTimePosition]} />}
     </View>
   );
 }
@@ -108,7 +107,7 @@ const useStyles = createThemedStyles((colors) => ({
     pointerEvents: 'box-none',
   },
   insetLayer: { end: SPACING.md },
-  currentTime: {
+  currentTimeLine: {
     position: 'absolute',
     start: 0,
     end: 0,
@@ -117,11 +116,13 @@ const useStyles = createThemedStyles((colors) => ({
     pointerEvents: 'none',
   },
   currentTimeDot: {
-    top: -3,
+    position: 'absolute',
+    marginTop: -3,
     start: -4,
     width: 8,
     height: 8,
     borderRadius: 4,
     backgroundColor: colors.danger,
+    pointerEvents: 'none',
   },
 }));

@@ -1,10 +1,16 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, Text, View, type ViewStyle } from 'react-native';
 import { Icon } from '@/src/components/Icon';
 import { Row } from '@/src/components/Layout';
 import { Touchable } from '@/src/components/Touchable';
-import { Typography } from '@/src/components/Typography';
-import { MAX_BAR_FONT_SCALE, RADII, SPACING, TONES } from '@/src/constants/theme';
+import {
+  FONT_FAMILIES,
+  MAX_BAR_FONT_SCALE,
+  RADII,
+  SPACING,
+  TEXT_STYLES,
+  TONES,
+} from '@/src/constants/theme';
 import {
   appendLocation,
   describeEventTime,
@@ -26,6 +32,7 @@ interface EventBlockProps {
   style: ViewStyle;
 }
 
+/** Uses `Text`, since `Typography` adds lines to large text and a block's height is fixed. */
 export function EventBlock({ event, isCompact, lineCount, style }: EventBlockProps): ReactElement {
   const localization = useTranslation();
   const colors = useThemeColors();
@@ -33,6 +40,7 @@ export function EventBlock({ event, isCompact, lineCount, style }: EventBlockPro
   const status = findEventStatus(event);
   const statusText = status && localization.t(status.labelKey);
   const { foreground, background } = TONES[status?.tone ?? (event.recurrence ? 'success' : 'info')];
+  const color = colors[foreground];
   const description = appendLocation(describeEventTime(localization, event), event);
   const titleSegments = splitTitle(event.title, isCompact ? Math.max(lineCount, 1) : 1);
 
@@ -46,36 +54,34 @@ export function EventBlock({ event, isCompact, lineCount, style }: EventBlockPro
         style={[
           styles.block,
           isCompact && styles.compactBlock,
-          { backgroundColor: colors[background], borderStartColor: colors[foreground] },
+          { backgroundColor: colors[background], borderStartColor: color },
         ]}
       >
         <Row gap="xs">
-          <View style={styles.title}>
+          <View style={styles.titleLines}>
             {titleSegments.map((segment, index) => (
-              <Typography
+              <Text
                 key={index}
-                variant={isCompact ? 'caption' : 'secondary'}
-                weight={isCompact ? 'medium' : 'semibold'}
-                color={foreground}
                 numberOfLines={segment.lineCount}
                 maxFontSizeMultiplier={isCompact ? MAX_BAR_FONT_SCALE : undefined}
                 style={[
-                  isCompact && styles.compactTitle,
+                  isCompact ? styles.compactTitle : styles.title,
+                  { color },
                   event.ownResponse === 'declined' && styles.declinedTitle,
                 ]}
               >
                 {segment.text}
-              </Typography>
+              </Text>
             ))}
           </View>
           {status && !isCompact && <Icon name={status.icon} size={15} color={foreground} />}
         </Row>
         {!isCompact && lineCount > 1 && (
-          <Typography variant="caption" color={foreground} numberOfLines={lineCount - 1}>
+          <Text numberOfLines={lineCount - 1} style={[TEXT_STYLES.caption, { color }]}>
             {[appendLocation(formatTimeRange(localization, event), event), statusText]
               .filter(Boolean)
               .join('\n')}
-          </Typography>
+          </Text>
         )}
       </View>
     </Touchable>
@@ -95,7 +101,8 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   compactBlock: { paddingStart: 2, paddingEnd: 0, borderStartWidth: 2, borderRadius: 4 },
-  title: { flexShrink: 1 },
-  compactTitle: { fontSize: 10, lineHeight: 13 },
+  titleLines: { flexShrink: 1 },
+  title: { ...TEXT_STYLES.secondary, fontFamily: FONT_FAMILIES.semibold },
+  compactTitle: { fontFamily: FONT_FAMILIES.medium, fontSize: 10, lineHeight: 13 },
   declinedTitle: { textDecorationLine: 'line-through' },
 });
