@@ -50,6 +50,7 @@ describe('creation', () => {
   it.each([
     ['USD', '$19.99 · Taxi'],
     ['JPY', '¥1,999 · Taxi'],
+    ['KWD', 'KWD\u00a01.999 · Taxi'],
   ])('notifies the counterparty of the amount in %s', async (currencyCode, expectedBody) => {
     const { counterparty, transfer } = await createOrgWithTransfer(
       { memo: 'Taxi' },
