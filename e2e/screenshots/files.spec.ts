@@ -27,7 +27,7 @@ test('file tree', async ({ page, openScreen, goBack, saveScreenshot, t }) => {
   await page.getByRole('searchbox').fill('budget');
   await saveScreenshot(page, 'files-search');
   await pressButton(page, t('common.clear'));
-  await openScreen('Spring launch', 'files-folder');
+  await openScreen(/^Spring launch/, 'files-folder');
 
   const menuLabel = t('files.actionsFor', { name: 'Checklist.md' });
   await openScreen(menuLabel, 'files-menu');

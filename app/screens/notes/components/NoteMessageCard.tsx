@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { MessageCardProps } from '@/app/appFeature';
 import { IconTile } from '@/src/components/IconTile';
 import { Column, Row } from '@/src/components/Layout';
@@ -8,11 +8,13 @@ import { Typography } from '@/src/components/Typography';
 import { SPACING } from '@/src/constants/theme';
 import { useTranslation } from '@/src/i18n';
 
+const BASE_WIDTH = 260;
 const COLLAPSED_LINE_COUNT = 10;
 const COLLAPSED_LENGTH = 400;
 
 export function NoteMessageCard({ message, onLongPress }: MessageCardProps): ReactElement {
   const { t } = useTranslation();
+  const width = BASE_WIDTH * useWindowDimensions().fontScale;
   const { clientId, card, text } = message;
   // An id instead of a flag, because the list recycles this component for other messages.
   const [expandedId, setExpandedId] = useState<string | null>(null);
@@ -25,7 +27,7 @@ export function NoteMessageCard({ message, onLongPress }: MessageCardProps): Rea
       aria-expanded={isLong ? !isCollapsed : undefined}
       onPress={() => setExpandedId(isCollapsed ? clientId : null)}
       onLongPress={onLongPress}
-      style={styles.card}
+      style={[styles.card, { width }]}
     >
       <Row>
         <IconTile icon="reader" color="indigo" size={32} />
@@ -51,5 +53,5 @@ export function NoteMessageCard({ message, onLongPress }: MessageCardProps): Rea
 }
 
 const styles = StyleSheet.create({
-  card: { width: 260, maxWidth: '100%', gap: SPACING.sm, padding: SPACING.md },
+  card: { maxWidth: '100%', gap: SPACING.sm, padding: SPACING.md },
 });

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { MessageCardProps } from '@/app/appFeature';
 import { useRootNavigation } from '@/app/navigation/useRootNavigation';
 import { Icon, type IconName } from '@/src/components/Icon';
@@ -10,6 +10,7 @@ import { RADII, RED_PACKET_COLORS, SPACING } from '@/src/constants/theme';
 import { useTranslation } from '@/src/i18n';
 import { useGetRedPacketQuery, type RedPacket } from '@/src/services/api/generated';
 
+const BASE_WIDTH = 240;
 const STATUS_ICONS: Record<RedPacket['status'], IconName> = {
   claimable: 'gift',
   claimed: 'checkmark',
@@ -24,6 +25,7 @@ function PacketCard({
 }: MessageCardProps & { redPacketId: string }): ReactElement {
   const navigation = useRootNavigation();
   const { t } = useTranslation();
+  const width = BASE_WIDTH * useWindowDimensions().fontScale;
   // `currentData`, because the list recycles this component for other packets.
   const { currentData: packet } = useGetRedPacketQuery({ orgId: message.orgId, redPacketId });
   const status = packet?.status ?? 'claimable';
@@ -41,7 +43,7 @@ function PacketCard({
     <Touchable
       onPress={() => navigation.navigate('RedPacket', { redPacketId })}
       onLongPress={onLongPress}
-      style={styles.card}
+      style={[styles.card, { width }]}
     >
       <Row gap="md" style={styles.body}>
         <View style={[styles.icon, status === 'claimable' && styles.claimableIcon]}>
@@ -75,7 +77,7 @@ export function RedPacketMessageCard(props: MessageCardProps): ReactElement | nu
 }
 
 const styles = StyleSheet.create({
-  card: { width: 240, maxWidth: '100%', backgroundColor: RED_PACKET_COLORS.body },
+  card: { maxWidth: '100%', backgroundColor: RED_PACKET_COLORS.body },
   body: { padding: SPACING.md },
   icon: {
     width: 40,
