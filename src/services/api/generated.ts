@@ -1422,6 +1422,9 @@ const injectedRtkApi = api
             userIds: queryArg.userIds,
             from: queryArg["from"],
             to: queryArg.to,
+            frequency: queryArg.frequency,
+            until: queryArg.until,
+            timeZone: queryArg.timeZone,
             excludedEventId: queryArg.excludedEventId,
           },
         }),
@@ -3875,13 +3878,20 @@ export type ExportFollowingEventsApiArg = {
 };
 export type ListBusyMembersApiResponse = /** status 200 Success */ {
   userIds: string[];
+  /** Of the first conflicting occurrence. */
+  firstDate: string | null;
 };
 export type ListBusyMembersApiArg = {
   orgId: string;
   userIds: string;
   from: string;
   to: string;
-  /** An event that the caller owns. */
+  frequency?: RecurrenceFrequency;
+  /** With `frequency`, repeats the range. */
+  until?: string;
+  /** Defaults to that of the org. */
+  timeZone?: string;
+  /** An event that the caller owns. With `frequency`, its following occurrences too. */
   excludedEventId?: string;
 };
 export type ExportRosterApiResponse = /** status 200 Success */ Blob;
