@@ -143,6 +143,25 @@ it.each(['assigned', 'created'])(
   },
 );
 
+it('pages created and assigned tasks together, newest first and each once', async () => {
+  const { org, admin, member } = await createOrgWithMembers(server);
+  for (const [creator, assignee, title] of [
+    [member, admin, 'Created'],
+    [member, member, 'Both'],
+    [admin, member, 'Assigned'],
+  ]) {
+    server.clock.advanceTime(1000);
+    await createTask(org, creator, [assignee], { title });
+  }
+  const path = `${org.path}/tasks?limit=2`;
+
+  const { body: firstPage } = await member.get(path);
+  const { body: secondPage } = await member.get(`${path}&cursor=${firstPage.nextCursor}`);
+
+  const titles = [...firstPage.items, ...secondPage.items].map((task) => task.title);
+  expect(titles).toEqual(['Assigned', 'Both', 'Created']);
+});
+
 describe('notifications', () => {
   it('notifies only the added assignee of a changed assignment', async () => {
     const { admin, creator, assignee, task } = await createOrgWithTask();
