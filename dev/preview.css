@@ -2,6 +2,7 @@
 input,
 textarea {
   outline: none;
+  text-overflow: ellipsis;
 }
 
 textarea {

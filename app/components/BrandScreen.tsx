@@ -16,6 +16,7 @@ const PATTERN_CENTERS = [
   [64, 64],
   [32, 32],
 ];
+const HERO_HEIGHT_FRACTION = 0.4;
 const SHEET_OVERLAP = 36;
 /** Keeps the button under the focused field above the keyboard. */
 const KEYBOARD_CLEARANCE = 120;
@@ -76,50 +77,53 @@ export function BrandScreen({ title, hint, footer, children }: BrandScreenProps)
   const { height } = useWindowDimensions();
 
   return (
-    <KeyboardAwareScrollView
-      bounces={false}
-      bottomOffset={KEYBOARD_CLEARANCE}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
-    >
-      <View style={[styles.hero, { minHeight: height * 0.46, paddingTop: top + SPACING.lg }]}>
-        <View style={StyleSheet.absoluteFill}>
-          <BackgroundPattern />
-        </View>
-        <View style={styles.logo}>
-          <Logo />
-        </View>
-        <Typography variant="display" color="onPrimary">
-          Teamhall
-        </Typography>
-        <Typography color="onPrimary" isCentered>
-          {t('auth.tagline')}
-        </Typography>
+    <View style={[styles.screen, { paddingTop: top }]}>
+      <View style={StyleSheet.absoluteFill}>
+        <BackgroundPattern />
       </View>
-      <View style={[styles.sheet, { paddingBottom: Math.max(bottom - SPACING.md, SPACING.sm) }]}>
-        <View style={styles.heading}>
-          <Typography role="heading" variant="title">
-            {title}
+      <KeyboardAwareScrollView
+        bounces={false}
+        bottomOffset={KEYBOARD_CLEARANCE}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
+        <View style={[styles.hero, { minHeight: height * HERO_HEIGHT_FRACTION }]}>
+          <View style={styles.logo}>
+            <Logo />
+          </View>
+          <Typography variant="display" color="onPrimary">
+            Teamhall
           </Typography>
-          <Typography variant="secondary" color="secondaryText">
-            {hint}
+          <Typography color="onPrimary" isCentered>
+            {t('auth.tagline')}
           </Typography>
         </View>
-        {children}
-        <View style={styles.footer}>{footer}</View>
-      </View>
-    </KeyboardAwareScrollView>
+        <View style={[styles.sheet, { paddingBottom: Math.max(bottom - SPACING.md, SPACING.sm) }]}>
+          <View style={styles.heading}>
+            <Typography role="heading" variant="title">
+              {title}
+            </Typography>
+            <Typography variant="secondary" color="secondaryText">
+              {hint}
+            </Typography>
+          </View>
+          {children}
+          <View style={styles.footer}>{footer}</View>
+        </View>
+      </KeyboardAwareScrollView>
+    </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.primary },
   content: { flexGrow: 1 },
   hero: {
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.xs,
+    padding: SPACING.lg,
     paddingBottom: SHEET_OVERLAP + SPACING.xl,
-    backgroundColor: colors.primary,
   },
   logo: {
     marginBottom: SPACING.sm,

@@ -87,7 +87,7 @@ const styles = StyleSheet.create({
     borderRadius: RADII.control,
   },
   compact: { minHeight: 36, paddingHorizontal: SPACING.md },
-  flexible: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACING.sm },
+  flexible: { alignSelf: 'stretch', flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACING.sm },
   disabled: { opacity: 0.5 },
   label: { flexShrink: 1 },
 });

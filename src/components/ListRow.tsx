@@ -10,6 +10,8 @@ import { Typography } from './Typography';
 
 /** The `numberOfLines` value that disables truncation. */
 export const UNLIMITED_LINE_COUNT = 0;
+/** A count fits beside the title at any text size. */
+const MAX_INLINE_VALUE_LENGTH = 3;
 
 interface RowFrameProps extends Pick<TouchableProps, 'role' | 'aria-label' | 'aria-checked'> {
   leading?: ReactNode;
@@ -53,7 +55,7 @@ export function RowFrame({
 
 export interface ListRowProps extends RowFrameProps {
   title: string;
-  /** A plain icon in place of `leading`. */
+  /** A plain icon in place of `leading`. Large text takes its space. */
   icon?: IconName;
   isDestructive?: boolean;
   subtitle?: string | null;
@@ -81,17 +83,18 @@ export function ListRow({
   ...frameProps
 }: ListRowProps): ReactElement {
   const styles = useStyles();
-  const plainIcon = icon && (
+  const hasLargeText = useHasLargeText();
+  const plainIcon = icon && !hasLargeText && (
     <Icon name={icon} size={22} color={isDestructive ? 'danger' : 'link'} />
   );
-  const hasLargeText = useHasLargeText();
+  const isValueStacked = hasLargeText && (value?.length ?? 0) > MAX_INLINE_VALUE_LENGTH;
   const minLineCount = hasLargeText ? 2 : 1;
   const valueText = Boolean(value) && (
     <Typography
       variant="secondary"
       color="secondaryText"
       numberOfLines={1}
-      style={!hasLargeText && styles.value}
+      style={!isValueStacked && styles.value}
     >
       {value}
     </Typography>
@@ -115,10 +118,10 @@ export function ListRow({
             {subtitle}
           </Typography>
         )}
-        {hasLargeText && valueText}
+        {isValueStacked && valueText}
         {hasLargeText && tag && <View style={styles.stackedTag}>{tag}</View>}
       </Column>
-      {!hasLargeText && valueText}
+      {!isValueStacked && valueText}
       {!hasLargeText && tag}
       {trailing}
       {hasChevron && <Icon name="chevron-forward" size={18} />}

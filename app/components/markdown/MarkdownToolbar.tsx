@@ -4,7 +4,7 @@ import { useMediaPicker } from '@/app/hooks/useMediaPicker';
 import { Icon } from '@/src/components/Icon';
 import { Touchable } from '@/src/components/Touchable';
 import { Typography } from '@/src/components/Typography';
-import { RADII, SIZES } from '@/src/constants/theme';
+import { MAX_BAR_FONT_SCALE, RADII, SIZES } from '@/src/constants/theme';
 import {
   insertBlock,
   insertLink,
@@ -16,6 +16,7 @@ import { createThemedStyles } from '@/src/hooks/useTheme';
 import { useTranslation } from '@/src/i18n';
 
 const MAX_PICKED_IMAGE_COUNT = 9;
+const GLYPH_PROPS = { variant: 'header', maxFontSizeMultiplier: MAX_BAR_FONT_SCALE } as const;
 
 export type TextTransform = (state: EditorState) => EditorState;
 
@@ -51,13 +52,13 @@ export function MarkdownToolbar({
   const tools = [
     {
       label: t('markdown.tools.heading'),
-      glyph: <Typography variant="header">H</Typography>,
+      glyph: <Typography {...GLYPH_PROPS}>H</Typography>,
       onPress: () => applyPrefix(() => '## '),
     },
     {
       label: t('markdown.tools.bold'),
       glyph: (
-        <Typography variant="header" weight="bold">
+        <Typography {...GLYPH_PROPS} weight="bold">
           B
         </Typography>
       ),
@@ -66,7 +67,7 @@ export function MarkdownToolbar({
     {
       label: t('markdown.tools.italic'),
       glyph: (
-        <Typography variant="header" style={styles.italic}>
+        <Typography {...GLYPH_PROPS} style={styles.italic}>
           I
         </Typography>
       ),
@@ -89,7 +90,11 @@ export function MarkdownToolbar({
     },
     {
       label: t('markdown.tools.numberedList'),
-      glyph: <Typography weight="medium">1.</Typography>,
+      glyph: (
+        <Typography {...GLYPH_PROPS} weight="medium">
+          1.
+        </Typography>
+      ),
       onPress: () => applyPrefix((lineIndex) => `${lineIndex + 1}. `),
     },
     {

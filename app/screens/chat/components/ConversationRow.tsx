@@ -4,7 +4,7 @@ import { ConversationAvatar } from '@/app/components/chat/ConversationAvatar';
 import { useRootNavigation } from '@/app/navigation/useRootNavigation';
 import { Badge } from '@/src/components/Badge';
 import { Icon } from '@/src/components/Icon';
-import { Column, Row } from '@/src/components/Layout';
+import { Column, Row, StackingRow } from '@/src/components/Layout';
 import { RowFrame } from '@/src/components/ListRow';
 import { useFeedback } from '@/src/components/overlays/FeedbackProvider';
 import { Typography } from '@/src/components/Typography';
@@ -56,19 +56,21 @@ export const ConversationRow = memo(function ConversationRow({
       onLongPress={showMenu}
     >
       <Column isFlexible style={styles.lines}>
-        <Row>
-          <Typography weight="semibold" numberOfLines={1} style={styles.text}>
+        <StackingRow style={styles.heading}>
+          <Typography weight="semibold" numberOfLines={1} style={styles.title}>
             {title}
           </Typography>
-          {isPinned && (
-            <View role="img" aria-label={t('chat.pinned')}>
-              <Icon name="bookmark" size={13} color="link" />
-            </View>
-          )}
-          <Typography variant="caption" color="secondaryText">
-            {formatRecentTime(conversation.lastMessageAt)}
-          </Typography>
-        </Row>
+          <Row>
+            {isPinned && (
+              <View role="img" aria-label={t('chat.pinned')}>
+                <Icon name="bookmark" size={13} color="link" />
+              </View>
+            )}
+            <Typography variant="caption" color="secondaryText">
+              {formatRecentTime(conversation.lastMessageAt)}
+            </Typography>
+          </Row>
+        </StackingRow>
         <Row>
           <Typography
             variant="secondary"
@@ -93,4 +95,9 @@ export const ConversationRow = memo(function ConversationRow({
   );
 });
 
-const styles = StyleSheet.create({ lines: { gap: 2 }, text: { flex: 1 } });
+const styles = StyleSheet.create({
+  lines: { gap: 2 },
+  heading: { rowGap: 0 },
+  title: { flexGrow: 1, flexShrink: 1 },
+  text: { flex: 1 },
+});

@@ -162,7 +162,7 @@ export function MessageList({
 }
 
 const styles = StyleSheet.create({
-  // The height is constant, so that the list does not shift when the last older page arrives.
-  header: { height: SIZES.touchTarget, justifyContent: 'center' },
+  // The height is reserved, so that the list does not shift when the last older page arrives.
+  header: { minHeight: SIZES.touchTarget, justifyContent: 'center' },
   footer: { height: SPACING.md },
 });

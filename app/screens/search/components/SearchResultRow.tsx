@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Avatar } from '@/src/components/Avatar';
 import { HighlightedText } from '@/src/components/HighlightedText';
 import type { IconName } from '@/src/components/Icon';
 import { IconTile } from '@/src/components/IconTile';
-import { Column, Row } from '@/src/components/Layout';
+import { Column, StackingRow } from '@/src/components/Layout';
 import { RowFrame } from '@/src/components/ListRow';
 import { Typography } from '@/src/components/Typography';
 import type { TileColor } from '@/src/constants/theme';
@@ -48,16 +49,19 @@ export function SearchResultRow({ result, searchText }: SearchResultRowProps): R
       onPress={openResult}
     >
       <Column isFlexible>
-        <Row>
-          <Column isFlexible>
-            <HighlightedText excerpt={title} weight="semibold" numberOfLines={1} />
-          </Column>
+        <StackingRow style={styles.heading}>
+          <HighlightedText
+            excerpt={title}
+            weight="semibold"
+            numberOfLines={1}
+            style={styles.title}
+          />
           {at !== null && (
             <Typography variant="caption" color="secondaryText">
               {formatDay(at)}
             </Typography>
           )}
-        </Row>
+        </StackingRow>
         {text.length > 0 && (
           <HighlightedText
             excerpt={text}
@@ -70,3 +74,5 @@ export function SearchResultRow({ result, searchText }: SearchResultRowProps): R
     </RowFrame>
   );
 }
+
+const styles = StyleSheet.create({ heading: { rowGap: 0 }, title: { flexGrow: 1, flexShrink: 1 } });
