@@ -39,18 +39,21 @@ export function useAmountRules(): AmountRules {
       .test((text, { createError }) => {
         if (!text) return true;
         const amountCents = parseAmount(text, currencyCode, decimalSeparator);
-        if (amountCents === null)
+        if (amountCents === null) {
           return createError({
             message: t('amount.invalid', { example: formatCents(EXAMPLE_CENTS) }),
           });
-        if (amountCents < minCents)
+        }
+        if (amountCents < minCents) {
           return createError({
             message: t('amount.tooSmall', { min: formatMoney(minCents, currencyCode) }),
           });
-        if (amountCents > MAX_AMOUNT_CENTS)
+        }
+        if (amountCents > MAX_AMOUNT_CENTS) {
           return createError({
             message: t('amount.tooLarge', { max: formatMoney(MAX_AMOUNT_CENTS, currencyCode) }),
           });
+        }
         return true;
       });
   }

@@ -2,6 +2,7 @@ import 'react-native-gesture-handler/jestSetup';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure } from '@testing-library/react-native';
 import failOnConsole from 'jest-fail-on-console';
+import { Dimensions } from 'react-native';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -45,6 +46,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 }));
 
 failOnConsole();
+
+// The preset's default font scale is 2, which would test only the large-text layouts.
+Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
 
 // Time is simulated: `findBy…` and `waitFor` advance it by up to this much.
 configure({ asyncUtilTimeout: 15_000 });

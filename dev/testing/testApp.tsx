@@ -73,10 +73,11 @@ export function createTestApp({ org = {}, isSignedIn = true } = {}) {
     /** Starts the app, or restarts it on the same storage. `link` arrives as a tapped push. */
     async launch(link?) {
       renderedApp?.unmount();
-      if (link)
+      if (link) {
         device.pushTokenProvider.subscribeToTaps.mockImplementationOnce((listener) =>
           listener(link),
         );
+      }
       renderedApp = render(<App device={device} defaultServerUrl={SERVER_URL} />);
       // Effects run when `act` ends, so each round lets the timers that they started fire.
       for (let round = 0; round < 3; round += 1) await advanceTime(300);

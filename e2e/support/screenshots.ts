@@ -26,8 +26,9 @@ export const test = appTest.extend({
       const responses = {};
       async function recordResponse(response) {
         const request = response.request();
-        if (request.method() !== 'GET' || request.resourceType() !== 'xhr' || !response.ok())
+        if (request.method() !== 'GET' || request.resourceType() !== 'xhr' || !response.ok()) {
           return;
+        }
         // The body is gone when the page has closed or reloaded meanwhile.
         const body = await response.json().catch(() => undefined);
         if (body) responses[new URL(response.url()).pathname] = body;

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { SPACING } from '@/src/constants/theme';
+import { SPACING, type TileColor } from '@/src/constants/theme';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Column } from './Layout';
@@ -9,16 +9,18 @@ import { Typography } from './Typography';
 /** A round icon, a heading and one line that say what a short screen is for. */
 export function Introduction({
   icon,
+  color = 'blue',
   title,
   hint,
 }: {
   icon: IconName;
+  color?: TileColor;
   title: string;
   hint: string;
 }): ReactElement {
   return (
     <Column gap="sm" style={styles.container}>
-      <IconTile isRound icon={icon} color="blue" size={64} />
+      <IconTile isRound icon={icon} color={color} size={64} />
       <Typography role="heading" variant="title" isCentered style={styles.title}>
         {title}
       </Typography>

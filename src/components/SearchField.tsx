@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from '@/src/i18n';
+import { ClearButton } from './form/ClearButton';
 import { InputBox } from './form/InputBox';
-import { IconButton } from './IconButton';
 
 const MAX_SEARCH_LENGTH = 200;
 
@@ -33,14 +33,7 @@ export function SearchField({
       autoCorrect={false}
       enterKeyHint="search"
       trailing={
-        value !== '' && (
-          <IconButton
-            icon="close-circle"
-            size={18}
-            label={t('common.clear')}
-            onPress={() => onChange('')}
-          />
-        )
+        value !== '' && <ClearButton label={t('common.clear')} onPress={() => onChange('')} />
       }
     />
   );

@@ -19,19 +19,20 @@ interface DepartmentFieldProps extends FieldProps {
   excludedId?: string;
 }
 
-/** A form field whose value is a department's id, or null. */
+/** A form field whose value is a department's id, or null. Hidden when there is none to choose. */
 export function DepartmentField({
   name,
   noneLabel,
   excludedId,
   ...boxProps
-}: DepartmentFieldProps): ReactElement {
+}: DepartmentFieldProps): ReactElement | null {
   const { t } = useTranslation();
   const { value, error, setValue } = useFormField<string | null>(name);
   const [isOpen, setIsOpen] = useState(false);
   const query = useDepartmentTree();
   const nodes = query.data && excludedId ? omitSubtree(query.data, excludedId) : query.data;
   const noneText = noneLabel ?? t('departments.none');
+  if (value === null && nodes?.length === 0) return null;
 
   function renderOption(node?: DepartmentNode): ReactElement {
     const id = node?.id ?? null;

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { Avatar } from '@/src/components/Avatar';
+import { ClearButton } from '@/src/components/form/ClearButton';
 import { FieldFrame, type FieldProps } from '@/src/components/form/FieldFrame';
 import { FieldBox } from '@/src/components/form/InputBox';
 import { useFormField } from '@/src/components/form/useFormField';
@@ -18,6 +19,8 @@ const MAX_CHIP_COUNT = 12;
 
 interface MemberFieldProps extends FieldProps {
   isSingle?: boolean;
+  /** Adds a button that clears the field. */
+  isOptional?: boolean;
   excludedIds?: string[];
 }
 
@@ -27,6 +30,7 @@ export function MemberField({
   label,
   hint,
   isSingle,
+  isOptional,
   excludedIds,
 }: MemberFieldProps): ReactElement {
   const styles = useStyles();
@@ -34,6 +38,12 @@ export function MemberField({
   const { value: people, error, setValue } = useFormField<UserSummary[]>(name);
   const [isOpen, setIsOpen] = useState(false);
   const names = people.map((person) => person.displayName).join(t('common.listSeparator'));
+  const canClear = isOptional && people.length > 0;
+  const openIcon = isSingle ? (
+    <Icon name="chevron-forward" size={18} />
+  ) : (
+    <Icon name="add-circle" size={24} color="link" />
+  );
 
   return (
     <FieldFrame label={label} hint={hint} error={error}>
@@ -58,12 +68,11 @@ export function MemberField({
             ))}
             {people.length > MAX_CHIP_COUNT && <Tag label={`+${people.length - MAX_CHIP_COUNT}`} />}
           </Row>
-          {isSingle ? (
-            <Icon name="chevron-forward" size={18} />
-          ) : (
-            <Icon name="add-circle" size={24} color="link" />
-          )}
+          {!canClear && openIcon}
         </Touchable>
+        {canClear && (
+          <ClearButton label={t('common.clearField', { label })} onPress={() => setValue([])} />
+        )}
       </FieldBox>
       <MemberPickerSheet
         isVisible={isOpen}

@@ -68,15 +68,8 @@ export function DepartmentFormScreen({
         label={t('departments.head')}
         hint={t('departments.headHint')}
         isSingle
+        isOptional
       />
-      {form.values.heads.length > 0 && (
-        <Button
-          isCompact
-          variant="link"
-          label={t('departments.removeHead')}
-          onPress={() => form.setFieldValue('heads', [])}
-        />
-      )}
       {department && (
         <>
           <Button

@@ -77,6 +77,16 @@ it('replaces the cached list by the access-denied state after a 403', async () =
   expect(screen.queryByText('Leo Martin')).toBeNull();
 });
 
+it('hides the floating button after a 403', async () => {
+  const app = createTestApp();
+  app.api.setResponse(MEMBERS_ROUTE, rejectWith(403, 'role_required'));
+
+  await openMembers(app);
+
+  await screen.findByText('Access denied');
+  expect(screen.queryByRole('button', { name: 'Invite people' })).toBeNull();
+});
+
 it('refetches when the server reports a change', async () => {
   const app = await createAppWithCachedMembers();
   app.api.setResponse(MEMBERS_ROUTE, RENAMED_PAGE);

@@ -7,6 +7,7 @@ import { useForm } from '@/src/components/form/useForm';
 import { useFeedback } from '@/src/components/overlays/FeedbackProvider';
 import { Screen } from '@/src/components/screen/Screen';
 import { ScrollContent } from '@/src/components/screen/ScrollContent';
+import { EmptyState } from '@/src/components/states/EmptyState';
 import { Notice } from '@/src/components/states/Notice';
 import { QueryView } from '@/src/components/states/QueryView';
 import { useCurrentOrg } from '@/src/features/orgs/currentOrg';
@@ -65,28 +66,28 @@ export function OffboardingScreen({
         }
       >
         <QueryView query={query}>
-          {({ holdings }) => (
-            <ScrollContent>
-              {holdings.length === 0 ? (
-                <Notice
-                  tone="success"
-                  icon="checkmark-circle-outline"
-                  text={t('offboarding.nothingHeld', { name })}
+          {({ holdings }) =>
+            holdings.length === 0 ? (
+              <EmptyState
+                icon="checkmark-circle"
+                tone="success"
+                title={t('offboarding.empty.title')}
+                hint={t('offboarding.empty.hint', { name })}
+              />
+            ) : (
+              <ScrollContent>
+                <MemberField
+                  isSingle
+                  isOptional
+                  name="successors"
+                  label={t('offboarding.successor')}
+                  hint={t('offboarding.successorHint')}
+                  excludedIds={[userId]}
                 />
-              ) : (
-                <>
-                  <MemberField
-                    isSingle
-                    name="successors"
-                    label={t('offboarding.successor')}
-                    hint={t('offboarding.successorHint')}
-                    excludedIds={[userId]}
-                  />
-                  <HoldingList holdings={holdings} />
-                </>
-              )}
-            </ScrollContent>
-          )}
+                <HoldingList holdings={holdings} />
+              </ScrollContent>
+            )
+          }
         </QueryView>
       </Screen>
     </FormikProvider>

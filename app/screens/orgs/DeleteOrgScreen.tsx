@@ -44,6 +44,7 @@ export function DeleteOrgScreen(): ReactElement {
         <ScrollContent gap="lg">
           <Introduction
             icon="trash"
+            color="red"
             title={t('common.deleteTitle', { name: org.name })}
             hint={t('orgs.delete.message')}
           />

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { ScrollView, View } from 'react-native';
 import { rejectWith } from '@/dev/testing/fakeApi';
 import { buildDepartment, buildPage, ORG_PATH, PEER } from '@/dev/testing/fixtures';
 import { advanceTime, createTestApp, fillField, pressButton } from '@/dev/testing/testApp';
@@ -18,6 +19,25 @@ it('explains a locked currency', async () => {
   await pressButton('Save');
 
   expect(await screen.findByText(/amounts are already recorded/)).toBeOnTheScreen();
+});
+
+it('scrolls to a field that fails validation', async () => {
+  await openSetupRow(/Northfield Studio/);
+  View.prototype.measureLayout.mockImplementationOnce((_content, onSuccess) => onSuccess(0, 140));
+  await fillField('Name', '');
+
+  await pressButton('Save');
+
+  expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 140 });
+});
+
+it('hides the parent field of the only department', async () => {
+  await openSetupRow('Departments');
+
+  await pressButton(/^Design/);
+
+  await screen.findByLabelText('Name');
+  expect(screen.queryByText('Part of')).toBeNull();
 });
 
 it('changes a role after confirmation', async () => {

@@ -3,9 +3,9 @@ import { StyleSheet } from 'react-native';
 import { SIZES, SPACING } from '@/src/constants/theme';
 import { useTranslation } from '@/src/i18n';
 import { Icon, type IconName } from '../Icon';
-import { IconButton } from '../IconButton';
 import { Touchable } from '../Touchable';
 import { Typography } from '../Typography';
+import { ClearButton } from './ClearButton';
 import { FieldFrame, type FieldProps } from './FieldFrame';
 import { FieldBox } from './InputBox';
 
@@ -43,14 +43,7 @@ export function PickerBox({
           </Typography>
           {!canClear && <Icon name="chevron-forward" size={18} />}
         </Touchable>
-        {canClear && (
-          <IconButton
-            icon="close-circle"
-            size={18}
-            label={t('common.clearField', { label })}
-            onPress={onClear}
-          />
-        )}
+        {canClear && <ClearButton label={t('common.clearField', { label })} onPress={onClear} />}
       </FieldBox>
     </FieldFrame>
   );

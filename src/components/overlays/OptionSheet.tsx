@@ -15,14 +15,20 @@ const MAX_UNSEARCHABLE_COUNT = 9;
 
 interface OptionListProps<Value> {
   options: Option<Value>[];
+  value: Value;
   renderOption: (option: Option<Value>) => ReactElement;
 }
 
-function SearchableOptions<Value>({ options, renderOption }: OptionListProps<Value>): ReactElement {
+function SearchableOptions<Value>({
+  options,
+  value,
+  renderOption,
+}: OptionListProps<Value>): ReactElement {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
   const data = options
     .filter((option) => containsSearchText(option.label, searchText))
+    .sort((first, second) => Number(second.value === value) - Number(first.value === value))
     .map((option) => ({ ...option, id: String(option.value) }));
 
   return (
@@ -44,7 +50,7 @@ interface OptionSheetProps<Value> extends OverlayProps {
   onChange: (value: Value) => void;
 }
 
-/** Chooses one option. A long list gets a search field. */
+/** Chooses one option. A long list gets a search field, and starts with the current option. */
 export function OptionSheet<Value>({
   options,
   value,
@@ -72,7 +78,7 @@ export function OptionSheet<Value>({
   return (
     <Sheet {...sheetProps} isTall={isSearchable}>
       {isSearchable ? (
-        <SearchableOptions options={options} renderOption={renderOption} />
+        <SearchableOptions options={options} value={value} renderOption={renderOption} />
       ) : (
         <RowGroup>{options.map(renderOption)}</RowGroup>
       )}

@@ -37,8 +37,10 @@ const useStyles = createThemedStyles((colors) => ({
     pointerEvents: 'none',
   },
   toast: {
+    minWidth: '66%',
     maxWidth: '100%',
     flexDirection: 'row',
+    justifyContent: 'center',
     alignItems: 'center',
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,

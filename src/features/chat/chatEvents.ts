@@ -27,8 +27,9 @@ export const startChatEvents: SessionProcess = (context) => {
   function receiveMessage(message: Message): void {
     const { conversationId, orgId } = message;
     dispatch(messagesReceived({ conversationId, messages: [message], userId }));
-    if (!getState().chat.conversations[conversationId])
+    if (!getState().chat.conversations[conversationId]) {
       refreshConversation({ id: conversationId, orgId });
+    }
     if (message.attachment || message.isRecalled) void dispatch(refreshTags(['messages']));
   }
 
@@ -37,9 +38,9 @@ export const startChatEvents: SessionProcess = (context) => {
   addCleanup(realtime.subscribe('message:updated', receiveMessage));
   addCleanup(
     realtime.subscribe('read:mark', (readMark) => {
-      if (readMark.userId === userId)
+      if (readMark.userId === userId) {
         dispatch(readMarkMoved({ ...readMark, isAcknowledged: true }));
-      else readerRefresh.schedule();
+      } else readerRefresh.schedule();
     }),
   );
   addCleanup(
@@ -58,8 +59,9 @@ export const startChatEvents: SessionProcess = (context) => {
     effect({ payload: { entry, response } }) {
       if (!response) return;
       if (entry.change.resource === 'messages') receiveMessage(response as Message);
-      if (entry.change.resource === 'conversations')
+      if (entry.change.resource === 'conversations') {
         dispatch(conversationsFetched([response as Conversation]));
+      }
     },
   });
   startListening({
@@ -68,8 +70,9 @@ export const startChatEvents: SessionProcess = (context) => {
     effect(action) {
       const { orgs, chat } = getState();
       for (const { id } of orgs.orgs ?? []) {
-        if (resyncRequested.match(action) || !chat.listResults[id])
+        if (resyncRequested.match(action) || !chat.listResults[id]) {
           void dispatch(fetchConversationList(id));
+        }
       }
     },
   });

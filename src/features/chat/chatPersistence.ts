@@ -33,8 +33,9 @@ export const startChatPersistence: SessionProcess = async (context) => {
     for (const id of Object.keys({ ...storedChat.conversations, ...chat.conversations })) {
       const conversation = chat.conversations[id];
       const timeline = chat.timelines[id];
-      if (conversation === storedChat.conversations[id] && timeline === storedChat.timelines[id])
+      if (conversation === storedChat.conversations[id] && timeline === storedChat.timelines[id]) {
         continue;
+      }
 
       const operation = conversation
         ? storage.setItem(KEY_PREFIX + id, serializeRow(conversation, timeline))

@@ -23,8 +23,9 @@ function findNextStep(
   conversation: LocalConversation,
 ): AppThunk<Promise<void>> | null {
   const timeline = state.chat.timelines[conversation.id];
-  if (timeline && timeline.revision < conversation.revision)
+  if (timeline && timeline.revision < conversation.revision) {
     return catchUpTimeline(conversation, timeline.revision);
+  }
   if (conversation.hasUnsentReadMark) return sendReadMark(conversation);
   if (conversation.isStale) return fetchConversation(conversation);
   return null;

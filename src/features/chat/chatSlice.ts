@@ -48,8 +48,9 @@ const chatSlice = createSlice({
       for (const fetched of payload) {
         const local = original(state)?.conversations[fetched.id];
         // Someone who was removed and added again may no longer read the earlier messages.
-        if (local && local.firstSequenceNumber !== fetched.firstSequenceNumber)
+        if (local && local.firstSequenceNumber !== fetched.firstSequenceNumber) {
           delete state.timelines[fetched.id];
+        }
         state.conversations[fetched.id] = mergeFetchedConversation(local, fetched);
       }
     },
@@ -70,8 +71,9 @@ const chatSlice = createSlice({
     },
     timelineExtended(state, { payload }: ConversationAction<{ page: MessagePage }>) {
       const timeline = getTimeline(state, payload.conversationId);
-      if (timeline)
+      if (timeline) {
         state.timelines[payload.conversationId] = extendTimeline(timeline, payload.page);
+      }
     },
     messagesReceived(
       state,
@@ -85,17 +87,19 @@ const chatSlice = createSlice({
     ) {
       const { conversationId, messages, userId, coveredRevisions } = payload;
       const timeline = getTimeline(state, conversationId);
-      if (timeline)
+      if (timeline) {
         state.timelines[conversationId] = applyMessages(timeline, messages, coveredRevisions);
+      }
 
       for (const message of messages) {
         const conversation = state.conversations[conversationId];
-        if (conversation)
+        if (conversation) {
           state.conversations[conversationId] = applyMessageToSummary(
             conversation,
             message,
             userId,
           );
+        }
       }
     },
     readMarkMoved(

@@ -36,8 +36,9 @@ export const startConnection: SessionProcess = ({ dispatch, getState, services, 
   httpClient.interceptors.response.use(undefined, (error: unknown) => {
     const { status, code } = toApiError(error);
     if (status === 401) dispatch(tokenRefused(code));
-    if (code === 'not_a_member' || code === 'role_required')
+    if (code === 'not_a_member' || code === 'role_required') {
       void dispatch(refreshTags(['own-orgs']));
+    }
     return Promise.reject(error);
   });
 

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { usePagedQuery, type ListQuery } from '@/src/hooks/usePagedQuery';
-import { api, type Notification } from '@/src/services/api/generated';
+import { api, useGetInboxQuery, type Notification } from '@/src/services/api/generated';
 import type { AppThunk } from '@/src/store/types';
 import { applyPendingChanges } from '../outbox/pendingChanges';
 import { submitWrite, type WriteOutcome } from '../outbox/submitWrite';
@@ -19,6 +19,14 @@ export function useNotificationList(): ListQuery<Notification> {
     );
   }, [query.data, inboxEntries]);
   return { ...query, data };
+}
+
+/** The server's count, less what has been marked as read but not yet sent. */
+export function useUnreadNotificationCount(): number {
+  const serverCount = useGetInboxQuery().data?.unreadCount ?? 0;
+  const isInboxMarked = useOutboxEntries(INBOX_ID).length > 0;
+  const unsentMarks = useOutboxEntries('notifications').filter(({ status }) => status !== 'sent');
+  return isInboxMarked ? 0 : Math.max(serverCount - unsentMarks.length, 0);
 }
 
 export function markNotificationRead(notificationId: string): AppThunk<Promise<WriteOutcome>> {

@@ -42,8 +42,9 @@ function handleFailure(entryId: string, error: unknown): AppThunk<Promise<void>>
     const isOnline = selectIsOnline(getState());
     const failedEntry = recordFailure(entry, toApiError(error), isOnline);
     await dispatch(saveEntry(failedEntry));
-    if (isOnline && failedEntry.status === 'pending')
+    if (isOnline && failedEntry.status === 'pending') {
       await waitForTimeout(getRetryDelayMs(failedEntry));
+    }
   };
 }
 

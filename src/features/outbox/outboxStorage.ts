@@ -80,8 +80,9 @@ export function discardEntry({ id, change }: OutboxEntry): AppThunk<Promise<void
 
     const remainingUploads = selectUnsentEntries(getState()).flatMap((entry) => entry.uploads);
     for (const upload of discardedEntries.flatMap((entry) => entry.uploads)) {
-      if (!remainingUploads.some(({ url }) => url === upload.url))
+      if (!remainingUploads.some(({ url }) => url === upload.url)) {
         await stagedFiles.removeFile(upload);
+      }
     }
   };
 }

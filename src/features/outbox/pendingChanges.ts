@@ -25,10 +25,12 @@ export function applyPendingChanges<Item extends { id: string }>(
     const outboxEntry = record?.outboxEntry?.status === 'failed' ? record.outboxEntry : unsentEntry;
 
     if (type === 'delete') recordsById.delete(recordId);
-    if (type === 'update' && record)
+    if (type === 'update' && record) {
       recordsById.set(recordId, { ...record, ...fields, outboxEntry });
-    if (type === 'create' && !record)
+    }
+    if (type === 'create' && !record) {
       recordsById.set(recordId, { ...(fields as Item), outboxEntry });
+    }
   }
   return [...recordsById.values()];
 }

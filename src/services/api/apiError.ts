@@ -24,8 +24,9 @@ export function toApiError(error: unknown): ApiError {
   if (!isAxiosError<unknown>(error)) return { status: 0, code: 'unknown', detail: String(error) };
 
   const { response, code, message } = error;
-  if (!response)
+  if (!response) {
     return code === 'ECONNABORTED' || code === 'ETIMEDOUT' ? TIMEOUT_ERROR : NETWORK_ERROR;
+  }
   // A proxy in front of the server answers without a problem body.
   return isApiError(response.data)
     ? response.data

@@ -3,13 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { useRootNavigation } from '@/app/navigation/useRootNavigation';
 import { Badge } from '@/src/components/Badge';
 import { IconButton } from '@/src/components/IconButton';
+import { useUnreadNotificationCount } from '@/src/features/notifications/inbox';
 import { useTranslation } from '@/src/i18n';
-import { useGetInboxQuery } from '@/src/services/api/generated';
 
 export function InboxButton(): ReactElement {
   const navigation = useRootNavigation();
   const { t } = useTranslation();
-  const { data: inbox } = useGetInboxQuery();
+  const unreadCount = useUnreadNotificationCount();
 
   return (
     <View>
@@ -19,7 +19,7 @@ export function InboxButton(): ReactElement {
         label={t('notifications.title')}
         onPress={() => navigation.navigate('Notifications')}
       />
-      <Badge count={inbox?.unreadCount ?? 0} style={styles.badge} />
+      <Badge count={unreadCount} style={styles.badge} />
     </View>
   );
 }

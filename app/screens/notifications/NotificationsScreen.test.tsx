@@ -1,0 +1,30 @@
+import { screen } from '@testing-library/react-native';
+import { buildPage, ORG, USER } from '@/dev/testing/fixtures';
+import { createTestApp, pressButton } from '@/dev/testing/testApp';
+
+const NOTIFICATION = {
+  id: 'notification-1',
+  category: 'news',
+  title: { en: 'New article' },
+  body: { en: 'Summer trip' },
+  orgName: ORG.name,
+  createdAt: USER.createdAt,
+  isRead: false,
+};
+
+it('clears the unread count when the inbox is marked as read offline', async () => {
+  const app = createTestApp();
+  app.api.setResponse('GET /me/inbox', { unreadCount: 1 });
+  app.api.setResponse('GET /me/notifications', buildPage([NOTIFICATION]));
+  await app.launch();
+  await screen.findByLabelText('1 unread');
+  await pressButton('Notifications');
+  await screen.findByText('New article');
+  await app.setOnline(false);
+
+  await pressButton('Mark all as read');
+  await pressButton('Back');
+
+  await screen.findByText('No chats yet');
+  expect(screen.queryByLabelText('1 unread')).toBeNull();
+});
