@@ -4,7 +4,7 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Circle, Defs, Path, Pattern, Rect, Svg } from 'react-native-svg';
 import { Typography } from '@/src/components/Typography';
-import { LIGHT_COLORS, RADII, SPACING } from '@/src/constants/theme';
+import { LIGHT_COLORS, MAX_BAR_FONT_SCALE, RADII, SPACING } from '@/src/constants/theme';
 import { createThemedStyles } from '@/src/hooks/useTheme';
 import { useTranslation } from '@/src/i18n';
 
@@ -94,7 +94,7 @@ export function BrandScreen({ title, hint, footer, children }: BrandScreenProps)
           <Typography variant="display" color="onPrimary">
             Teamhall
           </Typography>
-          <Typography color="onPrimary" isCentered>
+          <Typography color="onPrimary" isCentered maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
             {t('auth.tagline')}
           </Typography>
         </View>

@@ -28,6 +28,11 @@ const RESPONDERS = {
   denied: (route) => respondWithProblem(route, 403, 'not_allowed'),
 };
 
+/** `context.setOffline` would also keep the preview itself from loading. */
+function reportOffline() {
+  Object.defineProperty(navigator, 'onLine', { value: false });
+}
+
 /** Launches the app with an empty cache. Every read but the session's own gets the state's response. */
 async function launchInState(launchApp, user, state) {
   const page = await launchApp(user, {}, async (context) => {
@@ -36,7 +41,7 @@ async function launchInState(launchApp, user, state) {
       const isSessionPath = SESSION_PATHS.includes(new URL(request.url()).pathname);
       return isRead && !isSessionPath ? RESPONDERS[state](route) : route.continue();
     });
-    if (state === 'offline') await context.routeWebSocket(/socket\.io/, (socket) => socket.close());
+    if (state === 'offline') await context.addInitScript(reportOffline);
   });
   await selectTab(page, 'Collaboration');
   return page;

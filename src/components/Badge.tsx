@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { MAX_BAR_FONT_SCALE, RADII } from '@/src/constants/theme';
+import { useHasLargeText } from '@/src/hooks/useHasLargeText';
 import { createThemedStyles } from '@/src/hooks/useTheme';
 import { useTranslation } from '@/src/i18n';
 import { Typography } from './Typography';
@@ -16,6 +17,7 @@ interface BadgeProps {
 export function Badge({ count, isMuted, style }: BadgeProps): ReactElement | null {
   const styles = useStyles();
   const { t } = useTranslation();
+  const minWidth = useHasLargeText() ? 25 : 20;
   if (count === 0) return null;
 
   return (
@@ -23,7 +25,7 @@ export function Badge({ count, isMuted, style }: BadgeProps): ReactElement | nul
       accessible
       role="img"
       aria-label={t('common.unreadCount', { count })}
-      style={[styles.badge, isMuted && styles.muted, style]}
+      style={[styles.badge, { minWidth }, isMuted && styles.muted, style]}
     >
       <Typography
         variant="caption"
@@ -44,7 +46,6 @@ export function AttentionDot({ style }: { style?: StyleProp<ViewStyle> }): React
 
 const useStyles = createThemedStyles((colors) => ({
   badge: {
-    minWidth: 20,
     alignItems: 'center',
     paddingHorizontal: 6,
     paddingVertical: 2,

@@ -11,3 +11,15 @@ it('leads the only member of an org to the invitation', async () => {
 
   expect(await screen.findByRole('button', { name: 'Share invitation' })).toBeOnTheScreen();
 });
+
+it('links the details of a direct chat to the other person while offline', async () => {
+  const app = createTestApp();
+  await app.launch();
+  await app.setOnline(false);
+  await pressButton('New chat');
+  await pressButton(/Leo Martin/);
+
+  await pressButton('Chat details');
+
+  expect(await screen.findByRole('button', { name: /Leo Martin/ })).toBeOnTheScreen();
+});

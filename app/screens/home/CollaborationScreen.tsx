@@ -3,7 +3,7 @@ import { ScrollView, View } from 'react-native';
 import { useContributions } from '@/app/components/Contributions';
 import { Touchable } from '@/src/components/Touchable';
 import { Typography } from '@/src/components/Typography';
-import { RADII, SPACING } from '@/src/constants/theme';
+import { MAX_BAR_FONT_SCALE, RADII, SPACING } from '@/src/constants/theme';
 import { createThemedStyles } from '@/src/hooks/useTheme';
 import { useTranslation } from '@/src/i18n';
 import { TabScreen } from './components/TabScreen';
@@ -37,6 +37,7 @@ export function CollaborationScreen(): ReactElement {
                 variant="secondary"
                 weight={isSelected ? 'semibold' : 'medium'}
                 color={isSelected ? 'headerPillText' : 'onPrimary'}
+                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
               >
                 {t(section.labelKey)}
               </Typography>
