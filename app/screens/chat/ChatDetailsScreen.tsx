@@ -6,7 +6,6 @@ import { ScrollContent } from '@/src/components/screen/ScrollContent';
 import { QueryList } from '@/src/components/states/QueryList';
 import { QueryView } from '@/src/components/states/QueryView';
 import { useConversation } from '@/src/features/chat/useConversations';
-import { useCurrentOrg } from '@/src/features/orgs/currentOrg';
 import { usePagedQuery } from '@/src/hooks/usePagedQuery';
 import { useTranslation } from '@/src/i18n';
 import { api, type Conversation } from '@/src/services/api/generated';

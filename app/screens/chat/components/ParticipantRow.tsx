@@ -41,6 +41,7 @@ export function ParticipantRow({
     <ListRow
       leading={<Avatar person={person} size={36} />}
       title={name}
+      hasChevron={conversation.kind === 'direct'}
       tag={isManager && <Tag tone="info" label={t('chat.details.manager')} />}
       action={
         conversation.canManage &&
