@@ -52,11 +52,14 @@ export const REQUEST = {
   step: 0,
   state: 'pending',
   history: [],
+  payment: null,
   createdAt: USER.createdAt,
   canDecide: false,
   canWithdraw: false,
   canReassign: false,
   canResubmit: false,
+  canRevoke: false,
+  canPay: false,
 };
 
 /** A test app whose server has the open `tasks`, `TEMPLATE`, and `REQUEST` with `requestFields`. */

@@ -29,6 +29,24 @@ test('approvals', async ({ launchApp, saveScreenshot, t }) => {
   await saveScreenshot(page, 'approvals-decision');
 });
 
+test('approved requests', async ({ launchApp, saveScreenshot, t }) => {
+  const page = await launchApp(await getDemoUser('maya'));
+  await selectTab(page, t('affairs.title'));
+  await selectTab(page, t('affairs.tabs.approvals'));
+  await selectTab(page, t('approvals.filters.decided'));
+  await saveScreenshot(page, 'approvals-decided');
+  await pressRow(page, 'Paper samples');
+  await saveScreenshot(page, 'approvals-payable');
+  await pressButton(page, t('approvals.pay', { name: 'Leo Martin' }));
+  await saveScreenshot(page, 'approvals-payment');
+  await pressButton(page, t('common.back'));
+  await pressButton(page, t('common.back'));
+  await selectTab(page, t('approvals.filters.all'));
+  await pressRow(page, new RegExp(`^Leave ${t('approvals.states.approved')}`));
+  await pressButton(page, t('approvals.revoke.action'));
+  await saveScreenshot(page, 'approvals-revocation');
+});
+
 test('approval requests', async ({ launchApp, saveScreenshot, t }) => {
   const page = await launchApp(await getDemoUser('maya'));
   await selectTab(page, t('affairs.title'));

@@ -1,12 +1,12 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { object } from 'yup';
 import { ConnectionNotice } from '@/app/components/ConnectionNotice';
+import { useIdempotentCreate } from '@/app/hooks/useIdempotentCreate';
 import type { RootStackScreenProps } from '@/app/navigation/types';
 import { useRootNavigation } from '@/app/navigation/useRootNavigation';
 import { FieldFrame } from '@/src/components/form/FieldFrame';
 import { FormScreen } from '@/src/components/form/FormScreen';
 import { useForm } from '@/src/components/form/useForm';
-import { useFeedback } from '@/src/components/overlays/FeedbackProvider';
 import { Screen } from '@/src/components/screen/Screen';
 import { ErrorState, isAccessError } from '@/src/components/states/ErrorState';
 import { Notice } from '@/src/components/states/Notice';
@@ -21,7 +21,6 @@ import {
   type ApprovalTemplateDetail,
 } from '@/src/services/api/generated';
 import { useAppDispatch } from '@/src/store/hooks';
-import { generateId } from '@/src/utils/ids';
 import { RequestField } from './components/RequestField';
 import { ChainPreview } from './components/RequestTimeline';
 import { useFieldRules } from './useFieldRules';
@@ -45,9 +44,8 @@ function ApprovalForm({ template, initialValues }: ApprovalFormProps): ReactElem
   const navigation = useRootNavigation();
   const dispatch = useAppDispatch();
   const { t } = useTranslation();
-  const { showToast } = useFeedback();
   const { createFieldSchema, toFieldInput, toFieldValue } = useFieldRules();
-  const [requestId] = useState(generateId);
+  const createRecord = useIdempotentCreate();
   const isLeave = template.kind === 'leave';
   const prefilledValues = initialValues ?? (isLeave ? DEFAULT_LEAVE_VALUES : {});
 
@@ -58,8 +56,10 @@ function ApprovalForm({ template, initialValues }: ApprovalFormProps): ReactElem
     validationSchema: object({ values: object(mapFieldsByKey(fields, createFieldSchema)) }),
     async onSubmit({ values: inputs }) {
       const values = mapFieldsByKey(fields, (field) => toFieldValue(field, inputs[field.key]));
-      await dispatch(submitApprovalRequest({ id: requestId, orgId, templateId, values }));
-      showToast(t('approvals.form.submitted'));
+      const requestId = await createRecord(
+        (id) => dispatch(submitApprovalRequest({ id, orgId, templateId, values })),
+        t('approvals.form.submitted'),
+      );
       navigation.replace('ApprovalRequest', { requestId });
     },
   });

@@ -63,6 +63,27 @@ describe('request', () => {
     expect(listBodies()).toHaveLength(1);
   });
 
+  it('revokes with a comment', async () => {
+    const app = await openRequest({ state: 'approved', canRevoke: true });
+    const listBodies = recordBodies(app, `POST ${REQUEST_PATH}/revocation`);
+    await pressButton('Revoke leave');
+    await fillField('Comment', 'Trip cancelled');
+
+    await confirmDialog('Revoke leave');
+
+    expect(listBodies()).toEqual([{ comment: 'Trip cancelled' }]);
+  });
+
+  it('pays the prefilled amount', async () => {
+    const app = await openRequest({ state: 'approved', canPay: true });
+    const listBodies = recordBodies(app, `POST ${REQUEST_PATH}/payments`);
+    await pressButton('Pay Leo Martin');
+
+    await pressButton('Send payment');
+
+    expect(listBodies()).toMatchObject([{ amountCents: 24850, memo: 'Expense claim' }]);
+  });
+
   it('reassigns the current step to the chosen member', async () => {
     const app = await openRequest({ canReassign: true });
     const listBodies = recordBodies(app, `POST ${REQUEST_PATH}/reassignments`);

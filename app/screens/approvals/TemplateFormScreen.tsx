@@ -1,18 +1,17 @@
 import type { ReactElement } from 'react';
 import { array, object, string, type Schema } from 'yup';
+import { useWriteActions } from '@/app/hooks/useWriteActions';
 import type { RootStackScreenProps } from '@/app/navigation/types';
 import { FormScreen } from '@/src/components/form/FormScreen';
 import { TextField } from '@/src/components/form/TextField';
 import { useForm } from '@/src/components/form/useForm';
 import { createTextSchema } from '@/src/components/form/validation';
-import { useFeedback } from '@/src/components/overlays/FeedbackProvider';
 import { Notice } from '@/src/components/states/Notice';
 import { MAX_NAME_LENGTH } from '@/src/constants/limits';
 import { parseOptions, toApprovalField, toFieldDraft } from '@/src/features/approvals/fieldDrafts';
 import { createTemplate, editTemplate } from '@/src/features/approvals/templates';
 import { useCurrentOrg } from '@/src/features/orgs/currentOrg';
 import { useTranslation, type Translate } from '@/src/i18n';
-import { useAppDispatch } from '@/src/store/hooks';
 import { ChainEditor } from './components/ChainEditor';
 import { FieldListEditor } from './components/FieldListEditor';
 import { TemplateStatusButton } from './components/TemplateStatusButton';
@@ -54,8 +53,7 @@ export function TemplateFormScreen({
 }: RootStackScreenProps<'ApprovalTemplateForm'>): ReactElement {
   const template = route.params?.template;
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
-  const { showToast } = useFeedback();
+  const { saveAndClose } = useWriteActions();
   const org = useCurrentOrg();
   const form = useForm({
     initialValues: {
@@ -64,13 +62,11 @@ export function TemplateFormScreen({
       approvers: template?.approvers ?? [],
     },
     validationSchema: createTemplateSchema(t),
-    async onSubmit({ name, fields, approvers }) {
+    onSubmit({ name, fields, approvers }) {
       const content = { name: name.trim(), fields: fields.map(toApprovalField), approvers };
-      const outcome = await dispatch(
+      return saveAndClose(
         template ? editTemplate(template, content) : createTemplate(org.id, content),
       );
-      showToast(t(`common.saved.${outcome}`));
-      navigation.goBack();
     },
   });
 

@@ -1,4 +1,5 @@
 import type { AppFeature, Shortcut } from '@/app/appFeature';
+import { restrictToAdmins } from '@/app/components/restrictToAdmins';
 import { isAdmin } from '@/src/features/orgs/currentOrg';
 import type { ApprovalRequest, ApprovalTemplate } from '@/src/services/api/generated';
 import { ApprovalFormScreen } from './ApprovalFormScreen';
@@ -28,8 +29,12 @@ export const approvalsFeature: AppFeature = {
     ApprovalRequest: { component: ApprovalRequestScreen, path: 'approval-requests/:requestId' },
     ApprovalTemplatePicker: { component: TemplatePickerScreen },
     ApprovalForm: { component: ApprovalFormScreen },
-    ApprovalTemplates: { component: TemplateListScreen },
-    ApprovalTemplateForm: { component: TemplateFormScreen },
+    ApprovalTemplates: {
+      component: restrictToAdmins(TemplateListScreen, 'approvals.templates.title'),
+    },
+    ApprovalTemplateForm: {
+      component: restrictToAdmins(TemplateFormScreen, 'approvals.templates.title'),
+    },
   },
   quickActions: [{ ...REQUEST_SHORTCUT, order: 40 }],
   managementTools: [

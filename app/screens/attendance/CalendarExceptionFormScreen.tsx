@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { object } from 'yup';
 import { useWriteActions } from '@/app/hooks/useWriteActions';
 import type { RootStackScreenProps } from '@/app/navigation/types';
 import { DateField } from '@/src/components/form/DateField';
@@ -7,13 +6,16 @@ import { FormScreen } from '@/src/components/form/FormScreen';
 import { SelectField } from '@/src/components/form/SelectField';
 import { TextField } from '@/src/components/form/TextField';
 import { useForm } from '@/src/components/form/useForm';
-import { createTextSchema } from '@/src/components/form/validation';
 import {
-  createException,
+  createExceptionRange,
   deleteException,
   updateException,
-  type ExceptionFields,
+  useCalendarExceptions,
 } from '@/src/features/attendance/calendarExceptions';
+import {
+  createExceptionSchema,
+  type ExceptionFormValues,
+} from '@/src/features/attendance/exceptionForm';
 import { useOrgClock } from '@/src/features/attendance/useOrgClock';
 import { useCurrentOrg } from '@/src/features/orgs/currentOrg';
 import { useTranslation } from '@/src/i18n';
@@ -28,19 +30,21 @@ export function CalendarExceptionFormScreen({
   const { id: orgId } = useCurrentOrg();
   const { today } = useOrgClock();
   const { saveAndClose, createDeleteButton } = useWriteActions();
-  const form = useForm<ExceptionFields>({
+  const { data: exceptions = [] } = useCalendarExceptions(today);
+  const form = useForm<ExceptionFormValues>({
     initialValues: {
       name: exception?.name ?? '',
       date: exception?.date ?? today,
       type: exception?.type ?? 'holiday',
+      lastDate: null,
     },
-    validationSchema: object({
-      name: createTextSchema(t).required(t('attendance.exceptions.nameRequired')),
-    }),
-    onSubmit(values) {
+    validationSchema: createExceptionSchema(t, exceptions),
+    onSubmit({ lastDate, ...values }) {
       const fields = { ...values, name: values.name.trim() };
       return saveAndClose(
-        exception ? updateException(exception, fields) : createException(orgId, fields),
+        exception
+          ? updateException(exception, fields)
+          : createExceptionRange(orgId, fields, lastDate ?? fields.date),
       );
     },
   });
@@ -66,6 +70,15 @@ export function CalendarExceptionFormScreen({
         placeholder={t('attendance.exceptions.namePlaceholder')}
       />
       <DateField name="date" mode="date" label={t('attendance.exceptions.date')} />
+      {!exception && (
+        <DateField
+          isOptional
+          name="lastDate"
+          mode="date"
+          label={t('attendance.exceptions.lastDate')}
+          placeholder={t('attendance.exceptions.singleDay')}
+        />
+      )}
       <SelectField
         name="type"
         label={t('attendance.exceptions.type')}

@@ -39,7 +39,7 @@ export function CalendarExceptionsScreen({
             leading={<IconTile {...TYPE_TILES[exception.type]} />}
             title={exception.name}
             subtitle={`${formatDate(exception.date)} · ${t(`attendance.exceptions.types.${exception.type}`)}`}
-            trailing={<SyncTag entry={exception.outboxEntry} />}
+            tag={<SyncTag entry={exception.outboxEntry} />}
             hasChevron
             onPress={() => navigation.navigate('CalendarExceptionForm', { exception })}
           />

@@ -5,12 +5,14 @@ import { Screen } from '@/src/components/screen/Screen';
 import { EmptyState } from '@/src/components/states/EmptyState';
 import { QueryList } from '@/src/components/states/QueryList';
 import { useTrainingRecords } from '@/src/features/employeeRecords/training';
+import { useHoursFormat } from '@/src/features/employeeRecords/useHoursFormat';
 import { useCurrentUser } from '@/src/features/profile/profile';
 import { useTranslation } from '@/src/i18n';
 import { TotalHoursCard } from './components/TotalHoursCard';
 
 export function OwnTrainingScreen(): ReactElement {
-  const { t, formatDate, formatNumber } = useTranslation();
+  const { t, formatDate } = useTranslation();
+  const formatHours = useHoursFormat();
   const query = useTrainingRecords(useCurrentUser().id);
 
   return (
@@ -22,7 +24,7 @@ export function OwnTrainingScreen(): ReactElement {
           <ListRow
             leading={<IconTile icon="ribbon-outline" />}
             title={item.title}
-            subtitle={`${formatDate(item.date)} · ${t('records.training.hourCount', { count: item.hours, hours: formatNumber(item.hours) })}`}
+            subtitle={`${formatDate(item.date)} · ${formatHours(item.hours)}`}
           />
         )}
         emptyState={

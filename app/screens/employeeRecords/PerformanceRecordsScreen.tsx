@@ -35,7 +35,7 @@ export function PerformanceRecordsScreen({
             leading={<Avatar person={item.user} />}
             title={item.user.displayName}
             subtitle={item.comment}
-            trailing={
+            tag={
               <>
                 <SyncTag entry={item.outboxEntry} />
                 <Typography variant="header" color="link" isTabular>

@@ -1,4 +1,3 @@
-import dayjs from 'dayjs';
 import type { ReactElement } from 'react';
 import { array, object, string } from 'yup';
 import { MemberField } from '@/app/components/members/MemberField';
@@ -16,6 +15,7 @@ import {
 } from '@/src/features/employeeRecords/training';
 import { useCurrentOrg } from '@/src/features/orgs/currentOrg';
 import { useTranslation } from '@/src/i18n';
+import { toIsoDate } from '@/src/utils/dates';
 import { isDecimalInRange, parseDecimal } from '@/src/utils/decimals';
 
 const MIN_HOURS = 0.01;
@@ -29,7 +29,7 @@ export function TrainingFormScreen({ route }: RootStackScreenProps<'TrainingForm
   const form = useForm({
     initialValues: {
       title: record?.title ?? '',
-      date: record?.date ?? dayjs().format('YYYY-MM-DD'),
+      date: record?.date ?? toIsoDate(),
       hours: String(record?.hours ?? ''),
       people: person ? [person] : [],
     },

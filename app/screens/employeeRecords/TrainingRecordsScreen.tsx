@@ -8,6 +8,7 @@ import { Screen } from '@/src/components/screen/Screen';
 import { EmptyState } from '@/src/components/states/EmptyState';
 import { QueryList } from '@/src/components/states/QueryList';
 import { useTrainingRecords } from '@/src/features/employeeRecords/training';
+import { useHoursFormat } from '@/src/features/employeeRecords/useHoursFormat';
 import { useTranslation } from '@/src/i18n';
 import { TotalHoursCard } from './components/TotalHoursCard';
 
@@ -15,7 +16,8 @@ export function TrainingRecordsScreen({
   route,
   navigation,
 }: RootStackScreenProps<'TrainingRecords'>): ReactElement {
-  const { t, formatDate, formatNumber } = useTranslation();
+  const { t, formatDate } = useTranslation();
+  const formatHours = useHoursFormat();
   const { person } = route.params;
   const query = useTrainingRecords(person?.id);
   const addButton = {
@@ -33,11 +35,8 @@ export function TrainingRecordsScreen({
           <ListRow
             leading={<Avatar person={item.user} size={36} />}
             title={item.user.displayName}
-            value={t('records.training.hourCount', {
-              count: item.hours,
-              hours: formatNumber(item.hours),
-            })}
-            trailing={<SyncTag entry={item.outboxEntry} />}
+            value={formatHours(item.hours)}
+            tag={<SyncTag entry={item.outboxEntry} />}
             hasChevron
             onPress={() => navigation.navigate('TrainingForm', { record: item })}
           />

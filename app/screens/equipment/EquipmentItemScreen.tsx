@@ -4,14 +4,13 @@ import { Avatar } from '@/src/components/Avatar';
 import { IconTile } from '@/src/components/IconTile';
 import { ListRow } from '@/src/components/ListRow';
 import { Screen } from '@/src/components/screen/Screen';
+import { isAccessError } from '@/src/components/states/ErrorState';
 import { Notice } from '@/src/components/states/Notice';
 import { QueryList } from '@/src/components/states/QueryList';
 import { QueryView } from '@/src/components/states/QueryView';
-import { useEquipmentItem } from '@/src/features/equipment/useEquipment';
-import { useCurrentOrg } from '@/src/features/orgs/currentOrg';
-import { usePagedQuery } from '@/src/hooks/usePagedQuery';
+import { useEquipmentEvents, useEquipmentItem } from '@/src/features/equipment/useEquipment';
 import { useTranslation } from '@/src/i18n';
-import { api, type EquipmentEvent } from '@/src/services/api/generated';
+import type { EquipmentEvent } from '@/src/services/api/generated';
 import { EquipmentActions } from './components/EquipmentActions';
 import { EquipmentCard } from './components/EquipmentCard';
 import { STATUS_STYLES } from './statusStyles';
@@ -34,12 +33,12 @@ export function EquipmentItemScreen({
   route,
   navigation,
 }: RootStackScreenProps<'EquipmentItem'>): ReactElement {
-  const { itemId } = route.params;
+  const { itemId, listedItem } = route.params;
   const { t } = useTranslation();
-  const { id: orgId } = useCurrentOrg();
-  const itemQuery = useEquipmentItem(itemId);
-  const eventQuery = usePagedQuery(api.endpoints.listEquipmentEvents, { orgId, itemId });
-  const editableItem = itemQuery.data?.canEdit ? itemQuery.data : undefined;
+  const itemQuery = useEquipmentItem(itemId, listedItem);
+  const eventQuery = useEquipmentEvents(itemId);
+  const visibleItem = isAccessError(itemQuery.error) ? undefined : itemQuery.data;
+  const editableItem = visibleItem?.canEdit ? visibleItem : undefined;
 
   return (
     <Screen

@@ -9,7 +9,7 @@ import { NoResults } from '@/src/components/states/NoResults';
 import { QueryList } from '@/src/components/states/QueryList';
 import { useEquipmentItems } from '@/src/features/equipment/useEquipment';
 import { isAdmin, useCurrentOrg } from '@/src/features/orgs/currentOrg';
-import { useDebouncedValue } from '@/src/hooks/useDebouncedValue';
+import { useSearchText } from '@/src/hooks/useSearchText';
 import { useTranslation } from '@/src/i18n';
 import type { EquipmentStatus } from '@/src/services/api/generated';
 import { EquipmentRow } from './components/EquipmentRow';
@@ -21,8 +21,7 @@ export function EquipmentListScreen({
 }: RootStackScreenProps<'EquipmentList'>): ReactElement {
   const { t } = useTranslation();
   const [status, setStatus] = useState<EquipmentStatus>();
-  const [typedText, setTypedText] = useState('');
-  const searchText = useDebouncedValue(typedText.trim()) || undefined;
+  const { searchText, searchFieldProps } = useSearchText();
   const query = useEquipmentItems({ status, searchText });
   const addButton = isAdmin(useCurrentOrg()) && {
     label: t('equipment.add'),
@@ -35,11 +34,7 @@ export function EquipmentListScreen({
         query={query}
         header={
           <>
-            <SearchField
-              value={typedText}
-              onChange={setTypedText}
-              placeholder={t('equipment.search')}
-            />
+            <SearchField {...searchFieldProps} placeholder={t('equipment.search')} />
             <FilterChips
               options={STATUS_FILTERS.map((value) => ({
                 value,

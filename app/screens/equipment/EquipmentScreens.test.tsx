@@ -46,6 +46,15 @@ it('offers no action to a member', async () => {
   expect(screen.queryByRole('button', { name: 'Issue' })).toBeNull();
 });
 
+it('opens a listed item offline', async () => {
+  const app = await launchWithItem(LIST_PATH);
+  await app.setOnline(false);
+
+  await pressButton(/Laptop/);
+
+  expect(await screen.findByRole('button', { name: 'Issue' })).toBeOnTheScreen();
+});
+
 it('lists an item that was added offline', async () => {
   const app = await launchWithItem(LIST_PATH);
   await app.setOnline(false);

@@ -9,7 +9,7 @@ import { OwnEquipmentScreen } from './OwnEquipmentScreen';
 
 export type EquipmentParamList = {
   EquipmentList: undefined;
-  EquipmentItem: { itemId: string };
+  EquipmentItem: { itemId: string; listedItem?: EquipmentItem };
   EquipmentForm: { item?: EquipmentItem };
   OwnEquipment: undefined;
 };

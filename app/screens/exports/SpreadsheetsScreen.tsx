@@ -1,4 +1,3 @@
-import dayjs from 'dayjs';
 import type { ReactElement } from 'react';
 import { ConnectionNotice } from '@/app/components/ConnectionNotice';
 import { useExport } from '@/app/hooks/useExport';
@@ -11,11 +10,12 @@ import { useFeedback } from '@/src/components/overlays/FeedbackProvider';
 import { Screen } from '@/src/components/screen/Screen';
 import { ScrollContent } from '@/src/components/screen/ScrollContent';
 import type { TileColor } from '@/src/constants/theme';
+import { useOrgClock } from '@/src/features/attendance/useOrgClock';
 import type { ExportRequest } from '@/src/features/exports/exportFiles';
 import { hasHrFeatures, useCurrentOrg } from '@/src/features/orgs/currentOrg';
 import { useTranslation } from '@/src/i18n';
 import type { ImportKind } from '@/src/services/api/generated';
-import { toIsoDate } from '@/src/utils/dates';
+import { addDays } from '@/src/utils/dates';
 
 const OFFERED_DAY_COUNT = 7;
 
@@ -46,6 +46,7 @@ export function SpreadsheetsScreen({
 }: RootStackScreenProps<'Spreadsheets'>): ReactElement {
   const { t, formatDay } = useTranslation();
   const org = useCurrentOrg();
+  const { today } = useOrgClock();
   const { showActions } = useFeedback();
   const { exportFile, chooseMonthAndExport, progressDialog } = useExport();
 
@@ -55,7 +56,7 @@ export function SpreadsheetsScreen({
 
   function chooseDayAndExport(kind: 'dailyAttendance'): void {
     const actions = Array.from({ length: OFFERED_DAY_COUNT }, (_, index) => {
-      const date = toIsoDate(dayjs().subtract(index, 'day').toDate());
+      const date = addDays(today, -index);
       return {
         label: formatDay(date),
         icon: 'calendar-outline' as const,

@@ -14,8 +14,8 @@ import { describeJob } from '@/src/features/members/memberText';
 import { useCurrentOrg } from '@/src/features/orgs/currentOrg';
 import type { PendingRecord } from '@/src/features/outbox/pendingChanges';
 import { usePendingList } from '@/src/features/outbox/usePendingChanges';
-import { useDebouncedValue } from '@/src/hooks/useDebouncedValue';
 import { usePagedQuery } from '@/src/hooks/usePagedQuery';
+import { useSearchText } from '@/src/hooks/useSearchText';
 import { useTranslation } from '@/src/i18n';
 import { api, type Employee } from '@/src/services/api/generated';
 import { HeadcountCard } from './components/HeadcountCard';
@@ -37,8 +37,7 @@ export function RosterScreen({ navigation }: RootStackScreenProps<'Roster'>): Re
   const { t } = useTranslation();
   const { id: orgId } = useCurrentOrg();
   const [filter, setFilter] = useState<RosterFilter>({});
-  const [typedText, setTypedText] = useState('');
-  const searchText = useDebouncedValue(typedText.trim()) || undefined;
+  const { searchText, searchFieldProps } = useSearchText();
   const pagedQuery = usePagedQuery(
     api.endpoints.listEmployees,
     { orgId, searchText, ...filter },
@@ -63,12 +62,8 @@ export function RosterScreen({ navigation }: RootStackScreenProps<'Roster'>): Re
         query={query}
         header={
           <>
-            <SearchField
-              value={typedText}
-              onChange={setTypedText}
-              placeholder={t('members.searchByName')}
-            />
-            {typedText === '' && <HeadcountCard />}
+            <SearchField {...searchFieldProps} placeholder={t('members.searchByName')} />
+            {searchFieldProps.value === '' && <HeadcountCard />}
             <InvitedPeopleRow searchText={searchText} />
             <RosterFilters filter={filter} onChange={setFilter} />
           </>
@@ -81,7 +76,7 @@ export function RosterScreen({ navigation }: RootStackScreenProps<'Roster'>): Re
             leading={<Avatar person={item} />}
             title={item.displayName}
             subtitle={describeJob(item)}
-            trailing={<EmployeeTag employee={item} />}
+            tag={<EmployeeTag employee={item} />}
             onPress={() => navigation.navigate('EmployeeForm', { employee: item })}
           />
         )}

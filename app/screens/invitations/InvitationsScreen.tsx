@@ -11,8 +11,8 @@ import { QueryList } from '@/src/components/states/QueryList';
 import { Tag } from '@/src/components/Tag';
 import { describeJob } from '@/src/features/members/memberText';
 import { useCurrentOrg } from '@/src/features/orgs/currentOrg';
-import { useDebouncedValue } from '@/src/hooks/useDebouncedValue';
 import { usePagedQuery } from '@/src/hooks/usePagedQuery';
+import { useSearchText } from '@/src/hooks/useSearchText';
 import { useTranslation } from '@/src/i18n';
 import { api, type Invitation } from '@/src/services/api/generated';
 import { InvitationSheet } from './components/InvitationSheet';
@@ -23,9 +23,8 @@ export function InvitationsScreen({
 }: RootStackScreenProps<'Invitations'>): ReactElement {
   const { t } = useTranslation();
   const { id: orgId } = useCurrentOrg();
-  const [typedText, setTypedText] = useState(route.params.searchText ?? '');
   const [sheet, setSheet] = useState<{ invitation: Invitation; isVisible: boolean }>();
-  const searchText = useDebouncedValue(typedText.trim()) || undefined;
+  const { searchText, searchFieldProps } = useSearchText(route.params.searchText);
   const query = usePagedQuery(
     api.endpoints.listInvitations,
     { orgId, searchText },
@@ -47,16 +46,21 @@ export function InvitationsScreen({
   );
 
   return (
-    <Screen title={t('invitations.title')}>
+    <Screen
+      title={t('invitations.title')}
+      actions={[
+        {
+          icon: 'share-outline',
+          label: t('recruitment.invite.confirm'),
+          onPress: () => navigation.navigate('Invite'),
+        },
+      ]}
+    >
       <QueryList
         query={query}
         header={
           <>
-            <SearchField
-              value={typedText}
-              onChange={setTypedText}
-              placeholder={t('members.searchByName')}
-            />
+            <SearchField {...searchFieldProps} placeholder={t('members.searchByName')} />
             {Boolean(query.data?.length) && (
               <Notice tone="info" icon="mail-outline" text={t('invitations.hint')} />
             )}
@@ -67,7 +71,7 @@ export function InvitationsScreen({
             leading={<Avatar person={{ id: item.name, displayName: item.name }} />}
             title={item.name}
             subtitle={describeJob(item) || (item.email ?? item.phone)}
-            trailing={<Tag tone="warning" label={t('invitations.invited')} />}
+            tag={<Tag tone="warning" label={t('invitations.invited')} />}
             onPress={() => setSheet({ invitation: item, isVisible: true })}
           />
         )}

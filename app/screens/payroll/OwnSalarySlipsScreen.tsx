@@ -30,7 +30,7 @@ export function OwnSalarySlipsScreen({
             title={formatWithOptions(month, { month: 'long' })}
             subtitle={t('payroll.own.gross', { amount: formatAmount(grossCents) })}
             subtitleLineCount={2}
-            trailing={
+            tag={
               <Typography weight="semibold" isTabular>
                 {formatAmount(netCents)}
               </Typography>

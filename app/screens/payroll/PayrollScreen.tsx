@@ -11,8 +11,8 @@ import { QueryList } from '@/src/components/states/QueryList';
 import { Tag } from '@/src/components/Tag';
 import { useCurrentOrg } from '@/src/features/orgs/currentOrg';
 import { payrollApi } from '@/src/features/payroll/payrollApi';
-import { useDebouncedValue } from '@/src/hooks/useDebouncedValue';
 import { usePagedQuery } from '@/src/hooks/usePagedQuery';
+import { useSearchText } from '@/src/hooks/useSearchText';
 import { useTranslation } from '@/src/i18n';
 import type { PayrollMonth } from '@/src/services/api/generated';
 import { getCurrentMonth } from '@/src/utils/months';
@@ -38,8 +38,7 @@ export function PayrollScreen({
   const { t } = useTranslation();
   const { id: orgId } = useCurrentOrg();
   const [month, setMonth] = useState(route.params.month ?? getCurrentMonth());
-  const [typedText, setTypedText] = useState('');
-  const searchText = useDebouncedValue(typedText.trim()) || undefined;
+  const { searchText, searchFieldProps } = useSearchText();
   const { currentData: summary, refetch: refetchSummary } = payrollApi.useGetPayrollMonthQuery({
     orgId,
     month,
@@ -93,11 +92,7 @@ export function PayrollScreen({
             <ConnectionNotice />
             {hasSlips && <PaySummary amounts={summary} tag={statusTag} />}
             {hasSlips && (
-              <SearchField
-                value={typedText}
-                onChange={setTypedText}
-                placeholder={t('members.searchByName')}
-              />
+              <SearchField {...searchFieldProps} placeholder={t('members.searchByName')} />
             )}
           </>
         }

@@ -46,7 +46,7 @@ export function JobOpeningsScreen({
             leading={<IconTile icon="briefcase" tone={item.open ? 'info' : 'neutral'} />}
             title={item.title}
             subtitle={describeProgress(item)}
-            trailing={<SyncTag entry={item.outboxEntry} />}
+            tag={<SyncTag entry={item.outboxEntry} />}
             hasChevron
             onPress={() => navigation.navigate('CandidateBoard', { openingId: item.id })}
           />

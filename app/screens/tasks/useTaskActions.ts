@@ -16,8 +16,8 @@ export function useTaskActions(): TaskActions {
   const navigation = useRootNavigation();
   const dispatch = useAppDispatch();
   const { t } = useTranslation();
-  const { runAction, showActions, requestConfirmation } = useFeedback();
-  const { confirmDeletion } = useWriteActions();
+  const { runAction, showActions } = useFeedback();
+  const { confirmAction, confirmDeletion } = useWriteActions();
   const user = useCurrentUser();
 
   function changeStatus(task: Task, status: TaskStatus): void {
@@ -27,15 +27,19 @@ export function useTaskActions(): TaskActions {
     );
   }
 
-  async function confirmCancellation(task: Task): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      icon: 'close-circle',
-      title: t('tasks.cancel.title'),
-      message: t('tasks.cancel.message'),
-      confirmLabel: t('tasks.cancel.action'),
-      isDestructive: true,
-    });
-    if (isConfirmed) changeStatus(task, 'cancelled');
+  function confirmCancellation(task: Task): void {
+    confirmAction(
+      {
+        icon: 'close-circle',
+        title: t('tasks.cancel.title'),
+        message: t('tasks.cancel.message'),
+        confirmLabel: t('tasks.cancel.action'),
+        cancelLabel: t('tasks.cancel.keep'),
+        isDestructive: true,
+        successText: t('tasks.statusChanged.cancelled'),
+      },
+      () => dispatch(setTaskStatus(task, 'cancelled', user)),
+    );
   }
 
   function requestDeletion(task: Task): void {

@@ -1,4 +1,5 @@
 import type { AppFeature } from '@/app/appFeature';
+import type { ApprovalRequest } from '@/src/services/api/generated';
 import { CashFlowScreen } from './CashFlowScreen';
 import { CollectionScreen } from './CollectionScreen';
 import { CollectScreen } from './CollectScreen';
@@ -10,7 +11,8 @@ export type WalletParamList = {
   Wallet: undefined;
   CashFlow: undefined;
   LedgerEntry: { entryId: string };
-  Pay: undefined;
+  /** `request` is an approved request to pay. It sets the payee and prefills the other fields. */
+  Pay: { request: ApprovalRequest } | undefined;
   Collect: undefined;
   Collection: { collectionId: string };
 };

@@ -285,6 +285,15 @@ describe('notifications', () => {
     expect(await listNotificationTitles(requester)).toEqual([expectedTitle]);
   });
 
+  it('marks the approver’s notification as read on a withdrawal', async () => {
+    const { requester, firstApprover, request } = await createOrgWithRequest(server);
+
+    await requester.post(`${request.path}/withdrawal`);
+
+    const { body } = await firstApprover.get('/me/notifications');
+    expect(body.items).toMatchObject([{ isRead: true }]);
+  });
+
   it('publishes a decision to the requester', async () => {
     const { org, requester, firstApprover, request } = await createOrgWithRequest(server);
     const socket = await connectSocket(requester);

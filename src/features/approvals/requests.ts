@@ -1,4 +1,3 @@
-import { toApiError } from '@/src/services/api/apiError';
 import { api, useGetApprovalCountsQuery, type ApprovalRequest } from '@/src/services/api/generated';
 import type { AppThunk } from '@/src/store/types';
 import { useCurrentOrg } from '../orgs/currentOrg';
@@ -9,7 +8,16 @@ export function useWaitingCount(): number {
   return useGetApprovalCountsQuery({ orgId }).currentData?.waitingCount ?? 0;
 }
 
-/** Uploads the files in `values`, then submits. Needs a connection. A repeat with one `id` is safe. */
+/** Returns undefined unless the request has exactly one money value. */
+export function findRequestedCents({ fields, values }: ApprovalRequest): number | undefined {
+  const amounts = fields
+    .filter(({ type }) => type === 'money')
+    .map(({ key }) => values[key])
+    .filter((value) => typeof value === 'number');
+  return amounts.length === 1 ? amounts[0] : undefined;
+}
+
+/** Uploads the files in `values`, then submits. Needs a connection. */
 export function submitApprovalRequest({
   orgId,
   ...body
@@ -21,13 +29,8 @@ export function submitApprovalRequest({
     for (const attachment of attachments)
       await dispatch(uploadStagedFile(attachment, orgId, signal));
 
-    try {
-      await dispatch(
-        api.endpoints.submitApprovalRequest.initiate({ orgId, body }, { track: false }),
-      ).unwrap();
-    } catch (error) {
-      // `already_exists` means that an earlier attempt was stored but its response was lost.
-      if (toApiError(error).code !== 'already_exists') throw error;
-    }
+    await dispatch(
+      api.endpoints.submitApprovalRequest.initiate({ orgId, body }, { track: false }),
+    ).unwrap();
   };
 }

@@ -3,6 +3,7 @@ import type { ListQuery } from '@/src/hooks/usePagedQuery';
 import { api, type CalendarException } from '@/src/services/api/generated';
 import type { AppThunk } from '@/src/store/types';
 import { pickChangedFields } from '@/src/utils/changedFields';
+import { addDays } from '@/src/utils/dates';
 import { generateId } from '@/src/utils/ids';
 import { useCurrentOrg } from '../orgs/currentOrg';
 import type { PendingRecord } from '../outbox/pendingChanges';
@@ -32,10 +33,7 @@ export function useCalendarExceptions(today: string): ListQuery<PendingRecord<Ca
   };
 }
 
-export function createException(
-  orgId: string,
-  fields: ExceptionFields,
-): AppThunk<Promise<WriteOutcome>> {
+function createException(orgId: string, fields: ExceptionFields): AppThunk<Promise<WriteOutcome>> {
   const body = { ...fields, id: generateId() };
   return submitWrite(
     api.endpoints.createCalendarException,
@@ -45,6 +43,21 @@ export function createException(
       change: { resource, recordId: body.id, type: 'create', fields: { ...body, orgId } },
     },
   );
+}
+
+/** Creates one exception per date from `fields.date` to `lastDate`, and stops at a refusal. */
+export function createExceptionRange(
+  orgId: string,
+  fields: ExceptionFields,
+  lastDate: string,
+): AppThunk<Promise<WriteOutcome>> {
+  return async (dispatch) => {
+    const outcomes: WriteOutcome[] = [];
+    for (let date = fields.date; date <= lastDate; date = addDays(date, 1)) {
+      outcomes.push(await dispatch(createException(orgId, { ...fields, date })));
+    }
+    return outcomes.includes('queued') ? 'queued' : 'sent';
+  };
 }
 
 export function updateException(

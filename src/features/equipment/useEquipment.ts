@@ -3,12 +3,13 @@ import { usePagedQuery, type ListQuery, type QueryState } from '@/src/hooks/useP
 import {
   api,
   useGetEquipmentItemQuery,
+  type EquipmentEvent,
   type EquipmentItem,
   type ListEquipmentItemsApiArg,
 } from '@/src/services/api/generated';
 import { useCurrentOrg } from '../orgs/currentOrg';
 import type { PendingRecord } from '../outbox/pendingChanges';
-import { usePendingList, usePendingRecord } from '../outbox/usePendingChanges';
+import { useIsCreateUnsent, usePendingList, usePendingRecord } from '../outbox/usePendingChanges';
 
 type EquipmentFilter = Pick<ListEquipmentItemsApiArg, 'status' | 'holderId' | 'searchText'>;
 
@@ -35,7 +36,18 @@ export function useEquipmentItems(
   };
 }
 
-export function useEquipmentItem(itemId: string): QueryState<PendingRecord<EquipmentItem>> {
+/** `listedItem` is shown until the response arrives, so any listed item opens offline. */
+export function useEquipmentItem(
+  itemId: string,
+  listedItem?: EquipmentItem,
+): QueryState<PendingRecord<EquipmentItem>> {
   const { id: orgId } = useCurrentOrg();
-  return usePendingRecord('equipment', itemId, useGetEquipmentItemQuery({ orgId, itemId }));
+  const query = useGetEquipmentItemQuery({ orgId, itemId });
+  return usePendingRecord('equipment', itemId, { ...query, data: query.data ?? listedItem });
+}
+
+export function useEquipmentEvents(itemId: string): ListQuery<EquipmentEvent> {
+  const { id: orgId } = useCurrentOrg();
+  const query = usePagedQuery(api.endpoints.listEquipmentEvents, { orgId, itemId });
+  return useIsCreateUnsent('equipment', itemId) ? { data: [], refetch: query.refetch } : query;
 }

@@ -26,7 +26,7 @@ const ENDPOINTS = {
 
 function getPeriod(request: ExportRequest): string {
   if ('date' in request) return request.date;
-  return 'month' in request && request.month ? request.month : toIsoDate(new Date());
+  return 'month' in request && request.month ? request.month : toIsoDate();
 }
 
 /** The server-relative URL and the name of the workbook, both in the app's language. */

@@ -10,7 +10,7 @@ import {
 } from '@/src/services/api/generated';
 import { useCurrentOrg } from '../orgs/currentOrg';
 import type { PendingRecord } from '../outbox/pendingChanges';
-import { useOutboxEntries, usePendingList, usePendingRecord } from '../outbox/usePendingChanges';
+import { useIsCreateUnsent, usePendingList, usePendingRecord } from '../outbox/usePendingChanges';
 
 export function useJobOpening(openingId: string): QueryState<PendingRecord<JobOpening>> {
   const { id: orgId } = useCurrentOrg();
@@ -20,9 +20,7 @@ export function useJobOpening(openingId: string): QueryState<PendingRecord<JobOp
 export function useCandidates(openingId: string): ListQuery<PendingRecord<Candidate>> {
   const { id: orgId } = useCurrentOrg();
   const query = useAllPages(api.endpoints.listCandidates, { orgId, openingId });
-  const isOpeningUnsent = useOutboxEntries('job-openings').some(
-    ({ change }) => change.type === 'create' && change.recordId === openingId,
-  );
+  const isOpeningUnsent = useIsCreateUnsent('job-openings', openingId);
   const filterByOpening = useCallback(
     (candidates: Candidate[]) =>
       candidates.filter((candidate) => candidate.openingId === openingId),

@@ -10,6 +10,7 @@ import { Column } from '@/src/components/Layout';
 import type { OverlayProps } from '@/src/components/overlays/Overlay';
 import { Sheet } from '@/src/components/overlays/Sheet';
 import { Notice } from '@/src/components/states/Notice';
+import { Typography } from '@/src/components/Typography';
 import { SPACING } from '@/src/constants/theme';
 import { useTranslation } from '@/src/i18n';
 
@@ -17,6 +18,7 @@ export const MAX_COMMENT_LENGTH = 2000;
 
 interface CommentSheetProps extends OverlayProps {
   title: string;
+  message?: string;
   initialText?: string;
   isOptional?: boolean;
   submitButton: Pick<ButtonProps, 'label' | 'variant'>;
@@ -25,6 +27,7 @@ interface CommentSheetProps extends OverlayProps {
 }
 
 function CommentForm({
+  message,
   initialText = '',
   isOptional,
   submitButton,
@@ -47,6 +50,11 @@ function CommentForm({
   return (
     <FormikProvider value={form}>
       <Column gap="lg" style={styles.form}>
+        {message !== undefined && (
+          <Typography variant="secondary" color="secondaryText">
+            {message}
+          </Typography>
+        )}
         <TextField
           multiline
           name="text"

@@ -7,7 +7,7 @@ import { Column, Row } from '@/src/components/Layout';
 import { Typography } from '@/src/components/Typography';
 import { useFormattedValues } from '@/src/features/approvals/useFormattedValues';
 import type { ApprovalRequest } from '@/src/services/api/generated';
-import { RequestStateTag } from './RequestStateTag';
+import { getDisplayedState, RequestStateTag } from './RequestStateTag';
 
 export function RequestCard({ request }: { request: ApprovalRequest }): ReactElement {
   const values = useFormattedValues(request);
@@ -33,7 +33,7 @@ export function RequestCard({ request }: { request: ApprovalRequest }): ReactEle
             </Typography>
           )}
         </Column>
-        <RequestStateTag state={request.state} />
+        <RequestStateTag state={getDisplayedState(request)} />
       </Row>
       {headline && (
         <Typography variant="display" isTabular aria-label={`${headline.label} ${headline.text}`}>

@@ -5,19 +5,18 @@ import { Avatar } from '@/src/components/Avatar';
 import { Column, Row } from '@/src/components/Layout';
 import { RowFrame } from '@/src/components/ListRow';
 import { Typography } from '@/src/components/Typography';
+import { summarizeValues } from '@/src/features/approvals/requestSummary';
 import { useFormattedValues } from '@/src/features/approvals/useFormattedValues';
+import { useHasLargeText } from '@/src/hooks/useHasLargeText';
 import { useTranslation } from '@/src/i18n';
 import type { ApprovalRequest } from '@/src/services/api/generated';
-import { RequestStateTag } from './RequestStateTag';
+import { getDisplayedState, RequestStateTag } from './RequestStateTag';
 
 export function RequestRow({ request }: { request: ApprovalRequest }): ReactElement {
   const navigation = useRootNavigation();
   const { formatRecentTime } = useTranslation();
-  const values = useFormattedValues(request);
-  const amount = values.find(({ type }) => type === 'money');
-  const subject =
-    values.find(({ type }) => type === 'text') ?? values.find((value) => value !== amount);
-  const summary = [amount?.text, subject?.text].filter(Boolean).join(' · ');
+  const summary = summarizeValues(useFormattedValues(request));
+  const lineCount = useHasLargeText() ? 2 : 1;
 
   return (
     <RowFrame
@@ -25,18 +24,18 @@ export function RequestRow({ request }: { request: ApprovalRequest }): ReactElem
       onPress={() => navigation.navigate('ApprovalRequest', { requestId: request.id })}
     >
       <Column isFlexible>
-        <Row>
-          <Typography weight="semibold" numberOfLines={1} style={styles.title}>
+        <Row canWrap gap="xs">
+          <Typography weight="semibold" numberOfLines={lineCount} style={styles.title}>
             {request.templateName}
           </Typography>
-          <RequestStateTag state={request.canDecide ? 'ownTurn' : request.state} />
+          <RequestStateTag state={request.canDecide ? 'ownTurn' : getDisplayedState(request)} />
         </Row>
         {summary !== '' && (
-          <Typography variant="secondary" numberOfLines={1}>
+          <Typography variant="secondary" numberOfLines={lineCount}>
             {summary}
           </Typography>
         )}
-        <Typography variant="secondary" color="secondaryText" numberOfLines={1}>
+        <Typography variant="secondary" color="secondaryText" numberOfLines={lineCount}>
           {`${request.requester.displayName} · ${formatRecentTime(request.createdAt)}`}
         </Typography>
       </Column>
@@ -44,4 +43,4 @@ export function RequestRow({ request }: { request: ApprovalRequest }): ReactElem
   );
 }
 
-const styles = StyleSheet.create({ title: { flex: 1 } });
+const styles = StyleSheet.create({ title: { flexGrow: 1, flexShrink: 1 } });

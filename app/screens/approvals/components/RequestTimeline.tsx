@@ -2,6 +2,7 @@ import dayjs from 'dayjs';
 import type { ReactElement } from 'react';
 import { Card } from '@/src/components/Card';
 import { TimelineItem } from '@/src/components/TimelineItem';
+import { useMoneyFormats } from '@/src/features/wallet/useMoneyFormats';
 import { useCurrentTime } from '@/src/hooks/useCurrentTime';
 import { useTranslation, type Translate } from '@/src/i18n';
 import type {
@@ -9,7 +10,7 @@ import type {
   ApprovalRequest,
   UserSummary,
 } from '@/src/services/api/generated';
-import { RequestStateTag, type DisplayedState } from './RequestStateTag';
+import { getDisplayedState, RequestStateTag, type DisplayedState } from './RequestStateTag';
 
 const REFRESH_INTERVAL_MS = 60_000;
 const ACTION_STATES: Record<ApprovalHistoryEntry['action'], DisplayedState> = {
@@ -18,6 +19,7 @@ const ACTION_STATES: Record<ApprovalHistoryEntry['action'], DisplayedState> = {
   withdraw: 'withdrawn',
   reassign: 'reassigned',
   escalate: 'reassigned',
+  revoke: 'revoked',
 };
 
 interface TimelineEntry {
@@ -81,6 +83,7 @@ function TimelineCard({ entries }: { entries: TimelineEntry[] }): ReactElement {
 
 export function RequestTimeline({ request }: { request: ApprovalRequest }): ReactElement {
   const { t, formatDateTime } = useTranslation();
+  const { formatAmount } = useMoneyFormats();
   const nowMs = useCurrentTime(REFRESH_INTERVAL_MS);
   const entries: TimelineEntry[] = [
     { person: request.requester, caption: formatDateTime(request.createdAt), state: 'submitted' },
@@ -92,6 +95,14 @@ export function RequestTimeline({ request }: { request: ApprovalRequest }): Reac
     })),
     ...buildRemainingSteps(request, nowMs, t),
   ];
+  if (request.payment) {
+    const { payer, amountCents, at } = request.payment;
+    entries.push({
+      person: payer,
+      caption: `${formatDateTime(at)} · ${formatAmount(amountCents)}`,
+      state: getDisplayedState(request),
+    });
+  }
   return <TimelineCard entries={entries} />;
 }
 

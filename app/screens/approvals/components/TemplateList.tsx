@@ -37,7 +37,7 @@ export function TemplateList({ query, status, header, onSelect }: TemplateListPr
           subtitle={item.approvers
             .map((approver) => approver?.displayName ?? t('approvals.departmentHead.name'))
             .join(' → ')}
-          trailing={<SyncTag entry={item.outboxEntry} />}
+          tag={<SyncTag entry={item.outboxEntry} />}
           onPress={() => onSelect(item)}
         />
       )}

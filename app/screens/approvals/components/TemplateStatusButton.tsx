@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
+import { useWriteActions } from '@/app/hooks/useWriteActions';
 import { useRootNavigation } from '@/app/navigation/useRootNavigation';
 import { Button } from '@/src/components/Button';
-import { useFeedback } from '@/src/components/overlays/FeedbackProvider';
 import { deleteTemplate, setTemplateArchived } from '@/src/features/approvals/templates';
 import { useTranslation } from '@/src/i18n';
 import type { ApprovalTemplate } from '@/src/services/api/generated';
@@ -22,28 +22,32 @@ export function TemplateStatusButton({ template }: { template: ApprovalTemplate 
   const navigation = useRootNavigation();
   const dispatch = useAppDispatch();
   const { t } = useTranslation();
-  const { requestConfirmation, runAction, showToast } = useFeedback();
+  const { confirmAction } = useWriteActions();
   const action = getAvailableAction(template);
   const label = t(`approvals.templates.${action}.action`);
   const isDestructive = action !== 'restore';
 
-  async function confirmAction(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      icon: ACTION_ICONS[action],
-      title: t(`approvals.templates.${action}.title`),
-      message: t(`approvals.templates.${action}.message`),
-      confirmLabel: label,
-      isDestructive,
-    });
-    if (!isConfirmed) return;
-
+  async function applyAction(): Promise<void> {
     await dispatch(
       action === 'delete'
         ? deleteTemplate(template)
         : setTemplateArchived(template, action === 'archive'),
     );
-    showToast(t(`approvals.templates.${action}.done`));
     navigation.goBack();
+  }
+
+  function handlePress(): void {
+    confirmAction(
+      {
+        icon: ACTION_ICONS[action],
+        title: t(`approvals.templates.${action}.title`),
+        message: t(`approvals.templates.${action}.message`),
+        confirmLabel: label,
+        isDestructive,
+        successText: t(`approvals.templates.${action}.done`),
+      },
+      applyAction,
+    );
   }
 
   return (
@@ -51,7 +55,7 @@ export function TemplateStatusButton({ template }: { template: ApprovalTemplate 
       variant={isDestructive ? 'dangerTinted' : 'tinted'}
       icon={ACTION_ICONS[action]}
       label={label}
-      onPress={() => runAction(confirmAction)}
+      onPress={handlePress}
     />
   );
 }

@@ -37,7 +37,7 @@ export function DailyReportRow({ row }: { row: DailyAttendanceRow }): ReactEleme
       title={row.user.displayName}
       subtitle={lines.filter(Boolean).join('\n') || absenceText}
       subtitleLineCount={4}
-      trailing={
+      tag={
         <Column gap="xs" style={styles.tags}>
           {row.flags.map((flag) => (
             <FlagTag key={flag} flag={flag} />

@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { NoMatchingMembers } from '@/app/components/members/NoMatchingMembers';
 import { useRootNavigation } from '@/app/navigation/useRootNavigation';
 import { Avatar } from '@/src/components/Avatar';
@@ -9,8 +9,8 @@ import { QueryList } from '@/src/components/states/QueryList';
 import { Typography } from '@/src/components/Typography';
 import { useAttendanceText } from '@/src/features/attendance/useAttendanceText';
 import { useCurrentOrg } from '@/src/features/orgs/currentOrg';
-import { useDebouncedValue } from '@/src/hooks/useDebouncedValue';
 import { usePagedQuery } from '@/src/hooks/usePagedQuery';
+import { useSearchText } from '@/src/hooks/useSearchText';
 import { useTranslation } from '@/src/i18n';
 import { api } from '@/src/services/api/generated';
 import { TotalTags } from './CountTags';
@@ -31,8 +31,7 @@ export function MonthlyReport({
   const navigation = useRootNavigation();
   const { t } = useTranslation();
   const { formatDuration } = useAttendanceText();
-  const [typedText, setTypedText] = useState('');
-  const searchText = useDebouncedValue(typedText.trim()) || undefined;
+  const { searchText, searchFieldProps } = useSearchText();
   const query = usePagedQuery(api.endpoints.listMonthlyAttendance, {
     orgId: useCurrentOrg().id,
     month,
@@ -46,11 +45,7 @@ export function MonthlyReport({
       header={
         <>
           {tabs}
-          <SearchField
-            value={typedText}
-            onChange={setTypedText}
-            placeholder={t('members.searchByName')}
-          />
+          <SearchField {...searchFieldProps} placeholder={t('members.searchByName')} />
           <Row>{departmentFilter}</Row>
         </>
       }

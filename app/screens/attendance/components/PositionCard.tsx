@@ -31,7 +31,7 @@ export function PositionCard({
         <ListRow
           title={t('attendance.checkIn.distance', { distance: formatDistance(distanceM) })}
           subtitle={subtitle}
-          trailing={
+          tag={
             distanceM > rule.radiusM ? (
               <Tag tone="danger" label={t('attendance.checkIn.outOfRange')} />
             ) : (

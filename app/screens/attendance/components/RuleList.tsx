@@ -58,7 +58,7 @@ export function RuleList({ query, tabs }: RuleListProps): ReactElement {
             title={rule.name}
             subtitle={`${formatWorkHours(rule)} · ${formatDistance(rule.radiusM)}\n${describeScope(rule)}`}
             subtitleLineCount={3}
-            trailing={<SyncTag entry={rule.outboxEntry} />}
+            tag={<SyncTag entry={rule.outboxEntry} />}
             hasChevron
             onPress={() =>
               navigation.navigate('AttendanceRuleForm', { rule, isDefault: rule.isDefault })

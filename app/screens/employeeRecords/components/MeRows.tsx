@@ -3,22 +3,20 @@ import { useRootNavigation } from '@/app/navigation/useRootNavigation';
 import { ListRow } from '@/src/components/ListRow';
 import { usePerformanceRecords } from '@/src/features/employeeRecords/performance';
 import { useTrainingRecords } from '@/src/features/employeeRecords/training';
+import { useHoursFormat } from '@/src/features/employeeRecords/useHoursFormat';
 import { useCurrentUser } from '@/src/features/profile/profile';
 import { useTranslation } from '@/src/i18n';
 
 export function TrainingRow(): ReactElement {
   const navigation = useRootNavigation();
-  const { t, formatNumber } = useTranslation();
+  const { t } = useTranslation();
+  const formatHours = useHoursFormat();
   const { totalHours } = useTrainingRecords(useCurrentUser().id);
   return (
     <ListRow
       icon="school-outline"
       title={t('records.training.title')}
-      value={
-        totalHours
-          ? t('records.training.hourCount', { count: totalHours, hours: formatNumber(totalHours) })
-          : undefined
-      }
+      value={totalHours ? formatHours(totalHours) : undefined}
       hasChevron
       onPress={() => navigation.navigate('OwnTraining')}
     />

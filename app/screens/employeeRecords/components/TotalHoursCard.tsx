@@ -3,10 +3,12 @@ import { Card } from '@/src/components/Card';
 import { IconTile } from '@/src/components/IconTile';
 import { Column, Row } from '@/src/components/Layout';
 import { Typography } from '@/src/components/Typography';
+import { useHoursFormat } from '@/src/features/employeeRecords/useHoursFormat';
 import { useTranslation } from '@/src/i18n';
 
 export function TotalHoursCard({ totalHours }: { totalHours: number }): ReactElement {
-  const { t, formatNumber } = useTranslation();
+  const { t } = useTranslation();
+  const formatHours = useHoursFormat();
   return (
     <Card>
       <Row gap="lg">
@@ -15,12 +17,7 @@ export function TotalHoursCard({ totalHours }: { totalHours: number }): ReactEle
           <Typography variant="secondary" color="secondaryText">
             {t('records.training.total')}
           </Typography>
-          <Typography variant="display">
-            {t('records.training.hourCount', {
-              count: totalHours,
-              hours: formatNumber(totalHours),
-            })}
-          </Typography>
+          <Typography variant="display">{formatHours(totalHours)}</Typography>
         </Column>
       </Row>
     </Card>

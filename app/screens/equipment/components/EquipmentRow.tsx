@@ -12,6 +12,7 @@ import { EquipmentStatusTag } from './EquipmentStatusTag';
 export function EquipmentRow({ item }: { item: PendingRecord<EquipmentItem> }): ReactElement {
   const navigation = useRootNavigation();
   const { id, name, photoUrl, tagNumber, category, holder } = item;
+  const { outboxEntry, ...listedItem } = item;
   return (
     <ListRow
       leading={
@@ -19,8 +20,8 @@ export function EquipmentRow({ item }: { item: PendingRecord<EquipmentItem> }): 
       }
       title={name}
       subtitle={[tagNumber, holder?.displayName ?? category].filter(Boolean).join(' · ')}
-      trailing={<EquipmentStatusTag item={item} />}
-      onPress={() => navigation.navigate('EquipmentItem', { itemId: id })}
+      tag={<EquipmentStatusTag item={item} />}
+      onPress={() => navigation.navigate('EquipmentItem', { itemId: id, listedItem })}
     />
   );
 }

@@ -29,7 +29,7 @@ export function ColumnRow({
       <ListRow
         title={title}
         subtitle={column.examples.join(' · ') || t('imports.columns.empty')}
-        trailing={
+        tag={
           <Tag
             tone={target === 'ignored' ? 'neutral' : 'info'}
             label={t(`imports.fields.${target}`)}

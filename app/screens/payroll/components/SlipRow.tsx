@@ -22,7 +22,7 @@ export function SlipRow({ slip }: { slip: SalarySlip }): ReactElement {
       leading={<Avatar person={slip.user} />}
       title={slip.user.displayName}
       subtitle={t(getStatusKey(slip))}
-      trailing={
+      tag={
         <Typography weight="semibold" isTabular>
           {formatAmount(slip.netCents)}
         </Typography>

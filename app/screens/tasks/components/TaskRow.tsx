@@ -74,7 +74,7 @@ export function TaskRow({ task, dueGroup }: TaskRowProps): ReactElement {
         leading={<View style={styles.markSpacer} />}
         title={task.title}
         subtitle={describeTask(task, userId, t)}
-        trailing={<TaskRowTag task={task} dueGroup={dueGroup} />}
+        tag={<TaskRowTag task={task} dueGroup={dueGroup} />}
         onPress={() => navigation.navigate('Task', { taskId: task.id, listedTask })}
       />
       <Touchable

@@ -21,10 +21,18 @@ export interface BuiltInTemplate {
   validateValues(context: MemberContext, values: ApprovalRequest['values']): Promise<void> | void;
   /** Runs in the transaction of the last approval, as that approver. */
   applyRequest(context: MemberContext, request: ApprovalRequest): Promise<void>;
+  /** Runs in the transaction of a revocation, as that admin. Without it an approval is final. */
+  revertRequest?: (context: MemberContext, request: ApprovalRequest) => Promise<void>;
 }
 
 export function listBuiltInTemplates({ modules }: ServerContext): BuiltInTemplate[] {
   return modules.flatMap((module) => module.approvalTemplates ?? []);
+}
+
+export function listRevocableKinds(context: ServerContext): TemplateKind[] {
+  return listBuiltInTemplates(context)
+    .filter((template) => template.revertRequest)
+    .map((template) => template.kind);
 }
 
 export function findBuiltInTemplate(

@@ -21,7 +21,7 @@ function selectHeldRequests(
     .where(sql<boolean>`${userId} = any(approver_chain[step + 1:])`);
 }
 
-function namesApprover(userId: string): RawBuilder<boolean> {
+function includesApprover(userId: string): RawBuilder<boolean> {
   return sql`${userId} = any(approver_chain)`;
 }
 
@@ -33,7 +33,7 @@ export async function listApprovalHoldings(
     .selectFrom('approvalTemplates')
     .select('name')
     .where('orgId', '=', context.orgId)
-    .where(namesApprover(userId))
+    .where(includesApprover(userId))
     .execute();
   return [
     {
@@ -82,7 +82,7 @@ export async function transferApprovals(
     .updateTable('approvalTemplates')
     .set({ approverChain: sql`array_replace(approver_chain, ${userId}, ${successorId})` })
     .where('orgId', '=', orgId)
-    .where(namesApprover(userId))
+    .where(includesApprover(userId))
     .execute();
 
   for (const resource of ['approval-requests', 'approval-templates']) {

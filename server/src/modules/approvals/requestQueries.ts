@@ -1,12 +1,13 @@
 import { sql, type Selectable, type SelectQueryBuilder } from 'kysely';
 import type { MemberContext } from '../../context.js';
 import { matchesAnyId } from '../../db/expressions.js';
-import type { ApprovalRequests, DB } from '../../db/generated.js';
+import type { ApprovalActionType, ApprovalRequests, DB } from '../../db/generated.js';
 import { formatJsonTimestamp } from '../../db/jsonTimestamp.js';
 import { countRows, fetchPage } from '../../db/pagination.js';
 import { NotFoundError } from '../../http/errors.js';
 import type { Page, PageQuery } from '../../http/schemas.js';
 import { selectUserSummary } from '../users/queries.js';
+import { listRevocableKinds } from './builtInTemplates.js';
 import { selectApprovers } from './chain.js';
 import type { ApprovalRequest, RequestListQuery } from './requestSchemas.js';
 
@@ -29,9 +30,31 @@ const REQUESTER_POSITION = sql<string | null>`(
   select position from memberships where org_id = approval_requests.org_id and user_id = requester_id
 )`;
 
-export function selectReadableRequests({ db, orgId, userId, role }: MemberContext): RequestQuery {
-  const isAdmin = role === 'admin';
+const PAYMENT = sql<ApprovalRequest['payment']>`(
+  select json_build_object(
+    'payer', ${selectUserSummary('payment.userId')},
+    'amountCents', payment.amount_cents,
+    'state', payment.state,
+    'at', ${formatJsonTimestamp('payment.at')}
+  )
+  from ledger_entries as payment
+  where payment.id = payment_id and payment.state in ('pending', 'confirmed')
+)`;
+
+const IS_PAYABLE = sql<boolean>`(
+  state = 'approved' and fields @> '[{"type": "money"}]' and ${PAYMENT} is null and (
+    select status = 'active' from memberships
+    where org_id = approval_requests.org_id and user_id = requester_id
+  )
+)`;
+
+const DECISION_ACTIONS: ApprovalActionType[] = ['approve', 'reject', 'revoke'];
+
+export function selectReadableRequests(context: MemberContext): RequestQuery {
+  const { db, orgId, userId } = context;
+  const isAdmin = context.role === 'admin';
   const isRequester = sql`requester_id = ${userId}`;
+  const isRevocable = sql`(template_kind = any(${listRevocableKinds(context)})) is true`;
   const query = db
     .selectFrom('approvalRequests')
     .select(['approvalRequests.id', 'approvalRequests.orgId', 'templateId', 'templateName'])
@@ -43,10 +66,13 @@ export function selectReadableRequests({ db, orgId, userId, role }: MemberContex
       REQUESTER_POSITION.as('requesterPosition'),
       selectApprovers(sql.ref('approverChain')).as('approvers'),
       HISTORY.as('history'),
+      PAYMENT.as('payment'),
       sql<boolean>`current_approver_id is not distinct from ${userId}`.as('canDecide'),
       sql<boolean>`${isRequester} and state = 'pending' and step = 0`.as('canWithdraw'),
       sql<boolean>`${isAdmin} and state = 'pending'`.as('canReassign'),
       sql<boolean>`${isRequester} and state in ('rejected', 'withdrawn')`.as('canResubmit'),
+      sql<boolean>`${isAdmin} and state = 'approved' and ${isRevocable}`.as('canRevoke'),
+      sql<boolean>`not ${isRequester} and ${IS_PAYABLE}`.as('canPay'),
     ])
     .where('approvalRequests.orgId', '=', orgId);
 
@@ -117,13 +143,13 @@ function listDecidedRequests(
   const isLastOwnDecision = sql<boolean>`not exists (
     select from approval_actions as later
     where later.request_id = decision.request_id and later.id > decision.id
-      and later.user_id = decision.user_id and later.action in ('approve', 'reject')
+      and later.user_id = decision.user_id and later.action = any(${DECISION_ACTIONS})
   )`;
   const query = selectReadableRequests(context)
     .innerJoin('approvalActions as decision', 'decision.requestId', 'approvalRequests.id')
     .where('decision.orgId', '=', context.orgId)
     .where('decision.userId', '=', context.userId)
-    .where('decision.action', 'in', ['approve', 'reject'])
+    .where('decision.action', 'in', DECISION_ACTIONS)
     .where(isLastOwnDecision);
   return fetchPage(query, pageQuery, { keys: ['decision.at', 'decision.id'], direction: 'desc' });
 }

@@ -8,6 +8,7 @@ import {
 } from '../../http/schemas.js';
 import { attachmentReferenceSchema, attachmentSchema } from '../media/schemas.js';
 import { userSummarySchema } from '../users/schemas.js';
+import { newTransferSchema } from '../wallet/schemas.js';
 import { approvalFieldSchema, templateKindSchema } from './templateSchemas.js';
 
 const MAX_COMMENT_LENGTH = 2000;
@@ -17,13 +18,22 @@ const historyEntrySchema = z
     userId: idSchema,
     user: userSummarySchema,
     action: z
-      .enum(['approve', 'reject', 'withdraw', 'reassign', 'escalate'])
+      .enum(['approve', 'reject', 'withdraw', 'reassign', 'escalate', 'revoke'])
       .meta({ description: '`escalate` means that `user` left the org while it was their turn.' }),
     comment: z.string(),
     newApprover: userSummarySchema.nullable(),
     at: timestampSchema,
   })
   .meta({ id: 'ApprovalHistoryEntry' });
+
+const paymentSchema = z
+  .object({
+    payer: userSummarySchema,
+    amountCents: z.int(),
+    state: z.enum(['pending', 'confirmed']),
+    at: timestampSchema,
+  })
+  .meta({ id: 'ApprovalPayment' });
 
 export const approvalRequestSchema = z
   .object({
@@ -42,11 +52,14 @@ export const approvalRequestSchema = z
     step: z.int(),
     state: z.enum(['pending', 'approved', 'rejected', 'withdrawn']),
     history: z.array(historyEntrySchema),
+    payment: paymentSchema.nullable(),
     createdAt: timestampSchema,
     canDecide: z.boolean(),
     canWithdraw: z.boolean(),
     canReassign: z.boolean(),
     canResubmit: z.boolean(),
+    canRevoke: z.boolean(),
+    canPay: z.boolean(),
   })
   .meta({ id: 'ApprovalRequest' });
 export type ApprovalRequest = z.infer<typeof approvalRequestSchema>;
@@ -72,6 +85,12 @@ export const decisionSchema = z.object({
   expectedStep: z.int().min(0),
 });
 export type Decision = z.output<typeof decisionSchema>;
+
+export const revocationSchema = decisionSchema.pick({ comment: true });
+export type Revocation = z.output<typeof revocationSchema>;
+
+export const newPaymentSchema = newTransferSchema.pick({ id: true, amountCents: true, memo: true });
+export type NewPayment = z.output<typeof newPaymentSchema>;
 
 export const reassignmentSchema = z.object({ approverId: idSchema, expectedStep: z.int().min(0) });
 export type Reassignment = z.output<typeof reassignmentSchema>;

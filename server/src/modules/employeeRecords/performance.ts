@@ -4,6 +4,7 @@ import type { DB } from '../../db/generated.js';
 import { fetchPage } from '../../db/pagination.js';
 import { NotFoundError } from '../../http/errors.js';
 import type { Page } from '../../http/schemas.js';
+import { toLocalizedText } from '../../language.js';
 import { requireActiveMembers } from '../members/service.js';
 import { notifyUsers } from '../notifications/service.js';
 import { selectUserSummary } from '../users/queries.js';
@@ -63,7 +64,7 @@ export async function createPerformanceRecord(
     userIds: userId === context.userId ? [] : [userId],
     category: 'organization',
     title: { en: 'New performance review', zh: '新的绩效记录' },
-    body: { en: period, zh: period },
+    body: toLocalizedText(period),
     path: 'performance',
   });
   return getPerformanceRecord(context, id);

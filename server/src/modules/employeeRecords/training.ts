@@ -4,6 +4,7 @@ import type { MemberContext } from '../../context.js';
 import type { DB } from '../../db/generated.js';
 import { fetchPage } from '../../db/pagination.js';
 import { NotFoundError } from '../../http/errors.js';
+import { toLocalizedText } from '../../language.js';
 import { requireActiveMembers } from '../members/service.js';
 import { notifyUsers } from '../notifications/service.js';
 import { selectUserSummary } from '../users/queries.js';
@@ -76,7 +77,7 @@ export async function createTrainingBatch(
     userIds: userIds.filter((userId) => userId !== context.userId),
     category: 'organization',
     title: { en: 'New training record', zh: '新的培训记录' },
-    body: { en: fields.title, zh: fields.title },
+    body: toLocalizedText(fields.title),
     path: 'training',
   });
   return { items };
