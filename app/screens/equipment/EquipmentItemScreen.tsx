@@ -4,7 +4,6 @@ import { Avatar } from '@/src/components/Avatar';
 import { IconTile } from '@/src/components/IconTile';
 import { ListRow } from '@/src/components/ListRow';
 import { Screen } from '@/src/components/screen/Screen';
-import { isAccessError } from '@/src/components/states/ErrorState';
 import { Notice } from '@/src/components/states/Notice';
 import { QueryList } from '@/src/components/states/QueryList';
 import { QueryView } from '@/src/components/states/QueryView';
@@ -37,8 +36,7 @@ export function EquipmentItemScreen({
   const { t } = useTranslation();
   const itemQuery = useEquipmentItem(itemId, listedItem);
   const eventQuery = useEquipmentEvents(itemId);
-  const visibleItem = isAccessError(itemQuery.error) ? undefined : itemQuery.data;
-  const editableItem = visibleItem?.canEdit ? visibleItem : undefined;
+  const editableItem = itemQuery.data?.canEdit ? itemQuery.data : undefined;
 
   return (
     <Screen

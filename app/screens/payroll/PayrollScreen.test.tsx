@@ -28,6 +28,16 @@ it('shows no amount from the cache after an offline restart', async () => {
   expect(screen.queryByText('$4,200.00')).not.toBeOnTheScreen();
 });
 
+it('omits a member who has a slip from the choice for a new one', async () => {
+  await openPayroll(createWalletApp());
+  await pressButton('New slip');
+
+  await pressButton('Person');
+
+  expect(await screen.findByRole('button', { name: /Maya Chen/ })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /Leo Martin/ })).toBeNull();
+});
+
 it('sends the sum of the items as grossCents', async () => {
   const app = createWalletApp();
   const listBodies = recordBodies(app, `PATCH ${ORG_PATH}/salary-slips/${SLIP.id}`);

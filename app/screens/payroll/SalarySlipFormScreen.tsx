@@ -15,6 +15,7 @@ import { Notice } from '@/src/components/states/Notice';
 import { DetailSkeleton } from '@/src/components/states/Skeleton';
 import { useCurrentOrg } from '@/src/features/orgs/currentOrg';
 import { deleteSalarySlip, payrollApi } from '@/src/features/payroll/payrollApi';
+import { usePagedQuery } from '@/src/hooks/usePagedQuery';
 import { useTranslation } from '@/src/i18n';
 import type { SalarySlip, UserSummary } from '@/src/services/api/generated';
 import { ItemizedAmountField } from './components/ItemizedAmountField';
@@ -25,6 +26,22 @@ interface SlipValues {
   owners: UserSummary[];
   gross: ItemizedAmount;
   deductions: ItemizedAmount;
+}
+
+/** Omits the owners of the month's loaded slips. The server refuses a second slip for any other. */
+function SlipOwnerField({ month }: { month: string }): ReactElement {
+  const { t } = useTranslation();
+  const { id: orgId } = useCurrentOrg();
+  const { data: slips } = usePagedQuery(payrollApi.endpoints.listPayrollSlips, { orgId, month });
+
+  return (
+    <MemberField
+      isSingle
+      name="owners"
+      label={t('payroll.form.person')}
+      excludedIds={slips?.map(({ userId }) => userId)}
+    />
+  );
 }
 
 function SlipForm({ month, slip }: { month: string; slip?: SalarySlip }): ReactElement {
@@ -93,7 +110,7 @@ function SlipForm({ month, slip }: { month: string; slip?: SalarySlip }): ReactE
           text={t('payroll.form.correctionHint')}
         />
       )}
-      {!slip && <MemberField isSingle name="owners" label={t('payroll.form.person')} />}
+      {!slip && <SlipOwnerField month={month} />}
       <ItemizedAmountField name="gross" label={t('payroll.gross')} />
       <ItemizedAmountField name="deductions" label={t('payroll.deductions')} />
       <PaySummary amounts={{ grossCents, deductionsCents, netCents }} />

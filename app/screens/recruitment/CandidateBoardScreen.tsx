@@ -57,7 +57,7 @@ export function CandidateBoardScreen({
             <SearchField
               value={searchText}
               onChange={setSearchText}
-              placeholder={t('members.searchByName')}
+              placeholder={t('common.search')}
             />
           </Column>
           <FilterMenu

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import type { RootStackScreenProps } from '@/app/navigation/types';
 import { Screen } from '@/src/components/screen/Screen';
 import { ScrollContent } from '@/src/components/screen/ScrollContent';
-import { isAccessError } from '@/src/components/states/ErrorState';
 import { QueryView } from '@/src/components/states/QueryView';
 import { useTask } from '@/src/features/tasks/useTasks';
 import { useTranslation } from '@/src/i18n';
@@ -16,26 +15,26 @@ export function TaskScreen({ route }: RootStackScreenProps<'Task'>): ReactElemen
   const { t } = useTranslation();
   const { showCreatorMenu } = useTaskActions();
   const query = useTask(route.params.taskId, route.params.listedTask);
-  const visibleTask = isAccessError(query.error) ? undefined : query.data;
+  const task = query.data;
 
   return (
     <Screen
       title={t('tasks.title')}
       actions={[
-        visibleTask?.canEdit && {
+        task?.canEdit && {
           icon: 'ellipsis-horizontal',
           label: t('common.more'),
-          onPress: () => showCreatorMenu(visibleTask),
+          onPress: () => showCreatorMenu(task),
         },
       ]}
-      footer={visibleTask && <TaskCommentComposer task={visibleTask} />}
+      footer={task && <TaskCommentComposer task={task} />}
     >
       <QueryView query={query}>
-        {(task) => (
+        {(loadedTask) => (
           <ScrollContent onRefresh={query.refetch}>
-            <TaskCard task={task} />
-            <TaskAssignees task={task} />
-            <TaskComments task={task} />
+            <TaskCard task={loadedTask} />
+            <TaskAssignees task={loadedTask} />
+            <TaskComments task={loadedTask} />
           </ScrollContent>
         )}
       </QueryView>

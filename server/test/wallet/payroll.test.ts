@@ -126,6 +126,14 @@ describe('months', () => {
     ).toEqual([otherMember.id]);
   });
 
+  it('marks the slip of a former member', async () => {
+    const { org, admin, member, monthPath } = await createOrgWithDraft();
+
+    await member.delete(`${org.path}/membership`);
+
+    expect(await listFieldValues(admin, `${monthPath}/slips`, 'hasOwnerLeft')).toEqual([true]);
+  });
+
   it('copies the latest earlier month into drafts with their items', async () => {
     const deductionItems = [{ label: 'Tax', amountCents: 80_000 }];
     const { org, admin } = await createOrgWithPublishedSlip({ deductionItems });

@@ -45,17 +45,18 @@ function createException(orgId: string, fields: ExceptionFields): AppThunk<Promi
   );
 }
 
-/** Creates one exception per date from `fields.date` to `lastDate`, and stops at a refusal. */
+/** Creates one exception per date from `fields.date` to `lastDate`. */
 export function createExceptionRange(
   orgId: string,
   fields: ExceptionFields,
   lastDate: string,
 ): AppThunk<Promise<WriteOutcome>> {
   return async (dispatch) => {
-    const outcomes: WriteOutcome[] = [];
+    const writes: Promise<WriteOutcome>[] = [];
     for (let date = fields.date; date <= lastDate; date = addDays(date, 1)) {
-      outcomes.push(await dispatch(createException(orgId, { ...fields, date })));
+      writes.push(dispatch(createException(orgId, { ...fields, date })));
     }
+    const outcomes = await Promise.all(writes);
     return outcomes.includes('queued') ? 'queued' : 'sent';
   };
 }

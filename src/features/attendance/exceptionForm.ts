@@ -12,7 +12,7 @@ export interface ExceptionFormValues extends ExceptionFields {
   lastDate: string | null;
 }
 
-/** A range is checked against `exceptions` here, since the server would refuse it only part-way. */
+/** A range is checked against `exceptions` here, since the server would store its other dates. */
 export function createExceptionSchema(t: Translate, exceptions: CalendarException[]): Schema {
   function findRangeError(firstDate: string, lastDate: string): string | undefined {
     if (lastDate < firstDate || lastDate >= addDays(firstDate, MAX_RANGE_DAY_COUNT)) {

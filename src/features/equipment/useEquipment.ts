@@ -42,12 +42,18 @@ export function useEquipmentItem(
   listedItem?: EquipmentItem,
 ): QueryState<PendingRecord<EquipmentItem>> {
   const { id: orgId } = useCurrentOrg();
-  const query = useGetEquipmentItemQuery({ orgId, itemId });
+  const isUnsent = useIsCreateUnsent('equipment', itemId);
+  const query = useGetEquipmentItemQuery({ orgId, itemId }, { skip: isUnsent });
   return usePendingRecord('equipment', itemId, { ...query, data: query.data ?? listedItem });
 }
 
 export function useEquipmentEvents(itemId: string): ListQuery<EquipmentEvent> {
   const { id: orgId } = useCurrentOrg();
-  const query = usePagedQuery(api.endpoints.listEquipmentEvents, { orgId, itemId });
-  return useIsCreateUnsent('equipment', itemId) ? { data: [], refetch: query.refetch } : query;
+  const isUnsent = useIsCreateUnsent('equipment', itemId);
+  const query = usePagedQuery(
+    api.endpoints.listEquipmentEvents,
+    { orgId, itemId },
+    { skip: isUnsent },
+  );
+  return isUnsent ? { data: [], refetch: () => Promise.resolve() } : query;
 }

@@ -5,7 +5,7 @@ import { RowGroup } from '@/src/components/Card';
 import { FieldFrame } from '@/src/components/form/FieldFrame';
 import { useFormField } from '@/src/components/form/useFormField';
 import { IconTile } from '@/src/components/IconTile';
-import { ListRow } from '@/src/components/ListRow';
+import { ListRow, UNLIMITED_LINE_COUNT } from '@/src/components/ListRow';
 import { OrderMenuButton } from '@/src/components/OrderMenuButton';
 import { useTranslation } from '@/src/i18n';
 import type { ApprovalTemplate } from '@/src/services/api/generated';
@@ -63,7 +63,7 @@ export function ChainEditor({ name }: { name: string }): ReactElement {
             leading={<IconTile isRound icon="git-network" size={36} />}
             title={t('approvals.departmentHead.add')}
             subtitle={t('approvals.departmentHead.hint')}
-            subtitleLineCount={4}
+            subtitleLineCount={UNLIMITED_LINE_COUNT}
             onPress={() => setValue([...approvers, null])}
           />
         )}

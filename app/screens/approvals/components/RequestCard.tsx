@@ -6,8 +6,32 @@ import { DetailRow } from '@/src/components/DetailRow';
 import { Column, Row } from '@/src/components/Layout';
 import { Typography } from '@/src/components/Typography';
 import { useFormattedValues } from '@/src/features/approvals/useFormattedValues';
+import { useHasLargeText } from '@/src/hooks/useHasLargeText';
 import type { ApprovalRequest } from '@/src/services/api/generated';
 import { getDisplayedState, RequestStateTag } from './RequestStateTag';
+
+function RequesterHeading({ request }: { request: ApprovalRequest }): ReactElement {
+  const hasLargeText = useHasLargeText();
+  const stateTag = <RequestStateTag state={getDisplayedState(request)} />;
+
+  return (
+    <Row gap="md">
+      <Avatar person={request.requester} />
+      <Column isFlexible>
+        <Typography weight="semibold" numberOfLines={1}>
+          {request.requester.displayName}
+        </Typography>
+        {Boolean(request.requesterPosition) && (
+          <Typography variant="secondary" color="secondaryText" numberOfLines={1}>
+            {request.requesterPosition}
+          </Typography>
+        )}
+        {hasLargeText && <Row>{stateTag}</Row>}
+      </Column>
+      {!hasLargeText && stateTag}
+    </Row>
+  );
+}
 
 export function RequestCard({ request }: { request: ApprovalRequest }): ReactElement {
   const values = useFormattedValues(request);
@@ -21,20 +45,7 @@ export function RequestCard({ request }: { request: ApprovalRequest }): ReactEle
 
   return (
     <Card>
-      <Row gap="md">
-        <Avatar person={request.requester} />
-        <Column isFlexible>
-          <Typography weight="semibold" numberOfLines={1}>
-            {request.requester.displayName}
-          </Typography>
-          {Boolean(request.requesterPosition) && (
-            <Typography variant="secondary" color="secondaryText" numberOfLines={1}>
-              {request.requesterPosition}
-            </Typography>
-          )}
-        </Column>
-        <RequestStateTag state={getDisplayedState(request)} />
-      </Row>
+      <RequesterHeading request={request} />
       {headline && (
         <Typography variant="display" isTabular aria-label={`${headline.label} ${headline.text}`}>
           {headline.text}

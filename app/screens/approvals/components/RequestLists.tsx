@@ -3,7 +3,6 @@ import { useExport } from '@/app/hooks/useExport';
 import { useRootNavigation } from '@/app/navigation/useRootNavigation';
 import { Button } from '@/src/components/Button';
 import { FilterChips } from '@/src/components/FilterChips';
-import { Column } from '@/src/components/Layout';
 import { EmptyState } from '@/src/components/states/EmptyState';
 import { QueryList } from '@/src/components/states/QueryList';
 import { isAdmin, useCurrentOrg } from '@/src/features/orgs/currentOrg';
@@ -62,7 +61,7 @@ export function ApproverRequestList({ header }: { header: ReactNode }): ReactEle
     <RequestList
       scope={scope}
       header={
-        <Column gap="xs">
+        <>
           {header}
           <FilterChips
             value={scope}
@@ -79,7 +78,7 @@ export function ApproverRequestList({ header }: { header: ReactNode }): ReactEle
             />
           )}
           {progressDialog}
-        </Column>
+        </>
       }
     />
   );

@@ -16,7 +16,8 @@ export function RequestRow({ request }: { request: ApprovalRequest }): ReactElem
   const navigation = useRootNavigation();
   const { formatRecentTime } = useTranslation();
   const summary = summarizeValues(useFormattedValues(request));
-  const lineCount = useHasLargeText() ? 2 : 1;
+  const hasLargeText = useHasLargeText();
+  const lineCount = hasLargeText ? 2 : 1;
 
   return (
     <RowFrame
@@ -24,7 +25,7 @@ export function RequestRow({ request }: { request: ApprovalRequest }): ReactElem
       onPress={() => navigation.navigate('ApprovalRequest', { requestId: request.id })}
     >
       <Column isFlexible>
-        <Row canWrap gap="xs">
+        <Row canWrap={hasLargeText} gap="xs">
           <Typography weight="semibold" numberOfLines={lineCount} style={styles.title}>
             {request.templateName}
           </Typography>

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { useRootNavigation } from '@/app/navigation/useRootNavigation';
 import { Card } from '@/src/components/Card';
-import { Column, Row } from '@/src/components/Layout';
+import { Row } from '@/src/components/Layout';
 import { Touchable } from '@/src/components/Touchable';
 import { Typography } from '@/src/components/Typography';
 import { SPACING } from '@/src/constants/theme';
@@ -28,12 +29,10 @@ export function AttendanceTodayCard(): ReactElement {
 
   return (
     <Card>
-      <Row>
-        <Column isFlexible>
-          <Typography role="heading" weight="semibold">
-            {t('attendance.report.today')}
-          </Typography>
-        </Column>
+      <Row canWrap>
+        <Typography role="heading" weight="semibold" style={styles.title}>
+          {t('attendance.report.today')}
+        </Typography>
         <Touchable hitSlop={SPACING.md} onPress={openAttendance}>
           <Typography variant="secondary" weight="semibold" color="link">
             {t(hasNoRule ? 'attendance.rules.setUp' : 'attendance.report.tabs.daily')}
@@ -50,3 +49,5 @@ export function AttendanceTodayCard(): ReactElement {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ title: { flexGrow: 1, flexShrink: 1 } });

@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { SyncTag } from '@/app/components/SyncTag';
 import { Button } from '@/src/components/Button';
 import { Card } from '@/src/components/Card';
 import { DetailRow } from '@/src/components/DetailRow';
 import { IconTile } from '@/src/components/IconTile';
-import { Column, Row } from '@/src/components/Layout';
+import { Row } from '@/src/components/Layout';
 import { useFeedback } from '@/src/components/overlays/FeedbackProvider';
 import { Notice } from '@/src/components/states/Notice';
 import { Typography } from '@/src/components/Typography';
@@ -26,11 +27,12 @@ interface CheckInFrameProps {
 function CheckInFrame({ kind, title, flag, children }: CheckInFrameProps): ReactElement {
   return (
     <Card>
-      <Row gap="md">
+      <Row canWrap gap="md">
         <IconTile icon={`log-${kind}-outline`} tone={FLAG_TONES[flag]} size={40} />
-        <Column isFlexible>
-          <Typography variant="header">{title}</Typography>
-        </Column>
+        <Typography variant="header" style={styles.title}>
+          {title}
+        </Typography>
+
         <FlagTag flag={flag} />
       </Row>
       {children}
@@ -110,3 +112,5 @@ export function CheckInCard({
     </CheckInFrame>
   );
 }
+
+const styles = StyleSheet.create({ title: { flexGrow: 1, flexShrink: 1 } });

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { useRootNavigation } from '@/app/navigation/useRootNavigation';
 import { Button } from '@/src/components/Button';
 import { RowGroup } from '@/src/components/Card';
@@ -6,8 +7,10 @@ import { IconTile } from '@/src/components/IconTile';
 import { Column } from '@/src/components/Layout';
 import { ListRow, RowFrame } from '@/src/components/ListRow';
 import { Typography } from '@/src/components/Typography';
+import { SPACING } from '@/src/constants/theme';
 import { useAttendanceText } from '@/src/features/attendance/useAttendanceText';
 import { useCurrentShift, type CurrentShift } from '@/src/features/attendance/useCurrentShift';
+import { useHasLargeText } from '@/src/hooks/useHasLargeText';
 import { useTranslation } from '@/src/i18n';
 import { FLAG_TONES } from './FlagTag';
 
@@ -16,6 +19,7 @@ const REFRESH_INTERVAL_MS = 10_000;
 function ShiftRow({ shift, onPress }: { shift: CurrentShift; onPress: () => void }): ReactElement {
   const { t } = useTranslation();
   const { formatLocalTime, describeDayType } = useAttendanceText();
+  const hasLargeText = useHasLargeText();
   const { checkIns, nextKind } = shift;
   const latest = checkIns.out ?? checkIns.in;
 
@@ -31,30 +35,34 @@ function ShiftRow({ shift, onPress }: { shift: CurrentShift; onPress: () => void
     });
   }
 
-  return (
-    <RowFrame
-      leading={<IconTile icon="location" tone={latest ? FLAG_TONES[latest.result] : 'info'} />}
-      action={
-        <Button
-          isCompact
-          variant="tinted"
-          label={t(checkIns.out ? 'common.view' : `attendance.${nextKind}.action`)}
-          onPress={onPress}
-        />
-      }
+  const button = (
+    <Button
+      isCompact
+      variant="tinted"
+      label={t(checkIns.out ? 'common.view' : `attendance.${nextKind}.action`)}
       onPress={onPress}
-    >
-      <Column isFlexible>
-        <Typography weight="semibold">
-          {latest
-            ? t(`attendance.${latest.kind}.done`, { time: formatLocalTime(latest.localTime) })
-            : t('attendance.noCheckInYet')}
-        </Typography>
-        <Typography variant="secondary" color="secondaryText">
-          {describeState()}
-        </Typography>
-      </Column>
-    </RowFrame>
+    />
+  );
+  return (
+    <>
+      <RowFrame
+        leading={<IconTile icon="location" tone={latest ? FLAG_TONES[latest.result] : 'info'} />}
+        action={!hasLargeText && button}
+        onPress={onPress}
+      >
+        <Column isFlexible>
+          <Typography weight="semibold">
+            {latest
+              ? t(`attendance.${latest.kind}.done`, { time: formatLocalTime(latest.localTime) })
+              : t('attendance.noCheckInYet')}
+          </Typography>
+          <Typography variant="secondary" color="secondaryText">
+            {describeState()}
+          </Typography>
+        </Column>
+      </RowFrame>
+      {hasLargeText && <Column style={styles.stackedButton}>{button}</Column>}
+    </>
   );
 }
 
@@ -83,3 +91,5 @@ export function CheckInStatusCard(): ReactElement {
     </RowGroup>
   );
 }
+
+const styles = StyleSheet.create({ stackedButton: { padding: SPACING.lg, paddingTop: 0 } });

@@ -44,7 +44,10 @@ export function DailyReport({
     refetch: refetchCounts,
   } = useGetDailyAttendanceCountsQuery(scope);
   const rowQuery = usePagedQuery(api.endpoints.listDailyAttendance, { ...scope, flag });
-  const emptyReason = flag || departmentId ? 'noMatch' : 'dayOff';
+  const isFiltered = Boolean(flag ?? departmentId);
+  const emptyReason = isFiltered ? 'noMatch' : 'dayOff';
+  // A filtered report keeps its header after a failure, so that the filter can be cleared.
+  const hasLoadFailed = !isFiltered && !rowQuery.data && rowQuery.error !== undefined;
 
   return (
     <QueryList
@@ -52,7 +55,7 @@ export function DailyReport({
       header={
         <>
           {tabs}
-          {!hasNoRule && (
+          {!hasNoRule && !hasLoadFailed && (
             <>
               <Card>
                 <CountsChart data={counts} error={error} refetch={refetchCounts} />

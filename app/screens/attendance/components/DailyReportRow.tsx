@@ -5,6 +5,7 @@ import { Avatar } from '@/src/components/Avatar';
 import { Column } from '@/src/components/Layout';
 import { ListRow } from '@/src/components/ListRow';
 import { useAttendanceText } from '@/src/features/attendance/useAttendanceText';
+import { useHasLargeText } from '@/src/hooks/useHasLargeText';
 import { useTranslation } from '@/src/i18n';
 import type { CheckIn, DailyAttendanceRow } from '@/src/services/api/generated';
 import { FlagTag } from './FlagTag';
@@ -13,6 +14,7 @@ export function DailyReportRow({ row }: { row: DailyAttendanceRow }): ReactEleme
   const navigation = useRootNavigation();
   const { t } = useTranslation();
   const { formatLocalTime, formatDistance, describeDelay, describeDayType } = useAttendanceText();
+  const hasLargeText = useHasLargeText();
 
   function describeCheckIn(checkIn: CheckIn): string {
     const { kind, localTime, result, distanceM, note } = checkIn;
@@ -31,6 +33,7 @@ export function DailyReportRow({ row }: { row: DailyAttendanceRow }): ReactEleme
   const absenceText = t(
     row.missingKinds.includes('out') ? 'attendance.in.missing' : 'attendance.noCheckInYet',
   );
+  const flagTags = row.flags.map((flag) => <FlagTag key={flag} flag={flag} />);
   return (
     <ListRow
       leading={<Avatar person={row.user} />}
@@ -38,11 +41,13 @@ export function DailyReportRow({ row }: { row: DailyAttendanceRow }): ReactEleme
       subtitle={lines.filter(Boolean).join('\n') || absenceText}
       subtitleLineCount={4}
       tag={
-        <Column gap="xs" style={styles.tags}>
-          {row.flags.map((flag) => (
-            <FlagTag key={flag} flag={flag} />
-          ))}
-        </Column>
+        hasLargeText ? (
+          flagTags
+        ) : (
+          <Column gap="xs" style={styles.tags}>
+            {flagTags}
+          </Column>
+        )
       }
       onPress={() => navigation.navigate('AttendanceDay', { userId: row.id, date: row.date })}
     />

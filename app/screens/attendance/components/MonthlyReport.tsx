@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { NoMatchingMembers } from '@/app/components/members/NoMatchingMembers';
 import { useRootNavigation } from '@/app/navigation/useRootNavigation';
 import { Avatar } from '@/src/components/Avatar';
@@ -55,12 +56,10 @@ export function MonthlyReport({
           onPress={() => navigation.navigate('AttendanceCalendar', { person: item.user, month })}
         >
           <Column isFlexible gap="xs">
-            <Row>
-              <Column isFlexible>
-                <Typography weight="semibold" numberOfLines={1}>
-                  {item.user.displayName}
-                </Typography>
-              </Column>
+            <Row canWrap gap="xs">
+              <Typography weight="semibold" numberOfLines={1} style={styles.title}>
+                {item.user.displayName}
+              </Typography>
               <Typography variant="secondary" color="secondaryText" isTabular>
                 {formatDuration(item.workedMinutes)}
               </Typography>
@@ -73,3 +72,5 @@ export function MonthlyReport({
     />
   );
 }
+
+const styles = StyleSheet.create({ title: { flexGrow: 1, flexShrink: 1 } });

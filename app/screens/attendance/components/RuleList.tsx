@@ -57,7 +57,7 @@ export function RuleList({ query, tabs }: RuleListProps): ReactElement {
             leading={<IconTile icon={rule.endTime < rule.startTime ? 'moon' : 'business'} />}
             title={rule.name}
             subtitle={`${formatWorkHours(rule)} · ${formatDistance(rule.radiusM)}\n${describeScope(rule)}`}
-            subtitleLineCount={3}
+            subtitleLineCount={4}
             tag={<SyncTag entry={rule.outboxEntry} />}
             hasChevron
             onPress={() =>

@@ -36,7 +36,7 @@ export function EquipmentActions({ item }: { item: EquipmentItem }): ReactElemen
   }
 
   return (
-    <Row gap="md">
+    <Row canWrap gap="md">
       <Button
         isFlexible
         variant="tinted"

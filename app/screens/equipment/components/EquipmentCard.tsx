@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useOpenPhotos } from '@/app/hooks/useOpenPhotos';
 import { Card } from '@/src/components/Card';
 import { DetailRow } from '@/src/components/DetailRow';
-import { Column, Row } from '@/src/components/Layout';
+import { Row } from '@/src/components/Layout';
 import { MediaImage } from '@/src/components/MediaImage';
 import { Touchable } from '@/src/components/Touchable';
 import { Typography } from '@/src/components/Typography';
@@ -25,12 +25,10 @@ export function EquipmentCard({ item }: { item: PendingRecord<EquipmentItem> }):
           <MediaImage url={photoUrl} style={styles.photo} />
         </Touchable>
       )}
-      <Row>
-        <Column isFlexible>
-          <Typography role="heading" variant="title">
-            {name}
-          </Typography>
-        </Column>
+      <Row canWrap>
+        <Typography role="heading" variant="title" style={styles.title}>
+          {name}
+        </Typography>
         <EquipmentStatusTag item={item} />
       </Row>
       {tagNumber !== null && <DetailRow label={t('equipment.tagNumber')} value={tagNumber} />}
@@ -40,4 +38,7 @@ export function EquipmentCard({ item }: { item: PendingRecord<EquipmentItem> }):
   );
 }
 
-const styles = StyleSheet.create({ photo: { aspectRatio: 9 / 4, borderRadius: RADII.control } });
+const styles = StyleSheet.create({
+  title: { flexGrow: 1, flexShrink: 1 },
+  photo: { aspectRatio: 9 / 4, borderRadius: RADII.control },
+});

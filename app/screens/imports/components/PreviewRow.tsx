@@ -26,7 +26,7 @@ export function PreviewRow({ row }: { row: ImportRow }): ReactElement {
       <Column isFlexible accessible gap="xs">
         <Row>
           <Column isFlexible>
-            <Typography weight="semibold" numberOfLines={1}>
+            <Typography weight="semibold" numberOfLines={2}>
               {row.title}
             </Typography>
             <Typography variant="caption" color="secondaryText">

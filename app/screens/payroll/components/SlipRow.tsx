@@ -12,16 +12,17 @@ function getStatusKey({ publishedAt, correctedAt }: SalarySlip): TranslationKey 
   return publishedAt ? 'payroll.published' : 'payroll.draft';
 }
 
-export function SlipRow({ slip }: { slip: SalarySlip }): ReactElement {
+export function SlipRow({ slip }: { slip: PayrollSlip }): ReactElement {
   const navigation = useRootNavigation();
   const { t } = useTranslation();
   const { formatAmount } = useMoneyFormats();
+  const status = t(getStatusKey(slip));
 
   return (
     <ListRow
       leading={<Avatar person={slip.user} />}
       title={slip.user.displayName}
-      subtitle={t(getStatusKey(slip))}
+      subtitle={slip.hasOwnerLeft ? t('payroll.statusOfFormerMember', { status }) : status}
       tag={
         <Typography weight="semibold" isTabular>
           {formatAmount(slip.netCents)}

@@ -68,7 +68,7 @@ export function CandidateCard({
               <Row gap="md">
                 <Avatar person={{ id, displayName: name }} size={40} />
                 <Column isFlexible>
-                  <Typography weight="semibold" numberOfLines={1}>
+                  <Typography weight="semibold" numberOfLines={2}>
                     {name}
                   </Typography>
                   <Typography variant="caption" color="secondaryText">

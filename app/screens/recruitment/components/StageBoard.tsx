@@ -33,6 +33,7 @@ export function StageBoard({ candidates, onRefresh }: StageBoardProps): ReactEle
   const paddingBottom = useBottomInset() + SPACING.sm;
   const scrollRef = useRef<ScrollView>(null);
   const scrollOffset = useRef(0);
+  const hasInitialPosition = useRef(false);
   const [currentIndex, setCurrentIndex] = useState(0);
   const columnWidth = Math.min(Math.round(width * COLUMN_WIDTH_FRACTION), MAX_COLUMN_WIDTH);
   const columnStride = columnWidth + SPACING.md;
@@ -43,6 +44,12 @@ export function StageBoard({ candidates, onRefresh }: StageBoardProps): ReactEle
 
   function scrollToColumn(index: number): void {
     if (columns[index]) scrollRef.current?.scrollTo({ x: index * columnStride });
+  }
+
+  function scrollToFirstCandidateOnce(): void {
+    if (hasInitialPosition.current) return;
+    hasInitialPosition.current = true;
+    scrollToColumn(columns.findIndex((column) => column.candidates.length > 0));
   }
 
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
@@ -75,6 +82,7 @@ export function StageBoard({ candidates, onRefresh }: StageBoardProps): ReactEle
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
         scrollEventThrottle={16}
+        onContentSizeChange={scrollToFirstCandidateOnce}
         onScroll={handleScroll}
         style={styles.board}
         contentContainerStyle={[

@@ -1,7 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useRootNavigation } from '@/app/navigation/useRootNavigation';
 import { FilterChips } from '@/src/components/FilterChips';
-import { Column } from '@/src/components/Layout';
 import { EmptyState } from '@/src/components/states/EmptyState';
 import { QueryList } from '@/src/components/states/QueryList';
 import { useMemberSearch } from '@/src/features/members/useMemberSearch';
@@ -33,7 +32,7 @@ export function TaskList({
     <QueryList
       query={query}
       header={
-        <Column gap="xs">
+        <>
           {header}
           <FilterChips
             value={progress}
@@ -43,7 +42,7 @@ export function TaskList({
               label: t(`tasks.filters.${value}`),
             }))}
           />
-        </Column>
+        </>
       }
       getSectionTitle={(task) =>
         progress === 'open' ? t(`tasks.groups.${getDueGroup(task)}`) : ''

@@ -19,6 +19,7 @@ import {
   newSalarySlipSchema,
   payrollMonthSchema,
   payrollSchema,
+  payrollSlipSchema,
   salarySlipSchema,
   slipChangesSchema,
   slipParamsSchema,
@@ -111,7 +112,7 @@ export const payrollRoutes = [
     access: 'admin',
     params: monthParamsSchema,
     query: searchQuerySchema,
-    response: { status: 200, schema: createPageSchema(salarySlipSchema) },
+    response: { status: 200, schema: createPageSchema(payrollSlipSchema) },
     handler: (context, { params, query }) => listPayrollSlips(context, params.month, query),
   }),
   defineRoute({

@@ -32,6 +32,11 @@ export const salarySlipSchema = slipAmountsSchema
   .meta({ id: 'SalarySlip' });
 export type SalarySlip = z.infer<typeof salarySlipSchema>;
 
+export const payrollSlipSchema = salarySlipSchema
+  .extend({ hasOwnerLeft: z.boolean() })
+  .meta({ id: 'PayrollSlip' });
+export type PayrollSlip = z.infer<typeof payrollSlipSchema>;
+
 export const newSalarySlipSchema = slipAmountsSchema
   .partial({ deductionsCents: true, grossItems: true, deductionItems: true })
   .extend({ id: idSchema.optional(), userId: idSchema, month: monthSchema });
