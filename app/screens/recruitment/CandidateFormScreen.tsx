@@ -76,7 +76,7 @@ export function CandidateFormScreen({
           }),
       ]}
     >
-      <TextField name="name" label={t('common.name')} autoCapitalize="words" />
+      <TextField name="name" label={t('recruitment.name')} autoCapitalize="words" />
       <TextField name="phone" label={t('common.phone')} inputMode="tel" />
       <AttachmentField name="resumes" label={t('recruitment.resume')} maxCount={1} />
       <FieldFrame label={t('recruitment.rating')}>

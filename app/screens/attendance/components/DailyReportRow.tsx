@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useRootNavigation } from '@/app/navigation/useRootNavigation';
 import { Avatar } from '@/src/components/Avatar';
 import { Column } from '@/src/components/Layout';
-import { ListRow } from '@/src/components/ListRow';
+import { ListRow, UNLIMITED_LINE_COUNT } from '@/src/components/ListRow';
 import { useAttendanceText } from '@/src/features/attendance/useAttendanceText';
 import { useHasLargeText } from '@/src/hooks/useHasLargeText';
 import { useTranslation } from '@/src/i18n';
@@ -39,7 +39,7 @@ export function DailyReportRow({ row }: { row: DailyAttendanceRow }): ReactEleme
       leading={<Avatar person={row.user} />}
       title={row.user.displayName}
       subtitle={lines.filter(Boolean).join('\n') || absenceText}
-      subtitleLineCount={4}
+      subtitleLineCount={hasLargeText ? UNLIMITED_LINE_COUNT : 4}
       tag={
         hasLargeText ? (
           flagTags

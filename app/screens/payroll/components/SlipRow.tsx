@@ -5,7 +5,7 @@ import { ListRow } from '@/src/components/ListRow';
 import { Typography } from '@/src/components/Typography';
 import { useMoneyFormats } from '@/src/features/wallet/useMoneyFormats';
 import { useTranslation, type TranslationKey } from '@/src/i18n';
-import type { SalarySlip } from '@/src/services/api/generated';
+import type { PayrollSlip, SalarySlip } from '@/src/services/api/generated';
 
 function getStatusKey({ publishedAt, correctedAt }: SalarySlip): TranslationKey {
   if (correctedAt) return 'payroll.corrected';
