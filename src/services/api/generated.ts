@@ -5,8 +5,9 @@ export const addTagTypes = [
   "members",
   "approval-templates",
   "approval-requests",
-  "articles",
+  "wallet",
   "attendance",
+  "articles",
   "audit-entries",
   "conversations",
   "messages",
@@ -28,7 +29,6 @@ export const addTagTypes = [
   "fileItems",
   "imports",
   "salary-slips",
-  "wallet",
   "invitations",
   "own-invitations",
   "fileContents",
@@ -196,7 +196,7 @@ const injectedRtkApi = api
         query: (queryArg) => ({
           url: `/orgs/${queryArg.orgId}/approval-requests/${queryArg.requestId}`,
         }),
-        providesTags: ["approval-requests"],
+        providesTags: ["approval-requests", "wallet"],
       }),
       decideApprovalRequest: build.mutation<
         DecideApprovalRequestApiResponse,
@@ -229,6 +229,28 @@ const injectedRtkApi = api
           body: queryArg.body,
         }),
         invalidatesTags: ["approval-requests"],
+      }),
+      revokeApprovalRequest: build.mutation<
+        RevokeApprovalRequestApiResponse,
+        RevokeApprovalRequestApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/approval-requests/${queryArg.requestId}/revocation`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["approval-requests", "attendance"],
+      }),
+      payApprovalRequest: build.mutation<
+        PayApprovalRequestApiResponse,
+        PayApprovalRequestApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/${queryArg.orgId}/approval-requests/${queryArg.requestId}/payments`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["approval-requests", "wallet"],
       }),
       listArticles: build.query<ListArticlesApiResponse, ListArticlesApiArg>({
         query: (queryArg) => ({
@@ -2843,6 +2865,26 @@ export type ReassignApprovalRequestApiArg = {
     expectedStep: number;
   };
 };
+export type RevokeApprovalRequestApiResponse =
+  /** status 200 Success */ ApprovalRequest;
+export type RevokeApprovalRequestApiArg = {
+  orgId: string;
+  requestId: string;
+  body: {
+    comment?: string;
+  };
+};
+export type PayApprovalRequestApiResponse =
+  /** status 201 Success */ LedgerEntry;
+export type PayApprovalRequestApiArg = {
+  orgId: string;
+  requestId: string;
+  body: {
+    id?: string;
+    amountCents: number;
+    memo?: string;
+  };
+};
 export type ListArticlesApiResponse = /** status 200 Success */ {
   items: ArticleSummary[];
   nextCursor: string | null;
@@ -4473,7 +4515,7 @@ export type GetPayrollMonthApiArg = {
   month: string;
 };
 export type ListPayrollSlipsApiResponse = /** status 200 Success */ {
-  items: SalarySlip[];
+  items: PayrollSlip[];
   nextCursor: string | null;
 };
 export type ListPayrollSlipsApiArg = {
@@ -5067,9 +5109,16 @@ export type ApprovalHistoryEntry = {
   userId: string;
   user: UserSummary;
   /** `escalate` means that `user` left the org while it was their turn. */
-  action: "approve" | "reject" | "withdraw" | "reassign" | "escalate";
+  action:
+    "approve" | "reject" | "withdraw" | "reassign" | "escalate" | "revoke";
   comment: string;
   newApprover: UserSummary | null;
+  at: string;
+};
+export type ApprovalPayment = {
+  payer: UserSummary;
+  amountCents: number;
+  state: "pending" | "confirmed";
   at: string;
 };
 export type ApprovalRequest = {
@@ -5090,11 +5139,45 @@ export type ApprovalRequest = {
   step: number;
   state: "pending" | "approved" | "rejected" | "withdrawn";
   history: ApprovalHistoryEntry[];
+  payment: ApprovalPayment | null;
   createdAt: string;
   canDecide: boolean;
   canWithdraw: boolean;
   canReassign: boolean;
   canResubmit: boolean;
+  canRevoke: boolean;
+  canPay: boolean;
+};
+export type LedgerDirection = "in" | "out";
+export type LedgerEntryState =
+  "pending" | "confirmed" | "declined" | "cancelled";
+export type LedgerEntry = {
+  id: string;
+  orgId: string;
+  userId: string;
+  kind:
+    | "collect"
+    | "pay"
+    | "packet_sent"
+    | "packet_claimed"
+    | "packet_refund"
+    | "salary";
+  direction: LedgerDirection;
+  amountCents: number;
+  counterpartyId: string | null;
+  counterparty: UserSummary | null;
+  memo: string;
+  at: string;
+  state: LedgerEntryState;
+  closedAt: string | null;
+  /** On both entries of a payment or request: the initiator’s entry id. */
+  transferId: string | null;
+  collectionId: string | null;
+  redPacketId: string | null;
+  salaryMonth: string | null;
+  isAdjustment: boolean;
+  canDecide: boolean;
+  canCancel: boolean;
 };
 export type ArticleSummary = {
   id: string;
@@ -6048,6 +6131,23 @@ export type PayrollMonth = {
   /** The latest earlier month that has slips, which a copy reads. */
   previousMonth: string | null;
 };
+export type PayrollSlip = {
+  grossCents: number;
+  deductionsCents: number;
+  /** Empty, or sums to `grossCents`. */
+  grossItems: SalaryItemOutput[];
+  /** Empty, or sums to `deductionsCents`. */
+  deductionItems: SalaryItemOutput[];
+  id: string;
+  orgId: string;
+  userId: string;
+  user: UserSummary;
+  month: string;
+  netCents: number;
+  publishedAt: string | null;
+  correctedAt: string | null;
+  hasOwnerLeft: boolean;
+};
 export type JobOpening = {
   id: string;
   orgId: string;
@@ -6223,37 +6323,6 @@ export type MonthlyTotal = {
   outflowCents: number;
   salaryCents: number;
 };
-export type LedgerDirection = "in" | "out";
-export type LedgerEntryState =
-  "pending" | "confirmed" | "declined" | "cancelled";
-export type LedgerEntry = {
-  id: string;
-  orgId: string;
-  userId: string;
-  kind:
-    | "collect"
-    | "pay"
-    | "packet_sent"
-    | "packet_claimed"
-    | "packet_refund"
-    | "salary";
-  direction: LedgerDirection;
-  amountCents: number;
-  counterpartyId: string | null;
-  counterparty: UserSummary | null;
-  memo: string;
-  at: string;
-  state: LedgerEntryState;
-  closedAt: string | null;
-  /** On both entries of a payment or request: the initiator’s entry id. */
-  transferId: string | null;
-  collectionId: string | null;
-  redPacketId: string | null;
-  salaryMonth: string | null;
-  isAdjustment: boolean;
-  canDecide: boolean;
-  canCancel: boolean;
-};
 export type Collection = {
   id: string;
   orgId: string;
@@ -6326,6 +6395,8 @@ export const {
   useDecideApprovalRequestMutation,
   useWithdrawApprovalRequestMutation,
   useReassignApprovalRequestMutation,
+  useRevokeApprovalRequestMutation,
+  usePayApprovalRequestMutation,
   useListArticlesQuery,
   useCreateArticleMutation,
   useGetArticleQuery,

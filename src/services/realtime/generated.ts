@@ -302,12 +302,15 @@ export interface components {
             /** @enum {string} */
             state: "pending" | "approved" | "rejected" | "withdrawn";
             history: components["schemas"]["ApprovalHistoryEntry"][];
+            payment: components["schemas"]["ApprovalPayment"] | null;
             /** Format: date-time */
             createdAt: string;
             canDecide: boolean;
             canWithdraw: boolean;
             canReassign: boolean;
             canResubmit: boolean;
+            canRevoke: boolean;
+            canPay: boolean;
         };
         ApprovalHistoryEntry: {
             /** Format: uuid */
@@ -317,11 +320,46 @@ export interface components {
              * @description `escalate` means that `user` left the org while it was their turn.
              * @enum {string}
              */
-            action: "approve" | "reject" | "withdraw" | "reassign" | "escalate";
+            action: "approve" | "reject" | "withdraw" | "reassign" | "escalate" | "revoke";
             comment: string;
             newApprover: components["schemas"]["UserSummary"] | null;
             /** Format: date-time */
             at: string;
+        };
+        ApprovalPayment: {
+            payer: components["schemas"]["UserSummary"];
+            amountCents: number;
+            /** @enum {string} */
+            state: "pending" | "confirmed";
+            /** Format: date-time */
+            at: string;
+        };
+        LedgerEntry: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            orgId: string;
+            /** Format: uuid */
+            userId: string;
+            /** @enum {string} */
+            kind: "collect" | "pay" | "packet_sent" | "packet_claimed" | "packet_refund" | "salary";
+            direction: components["schemas"]["LedgerDirection"];
+            amountCents: number;
+            counterpartyId: string | null;
+            counterparty: components["schemas"]["UserSummary"] | null;
+            memo: string;
+            /** Format: date-time */
+            at: string;
+            state: components["schemas"]["LedgerEntryState"];
+            closedAt: string | null;
+            /** @description On both entries of a payment or request: the initiator’s entry id. */
+            transferId: string | null;
+            collectionId: string | null;
+            redPacketId: string | null;
+            salaryMonth: string | null;
+            isAdjustment: boolean;
+            canDecide: boolean;
+            canCancel: boolean;
         };
         ArticleSummary: {
             /** Format: uuid */
@@ -1236,6 +1274,26 @@ export interface components {
             /** @description The latest earlier month that has slips, which a copy reads. */
             previousMonth: string | null;
         };
+        PayrollSlip: {
+            grossCents: number;
+            deductionsCents: number;
+            /** @description Empty, or sums to `grossCents`. */
+            grossItems: components["schemas"]["SalaryItemOutput"][];
+            /** @description Empty, or sums to `deductionsCents`. */
+            deductionItems: components["schemas"]["SalaryItemOutput"][];
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            orgId: string;
+            /** Format: uuid */
+            userId: string;
+            user: components["schemas"]["UserSummary"];
+            month: string;
+            netCents: number;
+            publishedAt: string | null;
+            correctedAt: string | null;
+            hasOwnerLeft: boolean;
+        };
         JobOpening: {
             /** Format: uuid */
             id: string;
@@ -1451,33 +1509,6 @@ export interface components {
             inflowCents: number;
             outflowCents: number;
             salaryCents: number;
-        };
-        LedgerEntry: {
-            /** Format: uuid */
-            id: string;
-            /** Format: uuid */
-            orgId: string;
-            /** Format: uuid */
-            userId: string;
-            /** @enum {string} */
-            kind: "collect" | "pay" | "packet_sent" | "packet_claimed" | "packet_refund" | "salary";
-            direction: components["schemas"]["LedgerDirection"];
-            amountCents: number;
-            counterpartyId: string | null;
-            counterparty: components["schemas"]["UserSummary"] | null;
-            memo: string;
-            /** Format: date-time */
-            at: string;
-            state: components["schemas"]["LedgerEntryState"];
-            closedAt: string | null;
-            /** @description On both entries of a payment or request: the initiator’s entry id. */
-            transferId: string | null;
-            collectionId: string | null;
-            redPacketId: string | null;
-            salaryMonth: string | null;
-            isAdjustment: boolean;
-            canDecide: boolean;
-            canCancel: boolean;
         };
         Collection: {
             /** Format: uuid */
