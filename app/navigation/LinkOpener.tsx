@@ -1,4 +1,4 @@
-import { getStateFromPath, StackActions } from '@react-navigation/native';
+import { StackActions } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { useFeedback } from '@/src/components/overlays/FeedbackProvider';
 import type { AppLink } from '@/src/features/links/links';
@@ -8,18 +8,9 @@ import { formatServerAddress } from '@/src/features/session/serverAddress';
 import { useServices } from '@/src/hooks/useServices';
 import { useTranslation } from '@/src/i18n';
 import { useAppDispatch, useAppSelector } from '@/src/store/hooks';
+import { findRoute } from './linkRoutes';
 import { navigationRef } from './navigationRef';
 import type { ScreenDefinitions } from './types';
-
-function findRoute(
-  screens: ScreenDefinitions,
-  path: string,
-): { name: string; params?: object } | undefined {
-  const paths = Object.entries(screens).flatMap(([name, screen]) =>
-    screen.path ? [[name, screen.path]] : [],
-  );
-  return getStateFromPath(path, { screens: Object.fromEntries(paths) })?.routes[0];
-}
 
 /** Opens the pending link, after switching to its org. */
 export function LinkOpener({ screens }: { screens: ScreenDefinitions }): null {

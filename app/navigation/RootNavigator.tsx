@@ -21,6 +21,7 @@ import { OrgLossAlert } from '../screens/orgs/components/OrgLossAlert';
 import { CreateOrgScreen } from '../screens/orgs/CreateOrgScreen';
 import { JoinOrgScreen } from '../screens/orgs/JoinOrgScreen';
 import { WelcomeScreen } from '../screens/orgs/WelcomeScreen';
+import { InboxReadMarker } from './InboxReadMarker';
 import { LinkOpener } from './LinkOpener';
 import { TabNavigator } from './TabNavigator';
 import type { ScreenDefinitions } from './types';
@@ -90,6 +91,7 @@ function SignedInNavigator(): ReactElement {
       <ScreenStack screens={org ? orgScreens : NO_ORG_SCREENS} orgId={org?.id} />
       <LinkOpener screens={orgScreens} />
       <OrgLossAlert />
+      {org && <InboxReadMarker screens={orgScreens} />}
       {org && <Widgets slot="rootWidgets" />}
     </ScreenSlotsContext>
   );

@@ -36,5 +36,5 @@ export function simulateFontScale(fontScale: number): void {
     document
       .querySelectorAll<HTMLElement>('[dir], span')
       .forEach((element) => scaleText(element, fontScale));
-  }).observe(document.body, { childList: true, subtree: true });
+  }).observe(document.body, { childList: true, subtree: true, attributeFilter: ['class'] });
 }

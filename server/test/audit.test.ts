@@ -45,3 +45,15 @@ it('rejects an update of an entry in the database', async () => {
 
   await expect(update).rejects.toThrow(/is immutable/);
 });
+
+it.each([
+  ['company', 'Added the department North'],
+  ['family', 'Added the household North'],
+])('words an entry for an org of type %s', async (type, expectedSummary) => {
+  const { org, admin } = await createOrgWithMembers(server, { type });
+  await admin.post(`${org.path}/departments`, { name: 'North' }).expect(201);
+
+  const { body } = await admin.get(`${org.path}/audit-entries`).query({ category: 'organization' });
+
+  expect(body.items).toMatchObject([{ summary: { en: expectedSummary } }]);
+});

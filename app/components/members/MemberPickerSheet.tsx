@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/src/components/Button';
+import { Row } from '@/src/components/Layout';
 import type { OverlayProps } from '@/src/components/overlays/Overlay';
 import { Sheet } from '@/src/components/overlays/Sheet';
 import { SPACING } from '@/src/constants/theme';
@@ -9,6 +9,7 @@ import { toUserSummary } from '@/src/features/profile/profile';
 import { useTranslation } from '@/src/i18n';
 import type { UserSummary } from '@/src/services/api/generated';
 import { MemberPickerList } from './MemberPickerList';
+import { SelectAllButton } from './SelectAllButton';
 
 interface MemberPickerSheetProps extends OverlayProps {
   title: string;
@@ -55,12 +56,18 @@ function MemberSelection({
         selectedIds={selection.map(({ id }) => id)}
         onPress={togglePerson}
       />
-      <View style={{ padding: SPACING.lg, paddingBottom: Math.max(bottom, SPACING.lg) }}>
+      <Row
+        canWrap
+        gap="md"
+        style={{ padding: SPACING.lg, paddingBottom: Math.max(bottom, SPACING.lg) }}
+      >
+        <SelectAllButton selection={selection} excludedIds={excludedIds} onChange={setSelection} />
         <Button
+          isFlexible
           label={t('common.doneWithCount', { count: selection.length })}
           onPress={() => confirmSelection(selection)}
         />
-      </View>
+      </Row>
     </>
   );
 }

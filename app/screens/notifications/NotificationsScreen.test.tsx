@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
+import { CONVERSATION_PATH, createChatApp } from '@/dev/testing/chatApp';
 import { buildPage, ORG, USER } from '@/dev/testing/fixtures';
-import { createTestApp, pressButton } from '@/dev/testing/testApp';
+import { advanceTime, createTestApp, pressButton } from '@/dev/testing/testApp';
 
 const NOTIFICATION = {
   id: 'notification-1',
@@ -28,3 +29,23 @@ it('clears the unread count when the inbox is marked as read offline', async () 
   await screen.findByText('No chats yet');
   expect(screen.queryByLabelText('1 unread')).toBeNull();
 });
+
+it.each([
+  [`${CONVERSATION_PATH}?sequenceNumber=1`, 1],
+  [`${CONVERSATION_PATH}0`, 0],
+])(
+  'in an open chat marks an entry with the link %s as read %i times',
+  async (link, expectedCount) => {
+    const app = createChatApp();
+    const notification = { ...NOTIFICATION, link };
+    const route = `PATCH /me/notifications/${notification.id}`;
+    app.api.setResponse('GET /me/inbox', { unreadCount: 1 });
+    app.api.setResponse('GET /me/notifications', () => buildPage([notification]));
+    app.api.setResponse(route, ({ body }) => Object.assign(notification, body));
+
+    await app.launch(CONVERSATION_PATH);
+    await advanceTime(1000);
+
+    expect(app.api.listRequests(route)).toHaveLength(expectedCount);
+  },
+);

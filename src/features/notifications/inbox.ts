@@ -8,8 +8,11 @@ import { useOutboxEntries, usePendingList } from '../outbox/usePendingChanges';
 
 const INBOX_ID = 'inbox';
 
-export function useNotificationList(): ListQuery<Notification> {
-  const query = usePendingList('notifications', usePagedQuery(api.endpoints.listNotifications, {}));
+export function useNotificationList({ skip = false } = {}): ListQuery<Notification> {
+  const query = usePendingList(
+    'notifications',
+    usePagedQuery(api.endpoints.listNotifications, {}, { skip }),
+  );
   const inboxEntries = useOutboxEntries(INBOX_ID);
 
   const data = useMemo(() => {

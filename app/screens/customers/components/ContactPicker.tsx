@@ -107,9 +107,7 @@ export function ContactPicker({
               <Button
                 isCompact
                 variant="link"
-                label={t(
-                  areAllSelected ? 'customers.import.deselectAll' : 'customers.import.selectAll',
-                )}
+                label={t(areAllSelected ? 'common.deselectAll' : 'common.selectAll')}
                 onPress={() => setSelected(matches, !areAllSelected)}
               />
             </Row>

@@ -3,6 +3,7 @@ import { writeAuditEntry } from '../audit/service.js';
 import { publishOrgChange, requireActiveMembers } from '../members/service.js';
 import { lockOrgAsAdmin } from '../orgs/orgLock.js';
 import type { BookAccess, NewBookAccess } from './schemas.js';
+import { getOrgTerms } from '../orgs/terms.js';
 
 export async function getBookAccess({ db, orgId }: MemberContext): Promise<BookAccess> {
   const limitedBook = await db
@@ -30,13 +31,14 @@ async function limitBook(context: MemberContext, memberIds: string[]): Promise<v
     await db.insertInto('customerBookMembers').values(rows).execute();
   }
 
+  const terms = getOrgTerms(context);
   const memberNoun = memberCount === 1 ? 'member' : 'members';
   await writeAuditEntry(context, {
     category: 'organization',
     action: 'customer_book_limited',
     summary: {
-      en: `Limited the customer book to admins and ${memberCount} chosen ${memberNoun}`,
-      zh: `将客户通讯录限定为管理员和 ${memberCount} 位指定成员可见`,
+      en: `Limited the ${terms.customerBook.en} to admins and ${memberCount} chosen ${memberNoun}`,
+      zh: `将${terms.customerBook.zh}限定为管理员和 ${memberCount} 位指定成员可见`,
     },
   });
 }
@@ -57,10 +59,14 @@ export async function setBookAccess(
   if (isLimited) {
     await limitBook(context, [...new Set(memberIds)]);
   } else if (previousLimit) {
+    const terms = getOrgTerms(context);
     await writeAuditEntry(context, {
       category: 'organization',
       action: 'customer_book_opened',
-      summary: { en: 'Opened the customer book to all members', zh: '向所有成员开放了客户通讯录' },
+      summary: {
+        en: `Opened the ${terms.customerBook.en} to all members`,
+        zh: `向所有成员开放了${terms.customerBook.zh}`,
+      },
     });
   }
   await publishOrgChange(context, { orgId, resource: 'customers', id: orgId });

@@ -6,6 +6,7 @@ import { requireActiveMembers } from '../members/service.js';
 import { notifyUsers } from '../notifications/service.js';
 import { listBookReaderIds, publishCustomerChange, selectVisibleCustomers } from './access.js';
 import type { Customer } from './schemas.js';
+import { getOrgTerms } from '../orgs/terms.js';
 
 /** An owner can read their customer, so only an admin can choose one outside a limited book. */
 export async function requireEligibleOwners(
@@ -26,11 +27,15 @@ export async function requireEligibleOwners(
 export async function notifyNewOwner(context: MemberContext, customer: Customer): Promise<void> {
   if (customer.ownerId === context.userId) return;
 
+  const terms = getOrgTerms(context);
   await notifyUsers(context, {
     orgId: context.orgId,
     userIds: [customer.ownerId],
     category: 'organization',
-    title: { en: 'A customer was assigned to you', zh: '有客户分配给了你' },
+    title: {
+      en: `A ${terms.customer.en} was assigned to you`,
+      zh: `有${terms.customer.zh}分配给了你`,
+    },
     body: toLocalizedText(customer.name),
     path: `customers/${customer.id}`,
   });

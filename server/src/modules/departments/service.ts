@@ -17,6 +17,7 @@ import { lockOrgAsAdmin } from '../orgs/orgLock.js';
 import { selectUserSummary } from '../users/queries.js';
 import type { Department, DepartmentChanges, NewDepartment } from './schemas.js';
 import { getSubtreeHeight, listAncestorPath } from './treeQueries.js';
+import { getOrgTerms } from '../orgs/terms.js';
 
 export const MAX_TREE_DEPTH = 20;
 
@@ -122,9 +123,10 @@ export async function createDepartment(
     .values({ ...fields, orgId: context.orgId })
     .returning('id')
     .executeTakeFirstOrThrow();
+  const terms = getOrgTerms(context);
   await recordChange(context, id, 'department_created', {
-    en: `Added the department ${fields.name}`,
-    zh: `添加了部门“${fields.name}”`,
+    en: `Added the ${terms.department.en} ${fields.name}`,
+    zh: `添加了${terms.department.zh}“${fields.name}”`,
   });
   return getDepartment(context, id);
 }
@@ -144,9 +146,10 @@ export async function updateDepartment(
     .set({ id, ...changes })
     .where('id', '=', id)
     .execute();
+  const terms = getOrgTerms(context);
   await recordChange(context, id, 'department_changed', {
-    en: `Changed the department ${name}`,
-    zh: `修改了部门“${name}”`,
+    en: `Changed the ${terms.department.en} ${name}`,
+    zh: `修改了${terms.department.zh}“${name}”`,
   });
   return getDepartment(context, id);
 }
@@ -172,8 +175,9 @@ export async function deleteDepartment(callerContext: MemberContext, id: string)
     .where('parentId', '=', id)
     .execute();
   await db.deleteFrom('departments').where('id', '=', id).execute();
+  const terms = getOrgTerms(context);
   await recordChange(context, id, 'department_deleted', {
-    en: `Deleted the department ${name}`,
-    zh: `删除了部门“${name}”`,
+    en: `Deleted the ${terms.department.en} ${name}`,
+    zh: `删除了${terms.department.zh}“${name}”`,
   });
 }

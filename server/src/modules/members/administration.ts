@@ -12,6 +12,7 @@ import { getUser } from '../users/service.js';
 import { listHoldings, type Departure } from './holdings.js';
 import type { Member, MemberChanges } from './schemas.js';
 import { getMember, publishOrgChange, requireActiveMembers, updateMembership } from './service.js';
+import { getOrgTerms } from '../orgs/terms.js';
 
 const ROLE_NAMES: Record<MemberRole, LocalizedText> = {
   admin: { en: 'an admin', zh: '管理员' },
@@ -93,9 +94,10 @@ export async function updateMember(
   if (departmentId) await getDepartment(context, departmentId);
   if (departmentId !== undefined || position !== undefined) {
     await updateMembership(context, userId, { departmentId, position });
+    const terms = getOrgTerms(context);
     await auditMembership(context, userId, 'job_changed', {
-      en: `Changed the department or position of ${member.displayName}`,
-      zh: `修改了${member.displayName}的部门或职位`,
+      en: `Changed the ${terms.department.en} or ${terms.position.en} of ${member.displayName}`,
+      zh: `修改了${member.displayName}的${terms.department.zh}或${terms.position.zh}`,
     });
   }
   if (role && role !== member.role) await changeRole(context, member, role);
@@ -113,7 +115,10 @@ async function notifySuccessor(
     orgId: context.orgId,
     userIds: [successorId],
     category: 'organization',
-    title: { en: `${displayName} has left`, zh: `${displayName}已离开组织` },
+    title: {
+      en: `${displayName} has left`,
+      zh: `${displayName}已离开${getOrgTerms(context).org.zh}`,
+    },
     body: { en: 'What they were responsible for is now yours.', zh: '其负责的事项已转交给你。' },
     path: `members/${userId}`,
   });
@@ -147,9 +152,10 @@ async function endMembership(
 export async function leaveOrg(callerContext: MemberContext): Promise<void> {
   const context = await lockOrg(callerContext);
   await endMembership(context, context.userId);
+  const terms = getOrgTerms(context);
   await auditMembership(context, context.userId, 'member_left', {
-    en: 'Left the organization',
-    zh: '退出了组织',
+    en: `Left the ${terms.org.en}`,
+    zh: `退出了${terms.org.zh}`,
   });
 }
 

@@ -7,6 +7,7 @@ import { generateInviteCode } from './inviteCodes.js';
 import { lockOrgAsAdmin, lockOrgAsOwner } from './orgLock.js';
 import type { Org, OrgChanges } from './schemas.js';
 import { getOrg } from './service.js';
+import { getOrgTerms } from './terms.js';
 
 async function requireNoRecordedAmounts(context: MemberContext): Promise<void> {
   for (const module of context.modules) {
@@ -38,10 +39,11 @@ export async function updateOrg(callerContext: MemberContext, changes: OrgChange
     .set({ id: orgId, ...changes })
     .where('id', '=', orgId)
     .execute();
+  const terms = getOrgTerms(context);
   await writeAuditEntry(context, {
     category: 'organization',
     action: 'settings_changed',
-    summary: { en: 'Changed the organization’s details', zh: '修改了组织信息' },
+    summary: { en: `Changed the ${terms.org.en}’s details`, zh: `修改了${terms.org.zh}信息` },
   });
   await publishOrgChange(context, { orgId, resource: 'orgs', id: orgId });
   return getOrg(context, orgId);

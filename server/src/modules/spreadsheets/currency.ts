@@ -1,3 +1,5 @@
+import { getFractionDigitCount } from '../wallet/currencies.js';
+
 export interface Currency {
   decimalCount: number;
   /** What may stand before or after an amount, in lower case, longest first. */
@@ -18,5 +20,5 @@ export function describeCurrency(currencyCode: string): Currency {
     .concat(INFORMAL_SYMBOLS[currencyCode] ?? [])
     .map((symbol) => symbol.toLowerCase())
     .sort((first, second) => second.length - first.length);
-  return { decimalCount: formats[0]?.resolvedOptions().maximumFractionDigits ?? 2, symbols };
+  return { decimalCount: getFractionDigitCount(currencyCode), symbols };
 }
