@@ -52,6 +52,7 @@ export const REQUEST = {
   step: 0,
   state: 'pending',
   history: [],
+  hasPayment: false,
   payment: null,
   createdAt: USER.createdAt,
   canDecide: false,

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { ScrollView, useWindowDimensions, View, type LayoutRectangle } from 'react-native';
 import { RADII, SPACING } from '@/src/constants/theme';
 import { createThemedStyles } from '@/src/hooks/useTheme';
 import type { Option } from './SegmentedControl';
@@ -19,8 +19,22 @@ export function FilterChips<Value>({
   onChange,
 }: FilterChipsProps<Value>): ReactElement {
   const styles = useStyles();
+  const scrollRef = useRef<ScrollView>(null);
+  const [centersByValue, setCentersByValue] = useState<Record<string, number>>({});
+  const { width: windowWidth } = useWindowDimensions();
+  const scrollOffset = Math.max((centersByValue[String(value)] ?? 0) - windowWidth / 2, 0);
+
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ x: scrollOffset });
+  }, [scrollOffset]);
+
+  function recordCenter(option: Option<Value>, { x, width }: LayoutRectangle): void {
+    setCentersByValue((centers) => ({ ...centers, [String(option.value)]: x + width / 2 }));
+  }
+
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal
       role="tablist"
       showsHorizontalScrollIndicator={false}
@@ -36,6 +50,7 @@ export function FilterChips<Value>({
             role="tab"
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
+            onLayout={({ nativeEvent }) => recordCenter(option, nativeEvent.layout)}
             style={styles.target}
           >
             <View style={[styles.chip, isSelected && styles.selected]}>

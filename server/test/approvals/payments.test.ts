@@ -32,15 +32,21 @@ it.each(['admin', 'approver'])('sends the requester a payment from the %s', asyn
   ]);
 });
 
-it('shows the payment to the other readers of the request', async () => {
+it.each(['approver', 'requester'])('shows the approver’s payment to the %s', async (readerName) => {
+  const fixture = await createOrgWithClaim();
+
+  await postPayment(fixture.approver, fixture.request);
+
+  const { body } = await fixture[readerName].get(fixture.request.path);
+  expect(body.payment).toMatchObject({ payer: { id: fixture.approver.id }, amountCents: 2500 });
+});
+
+it('tells another reader only that the request has a payment', async () => {
   const { admin, approver, request } = await createOrgWithClaim();
 
-  await postPayment(admin, request);
+  await postPayment(approver, request);
 
-  expect((await approver.get(request.path)).body).toMatchObject({
-    canPay: false,
-    payment: { payer: { id: admin.id }, amountCents: 2500, state: 'pending' },
-  });
+  expect((await admin.get(request.path)).body).toMatchObject({ hasPayment: true, payment: null });
 });
 
 it('applies only one of two parallel payments', async () => {

@@ -54,7 +54,13 @@ export function DateField({
       <DatePicker
         isVisible={isOpen}
         mode={mode}
-        value={date ?? dayjs().startOf('hour').toDate()}
+        value={
+          date ??
+          dayjs()
+            .startOf('hour')
+            .add(mode === 'datetime' ? 1 : 0, 'hour')
+            .toDate()
+        }
         onCancel={() => setIsOpen(false)}
         onConfirm={(pickedDate) => {
           setIsOpen(false);

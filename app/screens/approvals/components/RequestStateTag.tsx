@@ -21,8 +21,13 @@ const STATE_TONES = {
 export type DisplayedState = keyof typeof STATE_TONES;
 
 /** Refines `state`: an approved request may be paid, and a rejected one may have been revoked. */
-export function getDisplayedState({ state, history, payment }: ApprovalRequest): DisplayedState {
-  if (payment) return payment.state === 'confirmed' ? 'paid' : 'paymentSent';
+export function getDisplayedState({
+  state,
+  history,
+  hasPayment,
+  payment,
+}: ApprovalRequest): DisplayedState {
+  if (hasPayment) return payment?.state === 'confirmed' ? 'paid' : 'paymentSent';
   return history.at(-1)?.action === 'revoke' ? 'revoked' : state;
 }
 

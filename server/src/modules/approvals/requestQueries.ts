@@ -1,4 +1,4 @@
-import { sql, type Selectable, type SelectQueryBuilder } from 'kysely';
+import { sql, type RawBuilder, type Selectable, type SelectQueryBuilder } from 'kysely';
 import type { MemberContext } from '../../context.js';
 import { matchesAnyId } from '../../db/expressions.js';
 import type { ApprovalActionType, ApprovalRequests, DB } from '../../db/generated.js';
@@ -30,19 +30,27 @@ const REQUESTER_POSITION = sql<string | null>`(
   select position from memberships where org_id = approval_requests.org_id and user_id = requester_id
 )`;
 
-const PAYMENT = sql<ApprovalRequest['payment']>`(
-  select json_build_object(
-    'payer', ${selectUserSummary('payment.userId')},
-    'amountCents', payment.amount_cents,
-    'state', payment.state,
-    'at', ${formatJsonTimestamp('payment.at')}
-  )
+const PAYMENT_ENTRY = sql`
   from ledger_entries as payment
   where payment.id = payment_id and payment.state in ('pending', 'confirmed')
-)`;
+`;
+const HAS_PAYMENT = sql<boolean>`exists (select ${PAYMENT_ENTRY})`;
+
+/** Null unless `userId` is one of the two parties, who alone may read a ledger entry. */
+function selectPayment(userId: string): RawBuilder<ApprovalRequest['payment']> {
+  return sql`(
+    select json_build_object(
+      'payer', ${selectUserSummary('payment.userId')},
+      'amountCents', payment.amount_cents,
+      'state', payment.state,
+      'at', ${formatJsonTimestamp('payment.at')}
+    )
+    ${PAYMENT_ENTRY} and ${userId} in (payment.user_id, payment.counterparty_id)
+  )`;
+}
 
 const IS_PAYABLE = sql<boolean>`(
-  state = 'approved' and fields @> '[{"type": "money"}]' and ${PAYMENT} is null and (
+  state = 'approved' and fields @> '[{"type": "money"}]' and not ${HAS_PAYMENT} and (
     select status = 'active' from memberships
     where org_id = approval_requests.org_id and user_id = requester_id
   )
@@ -66,7 +74,8 @@ export function selectReadableRequests(context: MemberContext): RequestQuery {
       REQUESTER_POSITION.as('requesterPosition'),
       selectApprovers(sql.ref('approverChain')).as('approvers'),
       HISTORY.as('history'),
-      PAYMENT.as('payment'),
+      HAS_PAYMENT.as('hasPayment'),
+      selectPayment(userId).as('payment'),
       sql<boolean>`current_approver_id is not distinct from ${userId}`.as('canDecide'),
       sql<boolean>`${isRequester} and state = 'pending' and step = 0`.as('canWithdraw'),
       sql<boolean>`${isAdmin} and state = 'pending'`.as('canReassign'),

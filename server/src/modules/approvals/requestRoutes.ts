@@ -24,7 +24,7 @@ export const requestRoutes = [
     path: '/orgs/{orgId}/approval-requests',
     operationId: 'listApprovalRequests',
     access: 'member',
-    tags: ['approval-requests'],
+    tags: ['approval-requests', 'wallet'],
     params: orgParamsSchema,
     query: requestListQuerySchema,
     response: { status: 200, schema: createPageSchema(approvalRequestSchema) },

@@ -52,7 +52,10 @@ export const approvalRequestSchema = z
     step: z.int(),
     state: z.enum(['pending', 'approved', 'rejected', 'withdrawn']),
     history: z.array(historyEntrySchema),
-    payment: paymentSchema.nullable(),
+    hasPayment: z.boolean(),
+    payment: paymentSchema
+      .nullable()
+      .meta({ description: 'Only for the payer and the requester.' }),
     createdAt: timestampSchema,
     canDecide: z.boolean(),
     canWithdraw: z.boolean(),

@@ -1,3 +1,5 @@
+import { setImmediate } from 'node:timers/promises';
+
 interface QueuedItem<Input, Output> {
   input: Input;
   resolve: (output: Output) => void;
@@ -26,6 +28,8 @@ export function createBatchQueue<Input, Output>({
   async function drainQueue(partition: number, queue: QueuedItem<Input, Output>[]): Promise<void> {
     activeQueues.set(partition, queue);
     while (queue.length > 0) {
+      // Lets the inputs of sockets that are already readable join the batch.
+      await setImmediate();
       const batch = queue.splice(0, maxBatchSize);
       try {
         const outputs = await processBatch(batch.map((item) => item.input));

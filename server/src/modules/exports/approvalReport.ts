@@ -11,10 +11,11 @@ import type { Column, ColumnType, Report } from './workbook.js';
 
 type RequestRow = ApprovalRequest & { valuesByColumnKey: Map<string, string | number | undefined> };
 
-const STATE_LABELS: Record<ApprovalRequest['state'], LocalizedText> = {
+const STATE_LABELS: Record<ApprovalRequest['state'] | 'revoked', LocalizedText> = {
   pending: { en: 'Pending', zh: '审批中' },
   approved: { en: 'Approved', zh: '已通过' },
   rejected: { en: 'Rejected', zh: '已驳回' },
+  revoked: { en: 'Revoked', zh: '已撤销' },
   withdrawn: { en: 'Withdrawn', zh: '已撤回' },
 };
 
@@ -26,7 +27,11 @@ const REQUEST_COLUMNS: Column<ApprovalRequest>[] = [
   },
   { header: { en: 'Template', zh: '审批模板' }, getValue: (row) => row.templateName },
   { header: { en: 'Requester', zh: '申请人' }, getValue: (row) => row.requester.displayName },
-  { header: FIELD_LABELS.status, getValue: (row) => STATE_LABELS[row.state] },
+  {
+    header: FIELD_LABELS.status,
+    getValue: (row) =>
+      STATE_LABELS[row.history.at(-1)?.action === 'revoke' ? 'revoked' : row.state],
+  },
   {
     header: { en: 'Approvers', zh: '审批人' },
     getValue: (row) => row.approvers.map(({ displayName }) => displayName).join(' → '),
