@@ -14,44 +14,47 @@ import {
   newCustomerNoteSchema,
 } from './schemas.js';
 
-const tags = ['customers'];
-const path = '/orgs/{orgId}/customers/{customerId}/notes';
-const listRoute = { tags, path, params: customerParamsSchema };
-const noteRoute = { tags, path: `${path}/{noteId}`, params: customerNoteParamsSchema };
-
 export const customerNoteRoutes = [
   defineRoute({
-    ...listRoute,
     method: 'get',
+    path: '/orgs/{orgId}/customers/{customerId}/notes',
     operationId: 'listCustomerNotes',
     access: 'member',
+    tags: ['customers'],
+    params: customerParamsSchema,
     query: pageQuerySchema,
     response: { status: 200, schema: createPageSchema(customerNoteSchema) },
     handler: (context, { params, query }) => listCustomerNotes(context, params.customerId, query),
   }),
   defineRoute({
-    ...listRoute,
     method: 'post',
+    path: '/orgs/{orgId}/customers/{customerId}/notes',
     operationId: 'createCustomerNote',
     access: 'member',
+    tags: ['customers'],
+    params: customerParamsSchema,
     body: newCustomerNoteSchema,
     response: { status: 201, schema: customerNoteSchema },
     handler: (context, { params, body }) => createCustomerNote(context, params.customerId, body),
   }),
   defineRoute({
-    ...noteRoute,
     method: 'patch',
+    path: '/orgs/{orgId}/customers/{customerId}/notes/{noteId}',
     operationId: 'updateCustomerNote',
     access: 'member',
+    tags: ['customers'],
+    params: customerNoteParamsSchema,
     body: customerNoteChangesSchema,
     response: { status: 200, schema: customerNoteSchema },
     handler: (context, { params, body }) => updateCustomerNote(context, params, body),
   }),
   defineRoute({
-    ...noteRoute,
     method: 'delete',
+    path: '/orgs/{orgId}/customers/{customerId}/notes/{noteId}',
     operationId: 'deleteCustomerNote',
     access: 'member',
+    tags: ['customers'],
+    params: customerNoteParamsSchema,
     response: { status: 204 },
     handler: (context, { params }) => deleteCustomerNote(context, params),
   }),

@@ -13,15 +13,13 @@ import {
   updateDepartment,
 } from './service.js';
 
-const tags = ['departments', 'members'];
-
 export const departmentRoutes = [
   defineRoute({
     method: 'get',
     path: '/orgs/{orgId}/departments',
     operationId: 'listDepartments',
     access: 'member',
-    tags,
+    tags: ['departments', 'members'],
     params: orgParamsSchema,
     query: pageQuerySchema,
     response: { status: 200, schema: createPageSchema(departmentSchema) },
@@ -32,7 +30,7 @@ export const departmentRoutes = [
     path: '/orgs/{orgId}/departments',
     operationId: 'createDepartment',
     access: 'admin',
-    tags,
+    tags: ['departments', 'members'],
     params: orgParamsSchema,
     body: newDepartmentSchema,
     response: { status: 201, schema: departmentSchema },
@@ -43,7 +41,7 @@ export const departmentRoutes = [
     path: '/orgs/{orgId}/departments/{departmentId}',
     operationId: 'updateDepartment',
     access: 'admin',
-    tags,
+    tags: ['departments', 'members'],
     params: departmentParamsSchema,
     body: departmentChangesSchema,
     response: { status: 200, schema: departmentSchema },
@@ -54,7 +52,7 @@ export const departmentRoutes = [
     path: '/orgs/{orgId}/departments/{departmentId}',
     operationId: 'deleteDepartment',
     access: 'admin',
-    tags,
+    tags: ['departments', 'members'],
     params: departmentParamsSchema,
     response: { status: 204 },
     handler: (context, { params }) => deleteDepartment(context, params.departmentId),

@@ -10,43 +10,49 @@ import {
 } from './schemas.js';
 import { getEmployee, getHeadcount, listEmployees, updateEmployee } from './service.js';
 
-const rosterRoute = { access: 'admin' as const, isHrFeature: true, tags: ['employees', 'members'] };
-
 export const employeeRoutes = [
   defineRoute({
-    ...rosterRoute,
     method: 'get',
     path: '/orgs/{orgId}/employees',
     operationId: 'listEmployees',
+    access: 'admin',
+    isHrFeature: true,
+    tags: ['employees', 'members'],
     params: orgParamsSchema,
     query: employeeListQuerySchema,
     response: { status: 200, schema: employeePageSchema },
     handler: (context, { query }) => listEmployees(context, query),
   }),
   defineRoute({
-    ...rosterRoute,
     method: 'get',
     path: '/orgs/{orgId}/employees/{userId}',
     operationId: 'getEmployee',
+    access: 'admin',
+    isHrFeature: true,
+    tags: ['employees', 'members'],
     params: memberParamsSchema,
     response: { status: 200, schema: employeeSchema },
     handler: (context, { params }) => getEmployee(context, params.userId),
   }),
   defineRoute({
-    ...rosterRoute,
     method: 'patch',
     path: '/orgs/{orgId}/employees/{userId}',
     operationId: 'updateEmployee',
+    access: 'admin',
+    isHrFeature: true,
+    tags: ['employees', 'members'],
     params: memberParamsSchema,
     body: employeeChangesSchema,
     response: { status: 200, schema: employeeSchema },
     handler: (context, { params, body }) => updateEmployee(context, params.userId, body),
   }),
   defineRoute({
-    ...rosterRoute,
     method: 'get',
     path: '/orgs/{orgId}/headcount',
     operationId: 'getHeadcount',
+    access: 'admin',
+    isHrFeature: true,
+    tags: ['employees', 'members'],
     params: orgParamsSchema,
     response: { status: 200, schema: headcountSchema },
     handler: (context) => getHeadcount(context),

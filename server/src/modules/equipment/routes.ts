@@ -12,60 +12,67 @@ import {
 } from './schemas.js';
 import { createItem, deleteItem, updateItem } from './service.js';
 
-const tags = ['equipment'];
-const listRoute = { tags, path: '/orgs/{orgId}/equipment', params: orgParamsSchema };
-const itemRoute = { tags, path: '/orgs/{orgId}/equipment/{itemId}', params: equipmentParamsSchema };
-
 export const equipmentRoutes = [
   defineRoute({
-    ...listRoute,
     method: 'get',
+    path: '/orgs/{orgId}/equipment',
     operationId: 'listEquipmentItems',
     access: 'member',
+    tags: ['equipment'],
+    params: orgParamsSchema,
     query: equipmentListQuerySchema,
     response: { status: 200, schema: equipmentPageSchema },
     handler: (context, { query }) => listItems(context, query),
   }),
   defineRoute({
-    ...listRoute,
     method: 'post',
+    path: '/orgs/{orgId}/equipment',
     operationId: 'createEquipmentItem',
     access: 'admin',
+    tags: ['equipment'],
+    params: orgParamsSchema,
     body: newEquipmentItemSchema,
     response: { status: 201, schema: equipmentItemSchema },
     handler: (context, { body }) => createItem(context, body),
   }),
   defineRoute({
-    ...itemRoute,
     method: 'get',
+    path: '/orgs/{orgId}/equipment/{itemId}',
     operationId: 'getEquipmentItem',
     access: 'member',
+    tags: ['equipment'],
+    params: equipmentParamsSchema,
     response: { status: 200, schema: equipmentItemSchema },
     handler: (context, { params }) => getItem(context, params.itemId),
   }),
   defineRoute({
-    ...itemRoute,
     method: 'patch',
+    path: '/orgs/{orgId}/equipment/{itemId}',
     operationId: 'updateEquipmentItem',
     access: 'admin',
+    tags: ['equipment'],
+    params: equipmentParamsSchema,
     body: equipmentChangesSchema,
     response: { status: 200, schema: equipmentItemSchema },
     handler: (context, { params, body }) => updateItem(context, params.itemId, body),
   }),
   defineRoute({
-    ...itemRoute,
     method: 'delete',
+    path: '/orgs/{orgId}/equipment/{itemId}',
     operationId: 'deleteEquipmentItem',
     access: 'admin',
+    tags: ['equipment'],
+    params: equipmentParamsSchema,
     response: { status: 204 },
     handler: (context, { params }) => deleteItem(context, params.itemId),
   }),
   defineRoute({
-    ...itemRoute,
     method: 'get',
     path: '/orgs/{orgId}/equipment/{itemId}/events',
     operationId: 'listEquipmentEvents',
     access: 'member',
+    tags: ['equipment'],
+    params: equipmentParamsSchema,
     query: pageQuerySchema,
     response: { status: 200, schema: createPageSchema(equipmentEventSchema) },
     handler: (context, { params, query }) => listItemEvents(context, params.itemId, query),

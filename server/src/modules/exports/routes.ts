@@ -65,36 +65,38 @@ function defineExportRoute<Query extends z.ZodObject<typeof exportQuerySchema.sh
   });
 }
 
-const hrExport = { access: 'admin' as const, isHrFeature: true };
-
 export const exportRoutes = [
   defineExportRoute({
-    ...hrExport,
     name: 'roster',
     operationId: 'exportRoster',
+    access: 'admin',
+    isHrFeature: true,
     query: exportQuerySchema,
     loadReport: loadRosterReport,
   }),
   defineExportRoute({
-    ...hrExport,
     name: 'daily-attendance',
     operationId: 'exportDailyAttendance',
+    access: 'admin',
+    isHrFeature: true,
     query: exportQuerySchema.extend(dailyCountsQuerySchema.shape),
     loadReport: loadDailyAttendanceReport,
   }),
   defineExportRoute({
-    ...hrExport,
     name: 'monthly-attendance',
     operationId: 'exportMonthlyAttendance',
+    access: 'admin',
+    isHrFeature: true,
     query: exportQuerySchema.extend(
       monthlyReportQuerySchema.pick({ month: true, departmentId: true }).shape,
     ),
     loadReport: loadMonthlyAttendanceReport,
   }),
   defineExportRoute({
-    ...hrExport,
     name: 'payroll',
     operationId: 'exportPayroll',
+    access: 'admin',
+    isHrFeature: true,
     query: exportQuerySchema.extend({ month: monthSchema }),
     loadReport: (context, { month }) => loadPayrollReport(context, month),
   }),

@@ -12,33 +12,36 @@ import {
 import { applyImport, getImportLayout, loadUnambiguousTable, previewImport } from './service.js';
 
 /** The importer of the requested `kind` checks the caller's access to it. */
-const importRoute = { access: 'member' as const, tags: ['imports'], params: orgParamsSchema };
-
 export const importRoutes = [
   defineRoute({
-    ...importRoute,
     method: 'get',
     path: '/orgs/{orgId}/imports/layout',
     operationId: 'getImportLayout',
+    access: 'member',
+    tags: ['imports'],
+    params: orgParamsSchema,
     query: importSourceSchema,
     response: { status: 200, schema: importLayoutSchema },
     handler: (context, { query }) => getImportLayout(context, query),
   }),
   defineRoute({
-    ...importRoute,
     method: 'get',
     path: '/orgs/{orgId}/imports/preview',
     operationId: 'previewImport',
+    access: 'member',
+    tags: ['imports'],
+    params: orgParamsSchema,
     query: previewQuerySchema,
     response: { status: 200, schema: importPreviewSchema },
     handler: (context, { query }) => previewImport(context, query),
   }),
   defineRoute({
-    ...importRoute,
     method: 'post',
     path: '/orgs/{orgId}/imports',
     operationId: 'applyImport',
+    access: 'member',
     tags: ['members', 'salary-slips', 'wallet', 'customers'],
+    params: orgParamsSchema,
     body: importRequestSchema,
     response: { status: 200, schema: importCountsSchema },
     managesTransaction: true,
