@@ -17,6 +17,7 @@ module.exports = defineConfig(
       'import/ignore': ['node_modules'],
     },
     rules: {
+      curly: ['error', 'multi-line', 'consistent'],
       'import/order': [
         'error',
         {

@@ -10,6 +10,7 @@ export default defineConfig(
   importX.flatConfigs.typescript,
   {
     rules: {
+      curly: ['error', 'multi-line', 'consistent'],
       eqeqeq: 'error',
       '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
       'import-x/no-cycle': ['error', { ignoreExternal: true }],

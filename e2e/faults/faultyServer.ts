@@ -8,8 +8,9 @@ export async function startFaultyServer() {
 
   async function readResult() {
     const [message] = await Promise.race([once(child, 'message'), exit]);
-    if (child.exitCode !== null)
+    if (child.exitCode !== null) {
       throw new Error(`The fault injector exited with ${child.exitCode}`);
+    }
     return message.result;
   }
 

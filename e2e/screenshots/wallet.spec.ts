@@ -33,8 +33,9 @@ test('pay and collect', async ({ launchApp, saveScreenshot, t }) => {
   await pressButton(page, t('common.back'));
   await pressButton(page, t('wallet.collect.title'));
   await pressButton(page, t('wallet.collect.payers'));
-  for (const name of ['Ana Silva', 'Daniel Kim'])
+  for (const name of ['Ana Silva', 'Daniel Kim']) {
     await page.getByRole('checkbox', { name }).click();
+  }
   await pressButton(page, t('common.doneWithCount', { count: 2 }));
   await selectTab(page, t('wallet.collect.modes.split'));
   await fillField(page, t('amount.total'), '86.50');

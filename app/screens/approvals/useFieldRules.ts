@@ -29,8 +29,9 @@ export function useFieldRules(): FieldRules {
   }
 
   function createFieldSchema({ type, isRequired }: ApprovalField): Schema {
-    if (type === 'attachment')
+    if (type === 'attachment') {
       return array().min(isRequired ? 1 : 0, t('approvals.form.fileRequired'));
+    }
 
     const schema = {
       text: createTextSchema(t, MAX_TEXT_LENGTH),

@@ -65,8 +65,9 @@ function CurrentCheckIns({ day }: { day: AttendanceDayDetail }): (ReactElement |
 
   return CHECK_IN_KINDS.map((kind) => {
     const checkIn = checkIns.findLast((candidate) => candidate.kind === kind);
-    if (checkIn)
+    if (checkIn) {
       return <CheckInCard key={kind} checkIn={checkIn} memberName={day.user.displayName} />;
+    }
     return day.missingKinds.includes(kind) ? <MissingCheckInCard key={kind} kind={kind} /> : null;
   });
 }

@@ -42,8 +42,9 @@ it('does not engage the app lock during the permission prompt', async () => {
   await store.dispatch(updateLockSettings({ timeoutSeconds: 0 }));
   sessionManager.stop();
   await app.launch(LIST_PATH);
-  for (const label of [...PIN, 'Add customer', /Import from phone/, 'Continue'])
+  for (const label of [...PIN, 'Add customer', /Import from phone/, 'Continue']) {
     await pressButton(label);
+  }
 
   await setAppState('background');
   await setAppState('active');

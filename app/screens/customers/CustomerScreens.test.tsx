@@ -25,8 +25,9 @@ async function restartOffline(app, link = LIST_PATH) {
 async function submitNewCustomer(fields = {}) {
   await pressButton('Add customer');
   await pressButton(/New customer/);
-  for (const [label, text] of Object.entries({ Name: 'Sam', ...fields }))
+  for (const [label, text] of Object.entries({ Name: 'Sam', ...fields })) {
     await fillField(label, text);
+  }
   await pressButton('Save');
 }
 

@@ -52,8 +52,9 @@ export function FilesScreen({ navigation, route }: RootStackScreenProps<'Files'>
   function renderItem({ item }: { item: ListedFileItem }): ReactElement {
     const { match, outboxEntry } = item;
     if (match) return <FileSearchRow item={item} match={match} onPress={() => openItem(item)} />;
-    if (outboxEntry && isUploadEntry(outboxEntry))
+    if (outboxEntry && isUploadEntry(outboxEntry)) {
       return <UploadRow item={item} entry={outboxEntry} />;
+    }
     return (
       <FileRow item={item} onPress={() => openItem(item)} onShowMenu={() => showFileMenu(item)} />
     );

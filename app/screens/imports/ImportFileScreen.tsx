@@ -77,8 +77,9 @@ export function ImportFileScreen({
 
     const [file] = files;
     if (!file) return;
-    if (file.size > MAX_FILE_BYTES)
+    if (file.size > MAX_FILE_BYTES) {
       return showToast(t('imports.errors.import_file_too_large', IMPORT_LIMITS), 'danger');
+    }
     await uploadFile(await stagedFiles.stageFile(file));
   }
 

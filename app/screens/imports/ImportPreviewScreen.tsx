@@ -54,8 +54,9 @@ function ApplyButton({ settings, preview, onFailure }: ApplyButtonProps): ReactE
     }
   }
 
-  if (count === 0)
+  if (count === 0) {
     return <Button variant="tinted" label={t('imports.preview.nothing')} onPress={closeSteps} />;
+  }
 
   const successText = t('imports.preview.done', {
     added: formatNumber(added),

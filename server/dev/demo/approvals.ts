@@ -117,12 +117,14 @@ async function seedRequest(context: ServerContext, demoRequest: DemoRequest): Pr
   const minutesAgo = demoRequest.daysAgo * MINUTES_PER_DAY;
   const requesterContext = await createDemoContext(context, org, requester, minutesAgo);
   const values = { ...demoRequest.values };
-  if (dateOffset !== undefined)
+  if (dateOffset !== undefined) {
     values.date = DateTime.fromJSDate(context.clock.now()).plus({ days: dateOffset }).toISODate();
-  if (receiptLines)
+  }
+  if (receiptLines) {
     values.receipts = [
       await storeDemoFile(requesterContext, await createPdf('Receipts.pdf', receiptLines)),
     ];
+  }
 
   const templateId = await getTemplateId(context, org, templateName);
   const { id } = await submitRequest(requesterContext, { templateId, values });

@@ -44,7 +44,8 @@ export async function seedDepartments(serverContext: ServerContext): Promise<voi
       headId: head && getDemoId(head),
     });
     idsByName.set(name, id);
-    for (const person of members)
+    for (const person of members) {
       await updateMember(context, getDemoId(person), { departmentId: id });
+    }
   }
 }

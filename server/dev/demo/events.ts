@@ -169,8 +169,9 @@ export async function seedEvents(context: ServerContext): Promise<void> {
     );
     roomIds.set(name, (await createRoom(adminContext, { name, capacity })).id);
   }
-  for (const demoEvent of DEMO_EVENTS)
+  for (const demoEvent of DEMO_EVENTS) {
     await seedEvent(context, demoEvent, roomIds.get(demoEvent.room));
+  }
 
   // The invitations and answers are a week old.
   await context.db

@@ -64,8 +64,9 @@ it.each([
   [19, 400],
 ])('answers a move of 2 levels under level %i with %i', async (depth, expectedStatus) => {
   let parentId = null;
-  for (let level = 1; level <= depth; level += 1)
+  for (let level = 1; level <= depth; level += 1) {
     parentId = (await createDepartment(`Level ${level}`, { parentId })).id;
+  }
 
   expect((await admin.patch(parent.path, { parentId })).status).toBe(expectedStatus);
 });

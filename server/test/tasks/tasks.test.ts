@@ -127,8 +127,9 @@ it.each(['assigned', 'created'])(
   async (scope) => {
     const { org, member } = await createOrgWithMembers(server);
     const laterTime = '2027-02-01T10:00:00.000Z';
-    for (const dueAt of [null, laterTime, null, DUE_TIME])
+    for (const dueAt of [null, laterTime, null, DUE_TIME]) {
       await createTask(org, member, [member], { dueAt });
+    }
     const path = `${org.path}/tasks?scope=${scope}&limit=3`;
 
     const { body: firstPage } = await member.get(path);

@@ -84,8 +84,9 @@ describe('the public form', () => {
 
 it('links from the board’s first 20 posts to older ones', async () => {
   const fixture = await createOrgWithWebsite(server);
-  for (let index = 0; index < 22; index += 1)
+  for (let index = 0; index < 22; index += 1) {
     await createCommunityPost(fixture, { text: `Post ${index}` });
+  }
   const firstPage = await fixture.visitor.get(`${fixture.sitePath}/board`);
 
   const secondPage = await fixture.visitor.get(/rel="next" href="(.*)#/.exec(firstPage.text)[1]);

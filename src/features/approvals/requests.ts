@@ -26,8 +26,9 @@ export function submitApprovalRequest({
     const attachments = Object.values(body.values).flatMap((value) =>
       Array.isArray(value) ? value : [],
     );
-    for (const attachment of attachments)
+    for (const attachment of attachments) {
       await dispatch(uploadStagedFile(attachment, orgId, signal));
+    }
 
     await dispatch(
       api.endpoints.submitApprovalRequest.initiate({ orgId, body }, { track: false }),

@@ -42,8 +42,9 @@ function subscribeToPosition(
   async function startWatching(): Promise<Unsubscribe | void> {
     let access = await provider.getAccess();
     if (access === 'undetermined') access = await provider.requestAccess();
-    if (access !== 'granted')
+    if (access !== 'granted') {
       return publishState({ problem: access === 'undetermined' ? 'denied' : access });
+    }
 
     publishState({}, FIRST_POSITION_TIMEOUT_MS);
     return provider.watchPosition(handlePosition);
@@ -67,8 +68,9 @@ export function usePosition(isEnabled: boolean): PositionState {
   const [state, setState] = useState<PositionState>({});
 
   useEffect(() => {
-    if (isEnabled && isAppActive)
+    if (isEnabled && isAppActive) {
       return subscribeToPosition(locationProvider, setState, crashReporter.reportError);
+    }
   }, [isEnabled, isAppActive, locationProvider, crashReporter]);
   return state;
 }

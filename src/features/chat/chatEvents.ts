@@ -40,7 +40,9 @@ export const startChatEvents: SessionProcess = (context) => {
     realtime.subscribe('read:mark', (readMark) => {
       if (readMark.userId === userId) {
         dispatch(readMarkMoved({ ...readMark, isAcknowledged: true }));
-      } else readerRefresh.schedule();
+      } else {
+        readerRefresh.schedule();
+      }
     }),
   );
   addCleanup(

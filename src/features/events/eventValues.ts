@@ -108,7 +108,8 @@ export function findTimeError(
   const occurrenceCount = frequency ? predictOccurrenceTimes(values, frequency, until).length : 1;
   const path = 'recurrence.until';
   if (occurrenceCount === 0) return { path, messageKey: 'events.errors.until_before_start' };
-  if (occurrenceCount > MAX_OCCURRENCE_COUNT)
+  if (occurrenceCount > MAX_OCCURRENCE_COUNT) {
     return { path, messageKey: 'events.errors.too_many_occurrences' };
+  }
   return undefined;
 }

@@ -25,8 +25,9 @@ export function useImportText(): ImportText {
   function formatValue(field: ImportField, value: string | number): string {
     if (typeof value === 'number') return formatMoney(value, currencyCode);
     if (field === 'month') return formatMonth(value);
-    if (field === 'hireDate')
+    if (field === 'hireDate') {
       return formatWithOptions(value, { year: 'numeric', month: 'long', day: 'numeric' });
+    }
     if (field === 'phone') return formatPhoneNumber(value);
 
     const employmentType =

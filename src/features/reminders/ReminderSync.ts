@@ -51,8 +51,9 @@ export const startReminderCleanup: SessionProcess = ({ startListening, getState,
   startListening({
     actionCreator: orgAccessLost,
     async effect() {
-      if (getState().orgs.orgs?.length === 0)
+      if (getState().orgs.orgs?.length === 0) {
         await services.device.reminderScheduler.clearReminders();
+      }
     },
   });
 };

@@ -63,10 +63,12 @@ export function predictTaskProgress(
   }
 
   const fields = status === 'open' ? openFields : closedFields;
-  if (task.status === 'done' && task.canEdit)
+  if (task.status === 'done' && task.canEdit) {
     return { ...fields, assignees: setCompletions(task, task.assigneeIds, null) };
-  if (status === 'cancelled' || task.status === 'cancelled')
+  }
+  if (status === 'cancelled' || task.status === 'cancelled') {
     return { ...fields, assignees: task.assignees };
+  }
   return { ...fields, assignees: setCompletions(task, [user.id], null) };
 }
 

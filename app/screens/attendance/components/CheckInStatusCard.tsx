@@ -24,12 +24,15 @@ function ShiftRow({ shift, onPress }: { shift: CurrentShift; onPress: () => void
   const latest = checkIns.out ?? checkIns.in;
 
   function describeState(): string {
-    if (latest?.outboxEntry)
+    if (latest?.outboxEntry) {
       return t(latest.outboxEntry.status === 'failed' ? 'outbox.notSent' : 'outbox.waiting');
-    if (latest && (latest.kind === 'out' || latest.result !== 'normal'))
+    }
+    if (latest && (latest.kind === 'out' || latest.result !== 'normal')) {
       return t(`attendance.flags.${latest.result}`);
-    if (!latest && (!shift.isWorkday || shift.leavePortion === 'full'))
+    }
+    if (!latest && (!shift.isWorkday || shift.leavePortion === 'full')) {
       return describeDayType(shift);
+    }
     return t(`attendance.${nextKind}.schedule`, {
       time: formatLocalTime(shift.dueTimes[nextKind].localTime),
     });

@@ -27,7 +27,7 @@ export function CountsChart({
       />
     );
   }
-  if (error)
+  if (error) {
     return (
       <Notice
         tone="neutral"
@@ -35,6 +35,7 @@ export function CountsChart({
         action={{ label: t('common.retry'), onPress: refetch }}
       />
     );
+  }
   return (
     <Skeleton>
       <SkeletonBlock height={CHART_HEIGHT} radius={RADII.control} />

@@ -16,8 +16,9 @@ export function DepartmentChartCard(): ReactElement | null {
   if (bars.length === 0) return null;
 
   const unassignedCount = bars.reduce((count, bar) => count - bar.value, memberCount);
-  if (unassignedCount > 0)
+  if (unassignedCount > 0) {
     bars.push({ id: 'none', label: t('departments.none'), value: unassignedCount });
+  }
 
   return (
     <Card>

@@ -17,8 +17,9 @@ export function NoteConflictAlert(): null {
   const { showToast } = useFeedback();
 
   useSentEntryListener((entry, response) => {
-    if (entry.change.resource === 'notes' && hasConflictCopy(response))
+    if (entry.change.resource === 'notes' && hasConflictCopy(response)) {
       showToast(t('notes.conflict.alert'));
+    }
   });
   return null;
 }

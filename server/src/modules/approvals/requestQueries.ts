@@ -171,8 +171,9 @@ export function listRequests(
   const { scope } = listQuery;
   const keys = ['createdAt', 'id'];
   if (scope === 'decided') return listDecidedRequests(context, listQuery);
-  if (scope === 'waiting')
+  if (scope === 'waiting') {
     return fetchPage(selectWaitingRequests(context), listQuery, { keys, direction: 'asc' });
+  }
 
   let query = selectReadableRequests(context);
   if (scope === 'submitted') query = query.where('requesterId', '=', context.userId);

@@ -12,8 +12,9 @@ async function saveImageReferences(context: MemberContext, article: Article): Pr
   const { id, orgId, coverUrl, bodyMarkdown } = article;
   const urls = findMarkdownUploadUrls(bodyMarkdown).concat(coverUrl ?? []);
   const images = await setMediaReferences(context, { orgId, resource: 'articles', id }, urls);
-  for (const image of images)
+  for (const image of images) {
     requirePhotos(image.url === coverUrl ? 'coverUrl' : 'bodyMarkdown', [image]);
+  }
 }
 
 /** Pass the article before and after the change. Members learn nothing about a draft. */

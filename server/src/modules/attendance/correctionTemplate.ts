@@ -29,12 +29,13 @@ async function resolveCorrection(
 ): Promise<Correction> {
   const { date, kind, time } = parseInput(correctionRequestSchema, { values }).values;
   const shift = await findShiftOnDate(context, userId, date);
-  if (!shift)
+  if (!shift) {
     throw new InvalidFieldError(
       'values.date',
       'no_attendance_rule',
       `No attendance rule applies on ${date}`,
     );
+  }
 
   const at = toTimestamp(resolveShiftTime(shift, time));
   if (at > context.clock.now().toISOString()) {

@@ -27,8 +27,9 @@ const DAY_WITHOUT_RULE = {
 };
 
 function getReadableMember(context: MemberContext, userId: string): Promise<Member> {
-  if (userId !== context.userId && context.role !== 'admin')
+  if (userId !== context.userId && context.role !== 'admin') {
     throw new NotFoundError('Attendance of member', userId);
+  }
   return getMember(context, userId);
 }
 

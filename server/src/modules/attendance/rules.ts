@@ -172,8 +172,9 @@ export async function updateRule(
     .set({ id, ...terms })
     .where('id', '=', id)
     .execute();
-  if (departmentIds && !previousRule.isDefault)
+  if (departmentIds && !previousRule.isDefault) {
     await setRuleDepartments(context, id, departmentIds);
+  }
 
   const rule = await getRule(context, id);
   await recordRuleChange(context, rule, 'updated');

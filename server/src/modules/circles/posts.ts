@@ -47,8 +47,9 @@ export async function updatePost(
   changes: PostChanges,
 ): Promise<CirclePost> {
   const post = await getPostRow(context, postId, { isLocked: true });
-  if (!post.canEdit)
+  if (!post.canEdit) {
     throw new ForbiddenError('not_allowed', `Only its author may edit post ${postId}`);
+  }
   const { text = post.text, imageUrls = post.imageUrls } = changes;
   requireContent(text, imageUrls);
 

@@ -55,8 +55,9 @@ export function selectVisibleCustomers(context: MemberContext): CustomerQuery {
 
 async function getBookScope(context: MemberContext): Promise<CustomerBook['scope']> {
   const { userId } = context;
-  if (await selectBookReaders(context).where('userId', '=', userId).executeTakeFirst())
+  if (await selectBookReaders(context).where('userId', '=', userId).executeTakeFirst()) {
     return 'all';
+  }
 
   const ownCustomer = await selectOrgCustomers(context)
     .select('id')

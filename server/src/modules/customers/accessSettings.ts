@@ -2,8 +2,8 @@ import type { MemberContext } from '../../context.js';
 import { writeAuditEntry } from '../audit/service.js';
 import { publishOrgChange, requireActiveMembers } from '../members/service.js';
 import { lockOrgAsAdmin } from '../orgs/orgLock.js';
-import type { BookAccess, NewBookAccess } from './schemas.js';
 import { getOrgTerms } from '../orgs/terms.js';
+import type { BookAccess, NewBookAccess } from './schemas.js';
 
 export async function getBookAccess({ db, orgId }: MemberContext): Promise<BookAccess> {
   const limitedBook = await db

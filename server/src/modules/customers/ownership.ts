@@ -4,9 +4,9 @@ import { toLocalizedText } from '../../language.js';
 import { summarizeHolding, type Departure, type Holding } from '../members/holdings.js';
 import { requireActiveMembers } from '../members/service.js';
 import { notifyUsers } from '../notifications/service.js';
+import { getOrgTerms } from '../orgs/terms.js';
 import { listBookReaderIds, publishCustomerChange, selectVisibleCustomers } from './access.js';
 import type { Customer } from './schemas.js';
-import { getOrgTerms } from '../orgs/terms.js';
 
 /** An owner can read their customer, so only an admin can choose one outside a limited book. */
 export async function requireEligibleOwners(

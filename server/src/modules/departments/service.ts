@@ -14,10 +14,10 @@ import {
   selectMemberships,
 } from '../members/service.js';
 import { lockOrgAsAdmin } from '../orgs/orgLock.js';
+import { getOrgTerms } from '../orgs/terms.js';
 import { selectUserSummary } from '../users/queries.js';
 import type { Department, DepartmentChanges, NewDepartment } from './schemas.js';
 import { getSubtreeHeight, listAncestorPath } from './treeQueries.js';
-import { getOrgTerms } from '../orgs/terms.js';
 
 export const MAX_TREE_DEPTH = 20;
 

@@ -52,8 +52,9 @@ export async function respondToEvent(
   await lockSchedule(context);
   const event = await getEvent(context, eventId);
   const attendee = event.attendees.find(({ user }) => user.id === context.userId);
-  if (!attendee)
+  if (!attendee) {
     throw new ForbiddenError('not_allowed', `Expected an attendee of event ${eventId}`);
+  }
 
   const occurrences = await listScopedOccurrences(context, event, scope);
   const changedOccurrences = occurrences.filter(({ ownResponse }) => ownResponse !== response);

@@ -36,8 +36,9 @@ async function lockOwnEvent(
 ): Promise<EventSelection> {
   await lockSchedule(context);
   const event = await getEvent(context, eventId);
-  if (!event.canEdit)
+  if (!event.canEdit) {
     throw new ForbiddenError('not_allowed', `Expected the owner of event ${eventId}`);
+  }
   return { event, scope, occurrences: await listScopedOccurrences(context, event, scope) };
 }
 

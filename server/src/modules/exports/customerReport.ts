@@ -2,10 +2,10 @@ import type { MemberContext } from '../../context.js';
 import { iterateRows } from '../../db/pagination.js';
 import { requireBookScope, selectVisibleCustomers } from '../customers/access.js';
 import type { Customer } from '../customers/schemas.js';
+import { getOrgTerms } from '../orgs/terms.js';
 import { FIELD_LABELS, TAG_SEPARATOR } from '../spreadsheets/labels.js';
 import { selectUserSummary } from '../users/queries.js';
 import type { Report } from './workbook.js';
-import { getOrgTerms } from '../orgs/terms.js';
 
 type CustomerReportRow = Pick<
   Customer,

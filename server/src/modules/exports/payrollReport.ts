@@ -36,8 +36,9 @@ export async function loadPayrollReport(
 ): Promise<Report<PayrollRow>> {
   const query = selectOrgSlips(context).select(SLIP_OWNER.as('owner')).where('month', '=', month);
   const rows: PayrollRow[] = [];
-  for await (const row of iterateRows(query, { keys: ['userId'], direction: 'asc' }))
+  for await (const row of iterateRows(query, { keys: ['userId'], direction: 'asc' })) {
     rows.push(row);
+  }
 
   const { decimalCount } = describeCurrency(context.org.currencyCode);
   function describeItems(items: SalarySlip['grossItems']): string {

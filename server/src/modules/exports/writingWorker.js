@@ -18,8 +18,9 @@ const MAX_CELL_LENGTH = 32_767;
  */
 function buildCell({ type, format }, value = null) {
   if (value === null || value === '') return null;
-  if (type === 'text')
+  if (type === 'text') {
     return { type: String, value: String(value).slice(0, MAX_CELL_LENGTH), format };
+  }
   if (type === 'date') return { type: Date, value: new Date(value), format };
   return { type: Number, value: Number(value), format };
 }

@@ -106,8 +106,9 @@ export function parseCells(
     if (String(cell).includes(REPLACEMENT_CHARACTER)) throw new RowError('text_damaged', field);
 
     const text = cleanText(cell);
-    if (text === '' || (PLACEHOLDER.test(text) && !FIELDS_WITHOUT_PLACEHOLDER.includes(field)))
+    if (text === '' || (PLACEHOLDER.test(text) && !FIELDS_WITHOUT_PLACEHOLDER.includes(field))) {
       continue;
+    }
     if (FORMULA_ERROR.test(text)) throw new RowError('formula_error', field);
 
     Object.assign(values, { [field]: CELL_PARSERS[field]({ ...notations, field, cell, text }) });

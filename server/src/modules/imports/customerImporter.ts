@@ -56,8 +56,9 @@ class CustomerPlanner implements Planner {
 
   planRow({ rowNumber, values: rowValues }: ParsedRow): RowPlan {
     const { index, rowNumbersByKey } = this;
-    if (!customerChangesSchema.shape.email.safeParse(rowValues.email).success)
+    if (!customerChangesSchema.shape.email.safeParse(rowValues.email).success) {
       throw new RowError('email_invalid', 'email');
+    }
     const phoneColumns = normalizePhone(rowValues.phone ?? null, this.context.org.regionCode);
     const values = { ...rowValues, phoneColumns };
 
@@ -77,8 +78,9 @@ class CustomerPlanner implements Planner {
     const hasRowValues = (customer: CustomerRow): boolean =>
       this.listCustomerChanges(customer, this.mergeCustomer(customer, values)).length === 0;
     const namesake = index.findNamesake({ ...values, ...phoneColumns }, hasRowValues);
-    if (!namesake || !rowNumbersByKey.has(namesake.id))
+    if (!namesake || !rowNumbersByKey.has(namesake.id)) {
       return this.planCustomer(rowNumber, values, namesake);
+    }
 
     // Another row has matched the namesake, so this one must not change it.
     return hasRowValues(namesake)
@@ -98,15 +100,17 @@ class CustomerPlanner implements Planner {
 
   /** `text` is a member's name, email address or E.164 phone number. */
   private resolveOwnerId(storedOwnerId: string, text: string | undefined): string {
-    if (text === undefined || toNameKey(text) === toNameKey(this.getOwnerName(storedOwnerId)))
+    if (text === undefined || toNameKey(text) === toNameKey(this.getOwnerName(storedOwnerId))) {
       return storedOwnerId;
+    }
 
     const { directory } = this;
     const owner =
       directory.membersByIdentifier.get(text.toLowerCase()) ?? directory.findByName(text, 'owner');
     if (!owner || owner.status === 'left') throw new RowError('member_not_found', 'owner');
-    if (this.context.role !== 'admin' && !this.readerIds.has(owner.id))
+    if (this.context.role !== 'admin' && !this.readerIds.has(owner.id)) {
       throw new RowError('owner_excluded', 'owner');
+    }
     return owner.id;
   }
 
@@ -148,8 +152,9 @@ class CustomerPlanner implements Planner {
     this.rowNumbersByKey.set(customer.id, rowNumber);
     if (existing && changes.length === 0) return planSkip(customer.name, 'unchanged');
 
-    if (role !== 'admin' && stored.ownerId !== userId)
+    if (role !== 'admin' && stored.ownerId !== userId) {
       throw new RowError('customer_read_only', changes[0]?.field ?? 'name');
+    }
     const phoneOwner = this.index.customersByPhoneKey.get(customer.phoneKey ?? '');
     if (phoneOwner && phoneOwner !== existing) throw new RowError('phone_taken', 'phone');
 

@@ -72,8 +72,9 @@ export class DepartmentResolver {
 
   /** Returns the id of the last of `names`, or `ancestorId` when there is none. */
   private addDescendants(ancestorId: string | null, names: string[]): string | null {
-    if (names.some((name) => name.length > MAX_NAME_LENGTH))
+    if (names.some((name) => name.length > MAX_NAME_LENGTH)) {
       throw new RowError('too_long', 'department');
+    }
     if (this.getPath(ancestorId).length + names.length > MAX_TREE_DEPTH) {
       throw new RowError('department_too_deep', 'department');
     }

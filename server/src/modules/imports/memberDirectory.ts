@@ -46,8 +46,9 @@ export function findByIdentifiers<Person>(
 ): Person | undefined {
   const emailOwner = peopleByIdentifier.get(email);
   const phoneOwner = peopleByIdentifier.get(phone);
-  if (emailOwner && phoneOwner && emailOwner !== phoneOwner)
+  if (emailOwner && phoneOwner && emailOwner !== phoneOwner) {
     throw new RowError('identifier_conflict', 'phone');
+  }
   return emailOwner ?? phoneOwner;
 }
 

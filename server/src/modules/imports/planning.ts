@@ -104,9 +104,11 @@ export async function planImport(
     const result =
       planExcludedRow(table, row) ??
       catchRowError(() => parseCells(row.cells, columnIndexes, notations));
-    if (result instanceof RowError || 'outcome' in result)
+    if (result instanceof RowError || 'outcome' in result) {
       resultsByRowNumber.set(row.rowNumber, result);
-    else parsedRows.push({ rowNumber: row.rowNumber, values: result });
+    } else {
+      parsedRows.push({ rowNumber: row.rowNumber, values: result });
+    }
   }
 
   const mappedFields = [...columnIndexes.keys()];
@@ -128,8 +130,9 @@ export async function planImport(
     const rowPlan = result instanceof RowError ? planInvalidRow(table, row, result) : result;
     rows.push({ rowNumber: row.rowNumber, ...rowPlan });
     counts[rowPlan.outcome] += 1;
-    if (rowPlan.outcome === 'added' || rowPlan.outcome === 'updated')
+    if (rowPlan.outcome === 'added' || rowPlan.outcome === 'updated') {
       hash.update(JSON.stringify(rowPlan));
+    }
   }
   return { rows, counts, digest: hash.digest('base64url'), planner };
 }

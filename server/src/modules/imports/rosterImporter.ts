@@ -137,8 +137,9 @@ class RosterPlanner implements Planner {
     member: Employee,
     matchedField: 'name' | 'email' | 'phone',
   ): RowPlan {
-    if (member.status === 'left')
+    if (member.status === 'left') {
       return planSkip(values.name ?? values.email ?? values.phone, 'former_member');
+    }
     requireFirstUse(this.rowNumbersByMemberId, member.id, matchedField);
 
     const stored = { ...member, isOnProbation: member.status === 'probation' };

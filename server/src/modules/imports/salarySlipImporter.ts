@@ -90,8 +90,9 @@ function mergeAmounts(
 
   // Items must sum to their total, so another total could only be saved by erasing them.
   const { grossItems = [], deductionItems = [] } = stored ?? {};
-  if (grossItems.length > 0 && grossCents !== stored?.grossCents)
+  if (grossItems.length > 0 && grossCents !== stored?.grossCents) {
     throw new RowError('slip_itemized', 'gross');
+  }
   if (deductionItems.length > 0 && deductionsCents !== stored?.deductionsCents) {
     throw new RowError('slip_itemized', hasDeductionsColumn ? 'deductions' : 'net');
   }
@@ -119,8 +120,9 @@ async function createSlipPlanner(context: MemberContext, input: PlanInput): Prom
 
     const slipKey = toSlipKey(month, owner.id);
     const stored = storedSlips.get(slipKey);
-    if (!stored && owner.status === 'left')
+    if (!stored && owner.status === 'left') {
       return planSkip(values.name ?? values[personField], 'former_member');
+    }
     requireFirstUse(rowNumbersBySlipKey, slipKey, personField);
     rowNumbersBySlipKey.set(slipKey, rowNumber);
 

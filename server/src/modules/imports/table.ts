@@ -97,8 +97,9 @@ async function readDataRows(
   const rows: SheetRow[] = [];
   for await (const chunk of iterateInTimeSlices(chunks)) {
     rows.push(...parseChunk(chunk).filter(({ rowNumber }) => rowNumber > headerRowNumber));
-    if (rows.length > IMPORT_LIMITS.rowCount)
+    if (rows.length > IMPORT_LIMITS.rowCount) {
       throw new RefusedFileError({ code: 'import_too_many_rows' });
+    }
   }
   return rows;
 }

@@ -47,7 +47,8 @@ export async function receiveFile(
       throw convertMultipartError(error);
     })
     .finally(() => file.close());
-  if (!request.file)
+  if (!request.file) {
     throw new InvalidFieldError('file', 'validation_failed', 'Expected a file part');
+  }
   return request.file;
 }

@@ -8,11 +8,11 @@ import { getDepartment } from '../departments/service.js';
 import { notifyUsers } from '../notifications/service.js';
 import { lockOrg, lockOrgAsAdmin, lockOrgAsOwner } from '../orgs/orgLock.js';
 import { replaceInviteCode } from '../orgs/settings.js';
+import { getOrgTerms } from '../orgs/terms.js';
 import { getUser } from '../users/service.js';
 import { listHoldings, type Departure } from './holdings.js';
 import type { Member, MemberChanges } from './schemas.js';
 import { getMember, publishOrgChange, requireActiveMembers, updateMembership } from './service.js';
-import { getOrgTerms } from '../orgs/terms.js';
 
 const ROLE_NAMES: Record<MemberRole, LocalizedText> = {
   admin: { en: 'an admin', zh: '管理员' },

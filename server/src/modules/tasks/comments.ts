@@ -33,8 +33,9 @@ async function getOwnComment(
     .where('id', '=', commentId)
     .executeTakeFirst();
   if (!comment) throw new NotFoundError('Comment', commentId);
-  if (!comment.canEdit)
+  if (!comment.canEdit) {
     throw new ForbiddenError('not_allowed', `Expected the author of comment ${commentId}`);
+  }
   return comment;
 }
 

@@ -5,8 +5,9 @@ import { ConflictError, ForbiddenError } from '../../http/errors.js';
 import type { Task } from './schemas.js';
 
 export function requireTaskCreator(task: Task): void {
-  if (!task.canEdit)
+  if (!task.canEdit) {
     throw new ForbiddenError('not_allowed', `Expected the creator of task ${task.id}`);
+  }
 }
 
 async function writeStatus(

@@ -44,8 +44,9 @@ async function updateWebsiteRow(
       .where('orgId', '=', orgId)
       .execute();
   } catch (error) {
-    if (!(error instanceof pg.DatabaseError) || error.constraint !== 'websites_slug_key')
+    if (!(error instanceof pg.DatabaseError) || error.constraint !== 'websites_slug_key') {
       throw error;
+    }
 
     const problem = { code: 'slug_taken', detail: `Another org has the slug "${changes.slug}"` };
     throw new HttpError({ status: 409, ...problem, errors: [{ field: 'slug', ...problem }] });

@@ -83,8 +83,9 @@ export async function readCsv(bytes, { encoding, limits }) {
       delimiter: chooseDelimiter(text),
       on_record(record, { empty_lines: emptyLineCount }) {
         recordCount += 1;
-        if (recordCount > MAX_RECORD_COUNT)
+        if (recordCount > MAX_RECORD_COUNT) {
           throw new RefusalError({ code: 'import_too_many_rows' });
+        }
         const row = { rowNumber: recordCount + emptyLineCount, cells: record.map(convertCell) };
         if (hasContent(row)) rows.push(row);
         requireAllowedSize({ rowCount: rows.length, columnCount: record.length }, limits);

@@ -16,8 +16,9 @@ export default async function runReadingTask(task) {
     if (bytes.toString('latin1', 0, ZIP_SIGNATURE.length) === ZIP_SIGNATURE) {
       return { format: 'xlsx', sheets: await readWorkbook(bytes, task) };
     }
-    if (CSV_EXTENSIONS.includes(task.extension))
+    if (CSV_EXTENSIONS.includes(task.extension)) {
       return { format: 'csv', sheets: await readCsv(bytes, task) };
+    }
     return { code: 'import_file_unreadable' };
   } catch (error) {
     return error instanceof RefusalError

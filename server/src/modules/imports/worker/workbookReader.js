@@ -47,8 +47,9 @@ function unpackWorkbook(bytes, { limits }) {
   const parts = unzipSync(bytes, {
     filter({ name, size, originalSize }) {
       unpackedBytes += Math.max(size, originalSize);
-      if (unpackedBytes > limits.unpackedBytes)
+      if (unpackedBytes > limits.unpackedBytes) {
         throw new RefusalError({ code: 'import_unpacked_too_large' });
+      }
       return /\.(xml|rels)$/.test(name);
     },
   });
@@ -64,8 +65,9 @@ function unpackWorkbook(bytes, { limits }) {
       throw new RefusalError({ code: 'import_too_many_cells' });
     }
     // read-excel-file returns an error cell such as #REF! as empty, which would hide the error.
-    if (xml.includes(' t="e"'))
+    if (xml.includes(' t="e"')) {
       parts[name] = strToU8(xml.replace(/(<c\s[^<>]*)t="e"/g, '$1t="str"'));
+    }
   }
   return zipSync(parts, { level: 0 });
 }
@@ -81,8 +83,9 @@ export async function readWorkbook(bytes, task) {
       .filter(hasContent);
     for (const { cells } of rows) {
       textLength += cells.join('').length;
-      if (textLength > task.limits.unpackedBytes)
+      if (textLength > task.limits.unpackedBytes) {
         throw new RefusalError({ code: 'import_unpacked_too_large' });
+      }
     }
     return serializeSheet(sheet, rows);
   });
