@@ -15,9 +15,21 @@ const TRANSFORMED_PACKAGES = [
   'standard-navigation',
 ];
 
+// JEST_PLATFORM=android runs the same tests under the Android preset.
+const platform = process.env.JEST_PLATFORM ?? 'ios';
+
 module.exports = {
-  // JEST_PLATFORM=android runs the same tests under the Android preset.
-  preset: `jest-expo/${process.env.JEST_PLATFORM ?? 'ios'}`,
+  preset: `jest-expo/${platform}`,
+  transform: {
+    '\\.[jt]sx?$': [
+      'babel-jest',
+      {
+        caller: { name: 'metro', bundler: 'jest', engine: 'hermes', platform },
+        // A test file then loads only the modules of the screens that it opens.
+        presets: [['babel-preset-expo', { lazyImports: true }]],
+      },
+    ],
+  },
   roots: ['<rootDir>/app', '<rootDir>/src'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   transformIgnorePatterns: [`node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],

@@ -10,7 +10,9 @@ const SCREENSHOT_VARIANTS = {
 };
 
 function findChromium() {
-  const command = 'command -v chromium || command -v chromium-browser';
+  // The headless shell comes first: the full browser renders its own interface for every context.
+  const names = ['chromium-headless-shell', 'chromium', 'chromium-browser'];
+  const command = names.map((name) => `command -v ${name}`).join(' || ');
   return process.env.CHROMIUM_PATH ?? execFileSync('sh', ['-c', command]).toString().trim();
 }
 

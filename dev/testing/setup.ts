@@ -47,6 +47,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 
 failOnConsole();
 
+// React's development build captures a stack for each element, and Jest's limit is 100 frames.
+Error.stackTraceLimit = 10;
+
 // The preset's default font scale is 2, which would test only the large-text layouts.
 Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
 
