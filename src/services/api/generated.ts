@@ -167,7 +167,7 @@ const injectedRtkApi = api
             scope: queryArg.scope,
           },
         }),
-        providesTags: ["approval-requests"],
+        providesTags: ["approval-requests", "wallet"],
       }),
       submitApprovalRequest: build.mutation<
         SubmitApprovalRequestApiResponse,
@@ -5139,6 +5139,8 @@ export type ApprovalRequest = {
   step: number;
   state: "pending" | "approved" | "rejected" | "withdrawn";
   history: ApprovalHistoryEntry[];
+  hasPayment: boolean;
+  /** Only for the payer and the requester. */
   payment: ApprovalPayment | null;
   createdAt: string;
   canDecide: boolean;

@@ -302,6 +302,8 @@ export interface components {
             /** @enum {string} */
             state: "pending" | "approved" | "rejected" | "withdrawn";
             history: components["schemas"]["ApprovalHistoryEntry"][];
+            hasPayment: boolean;
+            /** @description Only for the payer and the requester. */
             payment: components["schemas"]["ApprovalPayment"] | null;
             /** Format: date-time */
             createdAt: string;
