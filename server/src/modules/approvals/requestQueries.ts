@@ -34,7 +34,8 @@ const PAYMENT_ENTRY = sql`
   from ledger_entries as payment
   where payment.id = payment_id and payment.state in ('pending', 'confirmed')
 `;
-const HAS_PAYMENT = sql<boolean>`exists (select ${PAYMENT_ENTRY})`;
+/** With `exists`, the planner may hash the whole ledger instead of looking up one entry. */
+const HAS_PAYMENT = sql<boolean>`((select 1 ${PAYMENT_ENTRY}) is not null)`;
 
 /** Null unless `userId` is one of the two parties, who alone may read a ledger entry. */
 function selectPayment(userId: string): RawBuilder<ApprovalRequest['payment']> {
