@@ -5,6 +5,15 @@ import { generateId } from '@/src/utils/ids';
 export const DOWNLOAD_DIRECTORY_NAME = 'Downloads';
 const MAX_TOTAL_BYTES = 200 * 1024 * 1024;
 
+/** A task waits 60 seconds for data. `File.downloadFileAsync` waits 10 on Android, too few for a large export. */
+export async function downloadFile(
+  url: string,
+  file: File,
+  headers: Record<string, string>,
+): Promise<void> {
+  await File.createDownloadTask(url, file, { headers, sessionType: 'foreground' }).downloadAsync();
+}
+
 /** The file exists only after `cacheRemoteFile` has downloaded all of `url`. */
 export function getCacheFile(url: string): File {
   const name = createNameBasedUuid(url, createNameBasedUuid.URL);
@@ -32,7 +41,7 @@ export async function cacheRemoteFile(url: string, headers: Record<string, strin
   directory.create({ idempotent: true });
   // Android leaves a partial file at the destination of a failed download.
   const temporaryFile = new File(directory, generateId());
-  await File.downloadFileAsync(url, temporaryFile, { headers });
+  await downloadFile(url, temporaryFile, headers);
   await temporaryFile.move(cacheFile, { overwrite: true });
   evictOldestFiles(directory);
 }

@@ -2,7 +2,12 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 import { shareAsync } from 'expo-sharing';
 import { generateId } from '@/src/utils/ids';
-import { cacheRemoteFile, DOWNLOAD_DIRECTORY_NAME, getCacheFile } from './downloadCache';
+import {
+  cacheRemoteFile,
+  DOWNLOAD_DIRECTORY_NAME,
+  downloadFile,
+  getCacheFile,
+} from './downloadCache';
 import type { FileStore } from './types';
 
 declare global {
@@ -89,7 +94,7 @@ export const nativeFileStore: FileStore = {
     const cacheFile = getCacheFile(url);
     createParentDirectory(file);
     if (cacheFile.exists) await cacheFile.copy(file);
-    else await File.downloadFileAsync(url, file, { headers });
+    else await downloadFile(url, file, headers);
     await shareAsync(file.uri, { mimeType: mime, dialogTitle: name });
   },
 

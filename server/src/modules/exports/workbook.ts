@@ -1,4 +1,5 @@
-import { DateTime, Duration } from 'luxon';
+import { Duration, IANAZone } from 'luxon';
+import { MINUTE_MS } from '../../clock.js';
 import type { MemberContext } from '../../context.js';
 import { HttpError } from '../../http/errors.js';
 import type { Language, LocalizedText } from '../../language.js';
@@ -46,6 +47,7 @@ type CellEncoding = CellFormat & {
 
 function createCellEncodings({ org }: MemberContext): Record<ColumnType, CellEncoding> {
   const { decimalCount } = describeCurrency(org.currencyCode);
+  const zone = IANAZone.create(org.timeZone);
   return {
     text: { type: 'text', format: '@' },
     number: { type: 'number' },
@@ -65,11 +67,11 @@ function createCellEncodings({ org }: MemberContext): Record<ColumnType, CellEnc
       type: 'date',
       format: 'yyyy-mm-dd hh:mm',
       // A date cell has no time zone, so it holds the org's local time.
-      encodeValue: (timestamp) =>
-        DateTime.fromISO(String(timestamp), { zone: org.timeZone })
-          .setZone('utc', { keepLocalTime: true })
-          .startOf('second')
-          .toISO({ suppressMilliseconds: true }),
+      encodeValue(timestamp) {
+        const timeMs = Date.parse(String(timestamp));
+        const localTime = new Date(timeMs + zone.offset(timeMs) * MINUTE_MS);
+        return localTime.toISOString().replace(/\.\d+/, '');
+      },
     },
   };
 }

@@ -10,8 +10,24 @@ export type CustomerIdentity = Partial<
   Pick<CustomerRow, 'name' | 'company' | 'email' | 'phoneKey'>
 >;
 
-export function toIdentityKey({ name, company, email }: CustomerIdentity): string {
-  return [name, company, email].map((text) => (text ? toNameKey(text) : '')).join('\n');
+function listKeyParts({ name, company, email }: CustomerIdentity): string[] {
+  return [name, company, email].map((text) => (text ? toNameKey(text) : ''));
+}
+
+export function toIdentityKey(identity: CustomerIdentity): string {
+  return listKeyParts(identity).join('\n');
+}
+
+/** The keys of the customer's name with every subset of its company and email. */
+function listIdentityKeys(customer: CustomerRow): Set<string> {
+  const [name, company, email] = listKeyParts(customer);
+  const subsets = [
+    [name, '', ''],
+    [name, company, ''],
+    [name, '', email],
+    [name, company, email],
+  ];
+  return new Set(subsets.map((parts) => parts.join('\n')));
 }
 
 function isCompatible(customer: CustomerRow, identity: CustomerIdentity): boolean {
@@ -25,7 +41,6 @@ function isCompatible(customer: CustomerRow, identity: CustomerIdentity): boolea
 export class CustomerIndex {
   readonly customersById = new Map<string, CustomerRow>();
   readonly customersByPhoneKey = new Map<string, CustomerRow>();
-  /** Lists each stored customer under its name with every subset of its company and email. */
   private readonly customersByIdentityKey = new Map<string, CustomerRow[]>();
 
   /** The caller must be able to read the whole book. */
@@ -36,12 +51,10 @@ export class CustomerIndex {
       keys: ['id'],
       direction: 'asc',
     })) {
-      const { id, name, company, email, phoneKey } = customer;
+      const { id, phoneKey } = customer;
       index.customersById.set(id, customer);
       if (phoneKey) index.customersByPhoneKey.set(phoneKey, customer);
-      for (const key of new Set(
-        [{ name }, { name, company }, { name, email }, customer].map(toIdentityKey),
-      )) {
+      for (const key of listIdentityKeys(customer)) {
         addToGroup(index.customersByIdentityKey, key, customer);
       }
     }
