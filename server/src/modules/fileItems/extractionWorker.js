@@ -1,4 +1,5 @@
 // The worker thread of extractionProcess.js. It imports only the parser that its task needs.
+import { isUtf8 } from 'node:buffer';
 import { readFile } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
 import { TextDecoder } from 'node:util';
@@ -9,11 +10,13 @@ import { TextDecoder } from 'node:util';
 const CMAP_DIRECTORY = fileURLToPath(import.meta.resolve('pdfjs-dist/cmaps/'));
 const LINE_BREAK_WITHIN_CHINESE = /(?<=\p{Script=Han})\n(?=\p{Script=Han})/gu;
 
-/** @param {ExtractionTask} task */
+/**
+ * A file that is not UTF-8, or that has NUL bytes, has no searchable text.
+ * @param {ExtractionTask} task
+ */
 async function readPlainText({ filePath }) {
-  const text = new TextDecoder('utf-8', { fatal: true }).decode(await readFile(filePath));
-  if (text.includes('\0')) throw new Error('Expected UTF-8 text without NUL characters');
-  return text;
+  const bytes = await readFile(filePath);
+  return isUtf8(bytes) && !bytes.includes(0) ? new TextDecoder().decode(bytes) : '';
 }
 
 /**
