@@ -46,7 +46,10 @@ test('a member of another org declines an invitation in the org switcher', async
   await pressRow(inviteePage, 'Birch');
 
   await pressButton(inviteePage, 'Decline');
-  await pressButton(inviteePage.getByRole('dialog').last(), 'Decline');
+  await pressButton(
+    inviteePage.getByRole('dialog').filter({ hasText: 'Decline this invitation?' }),
+    'Decline',
+  );
 
   await expect(locateText(inviteePage, 'Acme invited you')).toBeHidden();
 });
